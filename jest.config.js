@@ -1,0 +1,21 @@
+// Without this variable jest-expo replaces fetch with a mock that returns no status or body.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
+const createPhoneProject = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/**/*.test.tsx'],
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/tests/support/setUpPhoneTests.js'],
+});
+
+const unitProject = {
+  displayName: 'unit',
+  testMatch: ['<rootDir>/{src,common,scripts,dev}/**/*.test.ts'],
+};
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [unitProject, createPhoneProject('ios'), createPhoneProject('android')],
+};
