@@ -1,0 +1,46 @@
+import { z } from 'zod';
+
+export const errorCodeSchema = z.enum([
+  'invalid_request',
+  'invalid_code',
+  'unsupported_schema_version',
+  'unauthorized',
+  'forbidden',
+  'seat_inactive',
+  'membership_ended',
+  'not_found',
+  'epoch_changed',
+  'payload_too_large',
+  'unsupported_media_type',
+  'rate_limited',
+  'locked_out',
+  'internal_error',
+  'unavailable',
+]);
+export type ErrorCode = z.infer<typeof errorCodeSchema>;
+
+export const HTTP_STATUS_BY_ERROR_CODE: Record<ErrorCode, number> = {
+  invalid_request: 400,
+  invalid_code: 400,
+  unsupported_schema_version: 400,
+  unauthorized: 401,
+  forbidden: 403,
+  seat_inactive: 403,
+  membership_ended: 403,
+  not_found: 404,
+  epoch_changed: 409,
+  payload_too_large: 413,
+  unsupported_media_type: 415,
+  rate_limited: 429,
+  locked_out: 429,
+  internal_error: 500,
+  unavailable: 503,
+};
+
+/** The body of every 4xx and 5xx response. A proxy can send any status, so clients act on `code`. */
+export const errorBodySchema = z.object({
+  code: errorCodeSchema,
+  message: z.string().describe('Names the field or limit. It is written for developers.'),
+  retryAfterSeconds: z.int().optional().describe('Present with rate_limited and locked_out'),
+});
+export type ErrorBody = z.infer<typeof errorBodySchema>;
