@@ -10,7 +10,7 @@ import { MAX_PUSH_ITEM_COUNT } from './limits';
 
 export type PushRecord = RecordByEntity[PushEntity];
 
-const pushRecordSchema = z.union([readingSetSchema, equipmentSchema, jobSchema, siteSchema]);
+export const pushRecordSchema = z.union([readingSetSchema, equipmentSchema, jobSchema, siteSchema]);
 
 /** PostgreSQL ignores the case of a UUID and JavaScript does not, so only one spelling is accepted. */
 const lowercaseIdSchema = idSchema.lowercase();

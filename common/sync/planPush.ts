@@ -1,0 +1,82 @@
+import { dequal } from 'dequal';
+import { describeIssues } from '../api/describeIssues';
+import { pushItemSchema, pushRecordSchema, type PushRecord, type PushRequest, type PushResult } from './push';
+import type { ItemLogEntry, PushContext, StoredRecord } from './pushContext';
+import { getRecordKey } from './references';
+import { rejectItem, resolveItem } from './resolveItem';
+
+export interface PlanContext extends PushContext {
+  findLogEntry: (itemId: string) => ItemLogEntry | undefined;
+  hashPayload: (payload: unknown) => string;
+  allocateVersion: () => number;
+}
+
+/** The effects of a push. A server stores `writes` and `logEntries` atomically, then returns `results`. */
+export interface PushPlan {
+  results: PushResult[];
+  /** The final state of each changed record. */
+  writes: StoredRecord[];
+  logEntries: ItemLogEntry[];
+}
+
+/** Resolves `items` in order, each against the state that the items before it leave. It does no I/O. */
+export function planPush(items: PushRequest['items'], context: PlanContext): PushPlan {
+  const writes = new Map<string, StoredRecord>();
+  const logEntries = new Map<string, ItemLogEntry>();
+  const batchContext: PushContext = {
+    ...context,
+    findRecord: (reference) => writes.get(getRecordKey(reference)) ?? context.findRecord(reference),
+    hasRecord: (reference) => writes.has(getRecordKey(reference)) || context.hasRecord(reference),
+  };
+
+  const results = items.map((input): PushResult => {
+    const { id: itemId, payload = null } = input;
+    const { data: item, error } = pushItemSchema.safeParse(input);
+    const payloadHash = context.hashPayload(payload);
+
+    let entry = logEntries.get(itemId) ?? context.findLogEntry(itemId);
+    if (!entry) {
+      const { result, write, overwrittenRecord } = item
+        ? resolveItem(item, batchContext)
+        : rejectItem('invalid', describeIssues(error));
+      if (write) {
+        const record = { ...write.record, version: context.allocateVersion() };
+        writes.set(getRecordKey({ entity: write.entity, id: record.id }), { ...write, record });
+      }
+      const losingPayload = result.outcome === 'applied' ? (overwrittenRecord ?? null) : payload;
+      entry = { itemId, payloadHash, result, losingPayload };
+      logEntries.set(itemId, entry);
+    } else if (entry.payloadHash !== payloadHash) {
+      const { result } = rejectItem('item_id_reused', `id: ${itemId} was processed with another payload`);
+      entry = { ...entry, result };
+    }
+
+    const current = item && batchContext.findRecord({ entity: item.entity, id: item.recordId });
+    return createResult(entry, payload, current?.record);
+  });
+
+  return { results, writes: [...writes.values()], logEntries: [...logEntries.values()] };
+}
+
+function createResult(entry: ItemLogEntry, payload: unknown, record: PushRecord | undefined): PushResult {
+  const { itemId, result, losingPayload } = entry;
+  if (result.outcome === 'rejected') {
+    return { itemId, ...result, record: record ?? null };
+  }
+  if (!record) {
+    const message = `id: ${itemId} was processed for another record`;
+    return { itemId, outcome: 'rejected', reason: 'item_id_reused', message, record: null };
+  }
+  if (result.outcome === 'conflict') {
+    return { itemId, outcome: 'conflict', record };
+  }
+  if (losingPayload !== null && !record.deleted) {
+    const overwrittenRecord = pushRecordSchema.safeParse(losingPayload).data;
+    return { itemId, outcome: 'applied', record, overwrittenRecord };
+  }
+  const { companyId, createdAt, createdBy, updatedAt, version } = record;
+  const serverFields = { companyId, createdAt, createdBy, updatedAt, version };
+  return dequal(record, Object.assign({}, payload, serverFields))
+    ? { itemId, outcome: 'applied', serverFields }
+    : { itemId, outcome: 'applied', record };
+}
