@@ -17,7 +17,7 @@ const PAIR_MEASUREMENTS: readonly [FaultCode, FaultCode, AnswerableCheckCode][] 
 ];
 
 /**
- * Returns the first unanswered of: the pair's own measurement, the confirming tests by effort, and the other
+ * Returns the first unanswered of: the pair's own measurement, the quickest confirming test, and the other
  * checks by effort. When every check is answered, it returns a confirming test to repeat.
  */
 export function chooseDecidingMeasurement(
@@ -35,7 +35,8 @@ export function chooseDecidingMeasurement(
   ).map(([, , checkCode]) => checkCode);
   const confirmingTests = tiedFaults.map((faultCode) => getConfirmingTest(faultCode, system.systemType));
 
-  const candidates = [...pairMeasurements, ...sortByEffort(confirmingTests), ...sortByEffort(checks)];
+  const quickestConfirmingTest = sortByEffort(confirmingTests).slice(0, 1);
+  const candidates = [...pairMeasurements, ...quickestConfirmingTest, ...sortByEffort(checks)];
   return (
     candidates.find((checkCode) => checkAnswers[checkCode] === undefined) ??
     getConfirmingTest(tiedFaults[0], system.systemType)

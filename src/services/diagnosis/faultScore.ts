@@ -4,8 +4,11 @@ import { getConfirmingTest } from './faultChecks';
 
 export type FaultCandidate = Omit<FaultRank, 'rank'>;
 
-/** A signal or any other answer has a weight of 1. */
-const CONFIRMING_TEST_WEIGHT = 2;
+/**
+ * The weight of a positive confirming test. A negative one weighs 1, like a signal or any other answer: a clean
+ * coil face, for example, does not exclude a failed fan.
+ */
+const CONFIRMED_WEIGHT = 3;
 
 /** Supporting minus opposing signals. */
 export function scoreSignals(fault: FaultCandidate): number {
@@ -16,10 +19,10 @@ export function scoreSignals(fault: FaultCandidate): number {
 export function scoreAnswers(fault: FaultCandidate, systemType: SystemType): number {
   const confirmingTest = getConfirmingTest(fault.faultCode, systemType);
   return sumNetWeight(fault, (evidence) => {
-    if (evidence.code === confirmingTest) {
-      return CONFIRMING_TEST_WEIGHT;
+    if (!('answer' in evidence)) {
+      return 0;
     }
-    return 'answer' in evidence ? 1 : 0;
+    return evidence.code === confirmingTest && evidence.answer === 'yes' ? CONFIRMED_WEIGHT : 1;
   });
 }
 

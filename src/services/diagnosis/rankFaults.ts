@@ -1,12 +1,9 @@
-import { isAnswerableCheck, type CheckAnswer, type CheckCode } from '../../../common/measurement/checks';
 import type {
   Ambiguity,
-  AnswerEvidence,
   CheckAnswers,
   DiagnosisStatus,
   FaultRank,
   SignalEvidence,
-  SignalState,
 } from '../../../common/measurement/diagnosis';
 import type { Evaluation } from '../../../common/measurement/evaluation';
 import type { Signals } from '../../../common/measurement/grade';
@@ -15,8 +12,8 @@ import type { OperatingPoint } from '../grading/calculateSignals';
 import { classifyLevel } from '../grading/precision';
 import { findMissingSlots, SUBCOOLING_SLOTS, SUPERHEAT_SLOTS } from '../grading/slotValues';
 import { chooseDecidingMeasurement } from './decidingMeasurement';
-import { getFaultChecks, type SystemKind } from './faultChecks';
-import { FAULT_RULES, type FaultRule } from './faultRules';
+import { findCandidates } from './faultCandidates';
+import type { SystemKind } from './faultChecks';
 import { scoreAnswers, scoreSignals, type FaultCandidate } from './faultScore';
 import type { NormalBands, ScoredSignal } from './normalBands';
 
@@ -50,10 +47,7 @@ const DIAGNOSIS_SLOTS: readonly Slot[] = [
 export function rankFaults(point: OperatingPoint, bands: NormalBands, checkAnswers: CheckAnswers): Diagnosis {
   const { setup, mode, values } = point;
   const signalEvidence = classifySignals(point.signals, bands);
-  const candidates = FAULT_RULES[setup.metering].flatMap(
-    (rule) => findCandidate(rule, signalEvidence, setup, checkAnswers) ?? [],
-  );
-  const faultRanks = rankCandidates(candidates, setup);
+  const faultRanks = rankCandidates(findCandidates(signalEvidence, setup, checkAnswers), setup);
   const needsHumidity = setup.metering === 'fixed_orifice' && mode === 'cooling';
   return {
     diagnosisStatus: getDiagnosisStatus(faultRanks, signalEvidence),
@@ -66,25 +60,18 @@ export function rankFaults(point: OperatingPoint, bands: NormalBands, checkAnswe
   };
 }
 
-/** Sorts by net evidence. At an equal total, a direct observation outranks an inference from the signals. */
+/** Sorts by net evidence. Faults with an equal score share a rank. */
 export function rankCandidates(
   candidates: readonly FaultCandidate[],
   { systemType }: SystemKind,
 ): FaultRank[] {
-  const scoredCandidates = candidates.map((candidate) => {
-    const answerScore = scoreAnswers(candidate, systemType);
-    return { candidate, answerScore, totalScore: scoreSignals(candidate) + answerScore };
-  });
-  return scoredCandidates
-    .map(({ candidate, answerScore, totalScore }) => {
-      const higherCandidates = scoredCandidates.filter(
-        (other) =>
-          other.totalScore > totalScore ||
-          (other.totalScore === totalScore && other.answerScore > answerScore),
-      );
-      return { rank: higherCandidates.length + 1, ...candidate };
-    })
-    .sort((first, second) => first.rank - second.rank);
+  const scoredCandidates = candidates
+    .map((candidate) => ({ candidate, score: scoreSignals(candidate) + scoreAnswers(candidate, systemType) }))
+    .sort((first, second) => second.score - first.score);
+  return scoredCandidates.map(({ candidate, score }) => ({
+    rank: scoredCandidates.findIndex((other) => other.score === score) + 1,
+    ...candidate,
+  }));
 }
 
 function classifySignals(signals: Signals, bands: NormalBands): SignalEvidence[] {
@@ -93,60 +80,6 @@ function classifySignals(signals: Signals, bands: NormalBands): SignalEvidence[]
     const band = bands[signal];
     return valueK === null || !band ? [] : [{ code: `${signal}_${classifyLevel(valueK, band)}`, valueK }];
   });
-}
-
-/**
- * A fault is a candidate when the signals suggest it or an answer supports it. An opposing answer lowers its
- * rank but never removes it, because no quick check excludes a fault and the abnormal signals remain.
- */
-function findCandidate(
-  rule: FaultRule,
-  signalEvidence: readonly SignalEvidence[],
-  system: SystemKind,
-  checkAnswers: CheckAnswers,
-): FaultCandidate | undefined {
-  const checks = getFaultChecks(rule.faultCode, system);
-  const supportingAnswers = selectAnswers(checks, checkAnswers, 'yes');
-  const candidate: FaultCandidate = {
-    faultCode: rule.faultCode,
-    forEvidence: [...selectSignals(rule.supporting, signalEvidence), ...supportingAnswers],
-    againstEvidence: [
-      ...selectSignals(rule.opposing, signalEvidence),
-      ...selectAnswers(checks, checkAnswers, 'no'),
-    ],
-    checks,
-  };
-  const isSuggestedBySignals = hasRequiredState(rule, signalEvidence) && scoreSignals(candidate) > 0;
-  return isSuggestedBySignals || supportingAnswers.length > 0 ? candidate : undefined;
-}
-
-function hasRequiredState(rule: FaultRule, signalEvidence: readonly SignalEvidence[]): boolean {
-  const isSubcoolingScored = signalEvidence.some(({ code }) => code.startsWith('subcooling'));
-  const requiredStates = isSubcoolingScored
-    ? rule.required
-    : (rule.requiredWithoutSubcooling ?? rule.required);
-  return signalEvidence.some(({ code }) => requiredStates.includes(code));
-}
-
-/** Keeps the order of `states`, which lists the most telling evidence first. */
-function selectSignals(
-  states: readonly SignalState[],
-  signalEvidence: readonly SignalEvidence[],
-): SignalEvidence[] {
-  return states
-    .map((state) => signalEvidence.find(({ code }) => code === state))
-    .filter((evidence) => evidence !== undefined);
-}
-
-function selectAnswers(
-  checks: readonly CheckCode[],
-  checkAnswers: CheckAnswers,
-  answer: CheckAnswer,
-): AnswerEvidence[] {
-  return checks
-    .filter(isAnswerableCheck)
-    .filter((code) => checkAnswers[code] === answer)
-    .map((code) => ({ code, answer }));
 }
 
 function getDiagnosisStatus(
