@@ -1,6 +1,6 @@
 import { dequal } from 'dequal';
-import { describeIssues } from '../api/describeIssues';
-import { pushItemSchema, pushRecordSchema, type PushRecord, type PushRequest, type PushResult } from './push';
+import type { ParsedItem } from './parseItems';
+import { pushRecordSchema, type PushRecord, type PushResult } from './push';
 import type { ItemLogEntry, PushContext, StoredRecord } from './pushContext';
 import { getRecordKey } from './references';
 import { rejectItem, resolveItem } from './resolveItem';
@@ -20,7 +20,7 @@ export interface PushPlan {
 }
 
 /** Resolves `items` in order, each against the state that the items before it leave. It does no I/O. */
-export function planPush(items: PushRequest['items'], context: PlanContext): PushPlan {
+export function planPush(items: ParsedItem[], context: PlanContext): PushPlan {
   const writes = new Map<string, StoredRecord>();
   const logEntries = new Map<string, ItemLogEntry>();
   const batchContext: PushContext = {
@@ -29,16 +29,14 @@ export function planPush(items: PushRequest['items'], context: PlanContext): Pus
     hasRecord: (reference) => writes.has(getRecordKey(reference)) || context.hasRecord(reference),
   };
 
-  const results = items.map((input): PushResult => {
-    const { id: itemId, payload = null } = input;
-    const { data: item, error } = pushItemSchema.safeParse(input);
+  const results = items.map(({ itemId, payload, item, errorMessage }): PushResult => {
     const payloadHash = context.hashPayload(payload);
 
     let entry = logEntries.get(itemId) ?? context.findLogEntry(itemId);
     if (!entry) {
-      const { result, write, overwrittenRecord } = item
-        ? resolveItem(item, batchContext)
-        : rejectItem('invalid', describeIssues(error));
+      const { result, write, overwrittenRecord } = errorMessage === undefined
+ ? resolveItem(item, batchContext)
+        : rejectItem('invalid', errorMessage);
       if (write) {
         const record = { ...write.record, version: context.allocateVersion() };
         writes.set(getRecordKey({ entity: write.entity, id: record.id }), { ...write, record });

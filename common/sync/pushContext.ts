@@ -27,12 +27,15 @@ export interface ItemLogEntry {
   losingPayload: unknown;
 }
 
-/** The sender of a push and the company's data that the push can read. */
-export interface PushContext {
+export interface PushSender {
   member: Pick<CurrentMember, 'userId' | 'companyId' | 'role'>;
   installationId: string;
   sentAt: string;
   receivedAt: Date;
+}
+
+/** The sender of a push and the company's data that the push can read. */
+export interface PushContext extends PushSender {
   findRecord: (reference: RecordReference) => StoredRecord | undefined;
   hasRecord: (reference: RecordReference) => boolean;
 }

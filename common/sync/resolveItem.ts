@@ -47,7 +47,7 @@ export function resolveItem(item: PushItem, context: PushContext): Resolution {
   if (!parsed.success) {
     return rejectItem('invalid', describeIssues(parsed.error));
   }
-  const missing = listReferences(parsed.data).find((reference) => !context.hasRecord(reference));
+  const missing = listReferences(item.payload).find((reference) => !context.hasRecord(reference));
   if (missing) {
     return rejectItem(
       'missing_parent',

@@ -1,0 +1,47 @@
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import { fastify, type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { enforceRouteAccess } from './auth/access';
+import { authRoutes } from './auth/routes';
+import type { ServerDependencies } from './dependencies';
+import { healthRoutes } from './health/routes';
+import { handleError, handleNotFound } from './http/errorHandler';
+import { registerOpenApi } from './http/openApi';
+import type { RoutesPlugin } from './http/routesPlugin';
+import { syncRoutes } from './sync/routes';
+
+const FEATURE_ROUTES: RoutesPlugin[] = [healthRoutes, authRoutes, syncRoutes];
+
+/** A route that needs more sets its own `bodyLimit`. */
+const DEFAULT_BODY_LIMIT_BYTES = 64 * 1024;
+
+/** The time allowed to receive a whole request, sized for a full batch on a weak cellular link. */
+const REQUEST_TIMEOUT_MS = 5 * 60_000;
+
+export function buildServer(dependencies: ServerDependencies): FastifyInstance {
+  const { config, logger, database } = dependencies;
+  const server = fastify({
+    loggerInstance: logger,
+    trustProxy: config.TRUSTED_PROXIES,
+    bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: handleError,
+  });
+  server.setValidatorCompiler(validatorCompiler);
+  server.setSerializerCompiler(serializerCompiler);
+  server.setErrorHandler(handleError);
+  server.setNotFoundHandler(handleNotFound);
+
+  server.register(helmet);
+  server.register(cors, { origin: config.CORS_ORIGINS, methods: ['GET', 'POST', 'PUT', 'DELETE'] });
+  registerOpenApi(server);
+
+  server.register(async (api) => {
+    enforceRouteAccess(api, database);
+    for (const routes of FEATURE_ROUTES) {
+      await api.register(routes, dependencies);
+    }
+  });
+  return server;
+}

@@ -1,0 +1,28 @@
+import { randomUUID } from 'node:crypto';
+import { runTransaction, type Database } from '../database/database';
+import { createInsertFields } from '../sync/companyLock';
+import { companyCounters } from '../sync/tables';
+import { companies } from './tables';
+
+/** The `createdBy` or `deletedBy` of a change that no member made. */
+export const OPERATOR_ID = 'operator';
+
+const FIRST_VERSION = 1;
+
+/** Returns the company id. */
+export async function createCompany(database: Database, name: string): Promise<string> {
+  const companyId = randomUUID();
+  const fields = createInsertFields(
+    { companyId, allocateVersion: () => FIRST_VERSION },
+    { id: companyId, createdBy: OPERATOR_ID },
+  );
+  await runTransaction(database, async (transaction) => {
+    await transaction.insert(companies).values({ ...fields, name });
+    await transaction.insert(companyCounters).values({ companyId, version: FIRST_VERSION });
+  });
+  return companyId;
+}
+
+export function listCompanies(database: Database): Promise<{ id: string; name: string }[]> {
+  return database.select({ id: companies.id, name: companies.name }).from(companies).orderBy(companies.name);
+}

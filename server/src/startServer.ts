@@ -1,0 +1,25 @@
+import type { FastifyInstance } from 'fastify';
+import { buildServer } from './buildServer';
+import { migrateDatabase } from './database/migrate';
+import type { ServerDependencies } from './dependencies';
+import { startWorker } from './tasks/worker';
+
+/** Migrates, starts the task worker and listens. `close()` waits for running requests and tasks. */
+export async function startServer(dependencies: ServerDependencies): Promise<FastifyInstance> {
+  const { config, database, logger } = dependencies;
+  await migrateDatabase(config.DATABASE_URL, logger);
+
+  const worker = await startWorker(dependencies);
+  const server = buildServer(dependencies);
+  server.addHook('onClose', async () => {
+    await worker.stop();
+    await database.$client.end();
+  });
+  try {
+    await server.listen({ host: config.HOST, port: config.PORT });
+  } catch (error) {
+    await server.close();
+    throw error;
+  }
+  return server;
+}

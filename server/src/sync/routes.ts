@@ -1,0 +1,45 @@
+import { MAX_PUSH_BODY_BYTES } from '../../../common/sync/limits';
+import { pullQuerySchema, pullResponseSchema } from '../../../common/sync/pull';
+import { pushRequestSchema, pushResponseSchema } from '../../../common/sync/push';
+import { getCaller } from '../auth/access';
+import type { RoutesPlugin } from '../http/routesPlugin';
+import { pullChanges } from './pull';
+import { pushItems } from './push';
+import type { FastifyReply } from 'fastify';
+
+export const syncRoutes: RoutesPlugin = (server, { database }, done) => {
+  server.post(
+    '/sync/push',
+    {
+      config: { access: 'active_seat' },
+      bodyLimit: MAX_PUSH_BODY_BYTES,
+      schema: {
+        summary: 'Apply Outbox items and return an outcome for each',
+        body: pushRequestSchema,
+        response: { 200: pushResponseSchema },
+      },
+    },
+    (request, reply) => {
+      // The upload time of a large batch must not count as clock skew.
+      const receivedAt = new Date(Date.now() - reply.elapsedTime);
+      return pushItems(database, getCaller(request), request.body, receivedAt);
+    },
+  );
+
+  server.get(
+    '/sync/pull',
+    {
+      config: { access: 'active_seat' },
+      schema: {
+        summary: "List the company's records that changed after a cursor",
+        querystring: pullQuerySchema,
+        response: { 200: pullResponseSchema },
+      },
+    },
+    async (request, reply: FastifyReply) => {
+      const json = await pullChanges(database, getCaller(request).companyId, request.query.since ?? null);
+      return reply.type('application/json').send(json);
+    },
+  );
+  done();
+};
