@@ -9,6 +9,7 @@ import { healthRoutes } from './health/routes';
 import { handleError, handleNotFound } from './http/errorHandler';
 import { registerOpenApi } from './http/openApi';
 import type { RoutesPlugin } from './http/routesPlugin';
+import { registerRequestRateLimit } from './rateLimits/requestRateLimit';
 import { syncRoutes } from './sync/routes';
 
 const FEATURE_ROUTES: RoutesPlugin[] = [healthRoutes, authRoutes, syncRoutes];
@@ -35,6 +36,7 @@ export function buildServer(dependencies: ServerDependencies): FastifyInstance {
 
   server.register(helmet);
   server.register(cors, { origin: config.CORS_ORIGINS, methods: ['GET', 'POST', 'PUT', 'DELETE'] });
+  registerRequestRateLimit(server);
   registerOpenApi(server);
 
   server.register(async (api) => {

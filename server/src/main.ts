@@ -1,11 +1,13 @@
+import { buildServer } from './buildServer';
 import { parseConfig, serverConfigSchema } from './config';
 import { createDependencies } from './dependencies';
 import { closeOnSignal, reportFatalError } from './processLifecycle';
 import { startServer } from './startServer';
 
 async function main(): Promise<void> {
-  const config = parseConfig(serverConfigSchema, process.env);
-  const server = await startServer(createDependencies(config));
+  const dependencies = createDependencies(parseConfig(serverConfigSchema, process.env));
+  const server = buildServer(dependencies);
+  await startServer(server, dependencies);
   closeOnSignal(() => server.close());
 }
 

@@ -1,16 +1,14 @@
 import type { FastifyInstance } from 'fastify';
-import { buildServer } from './buildServer';
 import { migrateDatabase } from './database/migrate';
 import type { ServerDependencies } from './dependencies';
 import { startWorker } from './tasks/worker';
 
-/** Migrates, starts the task worker and listens. `close()` waits for running requests and tasks. */
-export async function startServer(dependencies: ServerDependencies): Promise<FastifyInstance> {
+/** Migrates, starts the task worker and listens. `server.close()` waits for running requests and tasks. */
+export async function startServer(server: FastifyInstance, dependencies: ServerDependencies): Promise<void> {
   const { config, database, logger } = dependencies;
   await migrateDatabase(config.DATABASE_URL, logger);
 
   const worker = await startWorker(dependencies);
-  const server = buildServer(dependencies);
   server.addHook('onClose', async () => {
     await worker.stop();
     await database.$client.end();
@@ -21,5 +19,4 @@ export async function startServer(dependencies: ServerDependencies): Promise<Fas
     await server.close();
     throw error;
   }
-  return server;
 }

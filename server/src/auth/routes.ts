@@ -7,6 +7,7 @@ import {
 } from '../../../common/api/auth';
 import { removeMember } from '../companies/members';
 import type { RoutesPlugin } from '../http/routesPlugin';
+import { getClientAddress } from '../rateLimits/requestRateLimit';
 import { getBearerToken, getCaller } from './access';
 import { revokeSession } from './sessions';
 import { requestSignInCode, signIn } from './signIn';
@@ -28,7 +29,7 @@ export const authRoutes: RoutesPlugin = (server, dependencies, done) => {
       },
     },
     async (request, reply) => {
-      await requestSignInCode(database, request.body.email, request.ip);
+      await requestSignInCode(database, request.body.email, getClientAddress(request));
       return reply.status(202).send({});
     },
   );
@@ -43,7 +44,7 @@ export const authRoutes: RoutesPlugin = (server, dependencies, done) => {
         response: { 200: verifyResponseSchema },
       },
     },
-    (request) => signIn(dependencies, request.body, request.ip),
+    (request) => signIn(dependencies, request.body, getClientAddress(request)),
   );
 
   server.get(

@@ -39,3 +39,9 @@ export function isUnavailableError(error: unknown): boolean {
     UNAVAILABLE_ERROR_MESSAGE.test(describeError(error))
   );
 }
+
+/** A one-line error for a failed first connection. It omits the credentials in `databaseUrl`. */
+export function createConnectionError(databaseUrl: string, cause: unknown): Error {
+  const address = URL.parse(databaseUrl)?.host || 'DATABASE_URL';
+  return new Error(`Cannot connect to PostgreSQL at ${address} (${describeError(cause)}). Check DATABASE_URL.`);
+}

@@ -1,5 +1,7 @@
 import type { CurrentMember } from '../../../common/api/auth';
 import { formatCursor } from '../../../common/sync/cursor';
+import { SYNC_SCHEMA_VERSION } from '../../../common/sync/limits';
+import { ApiError } from '../http/ApiError';
 import { parseItems, listRequiredRecords, type ParsedItem } from '../../../common/sync/parseItems';
 import { planPush } from '../../../common/sync/planPush';
 import type { PushRequest, PushResponse, PushResult } from '../../../common/sync/push';
@@ -20,7 +22,12 @@ export async function pushItems(
   request: PushRequest,
   receivedAt: Date,
 ): Promise<PushResponse> {
-  const { installationId, sentAt, cursor } = request;
+  const { installationId, sentAt, schemaVersion, cursor } = request;
+  if (schemaVersion > SYNC_SCHEMA_VERSION) {
+    // Accepting the items would drop the fields that this server does not know.
+    const message = `schemaVersion must be at most ${SYNC_SCHEMA_VERSION}, received ${schemaVersion}`;
+    throw new ApiError('unsupported_schema_version', message);
+  }
   const items = parseItems(request.items);
 
   const runPush = (applyItems: typeof applyInBulk): Promise<PushResponse> =>

@@ -1,11 +1,10 @@
 import { MAX_PUSH_BODY_BYTES } from '../../../common/sync/limits';
-import { pullQuerySchema, pullResponseSchema } from '../../../common/sync/pull';
+import { pullQuerySchema, pullResponseSchema, type PullQuery } from '../../../common/sync/pull';
 import { pushRequestSchema, pushResponseSchema } from '../../../common/sync/push';
 import { getCaller } from '../auth/access';
 import type { RoutesPlugin } from '../http/routesPlugin';
 import { pullChanges } from './pull';
 import { pushItems } from './push';
-import type { FastifyReply } from 'fastify';
 
 export const syncRoutes: RoutesPlugin = (server, { database }, done) => {
   server.post(
@@ -26,7 +25,7 @@ export const syncRoutes: RoutesPlugin = (server, { database }, done) => {
     },
   );
 
-  server.get(
+  server.get<{ Querystring: PullQuery; Reply: string }>(
     '/sync/pull',
     {
       config: { access: 'active_seat' },
@@ -36,7 +35,7 @@ export const syncRoutes: RoutesPlugin = (server, { database }, done) => {
         response: { 200: pullResponseSchema },
       },
     },
-    async (request, reply: FastifyReply) => {
+    async (request, reply) => {
       const json = await pullChanges(database, getCaller(request).companyId, request.query.since ?? null);
       return reply.type('application/json').send(json);
     },

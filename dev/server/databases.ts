@@ -1,0 +1,40 @@
+import { userInfo } from 'node:os';
+import { Client, escapeIdentifier, type QueryResult } from 'pg';
+import { createConnectionError } from '../../server/src/database/errors';
+
+const DEFAULT_SERVER_URL = 'postgres://localhost:5432';
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+/** The URL of `databaseName` on the PostgreSQL server at DATABASE_URL or, without it, the local one. */
+export function getDatabaseUrl(databaseName: string): string {
+  const url = new URL(process.env.DATABASE_URL || DEFAULT_SERVER_URL);
+  url.username ||= userInfo().username;
+  url.pathname = databaseName;
+  return url.href;
+}
+
+async function runMaintenanceQuery(text: string, values?: string[]): Promise<QueryResult> {
+  const connectionString = getDatabaseUrl('postgres');
+  const client = new Client({ connectionString, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
+  await client.connect().catch((error: unknown) => {
+    throw createConnectionError(connectionString, error);
+  });
+  try {
+    return await client.query(text, values);
+  } finally {
+    await client.end();
+  }
+}
+
+export async function createDatabaseIfMissing(databaseName: string, templateName = 'template0'): Promise<void> {
+  const { rowCount } = await runMaintenanceQuery('select from pg_database where datname = $1', [databaseName]);
+  if (rowCount === 0) {
+    await runMaintenanceQuery(
+      `create database ${escapeIdentifier(databaseName)} template ${escapeIdentifier(templateName)} encoding 'UTF8'`,
+    );
+  }
+}
+
+export async function dropDatabase(databaseName: string): Promise<void> {
+  await runMaintenanceQuery(`drop database if exists ${escapeIdentifier(databaseName)} with (force)`);
+}

@@ -1,0 +1,20 @@
+import { z } from 'zod';
+
+// The dev app imports this module, so it must not import Node or server code.
+
+export const DEFAULT_API_PORT = 3000;
+
+/** GET returns the emails in the SMTP sink, newest first. */
+export const DEV_EMAILS_PATH = '/dev/emails';
+
+export const receivedEmailSchema = z.object({
+  to: z.string(),
+  subject: z.string(),
+  text: z.string(),
+  html: z.string().nullable(),
+  signInCode: z.string().nullable(),
+  receivedAt: z.string(),
+});
+export type ReceivedEmail = z.infer<typeof receivedEmailSchema>;
+
+export const devEmailsResponseSchema = z.array(receivedEmailSchema);
