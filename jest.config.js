@@ -15,7 +15,14 @@ const unitProject = {
   testMatch: ['<rootDir>/{src,common,scripts,dev}/**/*.test.ts'],
 };
 
+const serverProject = {
+  displayName: 'server',
+  testMatch: ['<rootDir>/{server,tests/integration}/**/*.test.ts'],
+  globalSetup: '<rootDir>/tests/support/server/createTemplateDatabase.ts',
+  globalTeardown: '<rootDir>/tests/support/server/dropTemplateDatabase.ts',
+};
+
 module.exports = {
   testTimeout: 120_000,
-  projects: [unitProject, createPhoneProject('ios'), createPhoneProject('android')],
+  projects: [unitProject, serverProject, createPhoneProject('ios'), createPhoneProject('android')],
 };

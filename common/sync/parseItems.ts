@@ -6,8 +6,7 @@ import { z } from 'zod';
 
 /** An item with an `errorMessage` is rejected as invalid. */
 export type ParsedItem = { itemId: string; payload: unknown } & (
-  | { item: PushItem; errorMessage?: undefined }
-  | { item?: PushItem; errorMessage: string }
+  { item: PushItem; errorMessage?: undefined } | { item?: PushItem; errorMessage: string }
 );
 
 const compiledItemSchema = z.compile(pushItemSchema);

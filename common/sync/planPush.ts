@@ -34,9 +34,8 @@ export function planPush(items: ParsedItem[], context: PlanContext): PushPlan {
 
     let entry = logEntries.get(itemId) ?? context.findLogEntry(itemId);
     if (!entry) {
-      const { result, write, overwrittenRecord } = errorMessage === undefined
- ? resolveItem(item, batchContext)
-        : rejectItem('invalid', errorMessage);
+      const { result, write, overwrittenRecord } =
+        errorMessage === undefined ? resolveItem(item, batchContext) : rejectItem('invalid', errorMessage);
       if (write) {
         const record = { ...write.record, version: context.allocateVersion() };
         writes.set(getRecordKey({ entity: write.entity, id: record.id }), { ...write, record });

@@ -68,7 +68,12 @@ export class FakeSyncServer {
   addMember({ companyName = 'Test Heating & Air', ...fields }: MemberFields = {}): VerifyResponse {
     const store = this.storesByCompanyName.get(companyName) ?? this.createCompany(companyName);
     const userId = randomUUID();
-    const defaults = { email: `${userId}@shop.example`, name: 'Sam Rivera', role: 'tech', seatActive: true } as const;
+    const defaults = {
+      email: `${userId}@shop.example`,
+      name: 'Sam Rivera',
+      role: 'tech',
+      seatActive: true,
+    } as const;
     const member = { ...defaults, ...fields, userId, companyId: store.companyId, companyName };
     const token = randomUUID();
     this.saveSession(token, { member, store, hasEnded: false });
@@ -106,7 +111,13 @@ export class FakeSyncServer {
 
   private saveSession(token: string, session: FakeSession): void {
     const { userId, name, role, seatActive } = session.member;
-    session.store.saveServerRecord('member', { id: userId, name, role, seatActive, deleted: session.hasEnded });
+    session.store.saveServerRecord('member', {
+      id: userId,
+      name,
+      role,
+      seatActive,
+      deleted: session.hasEnded,
+    });
     this.sessionsByToken.set(token, session);
   }
 

@@ -1,7 +1,11 @@
 import type { Environment } from '../../server/src/config';
 
 /** The server's required variables, for development and tests. */
-export function createLocalEnvironment(options: { databaseUrl: string; smtpUrl: string; port: number }): Environment {
+export function createLocalEnvironment(options: {
+  databaseUrl: string;
+  smtpUrl: string;
+  port: number;
+}): Environment {
   return {
     DATABASE_URL: options.databaseUrl,
     SMTP_URL: options.smtpUrl,

@@ -26,8 +26,13 @@ async function runMaintenanceQuery(text: string, values?: string[]): Promise<Que
   }
 }
 
-export async function createDatabaseIfMissing(databaseName: string, templateName = 'template0'): Promise<void> {
-  const { rowCount } = await runMaintenanceQuery('select from pg_database where datname = $1', [databaseName]);
+export async function createDatabaseIfMissing(
+  databaseName: string,
+  templateName = 'template0',
+): Promise<void> {
+  const { rowCount } = await runMaintenanceQuery('select from pg_database where datname = $1', [
+    databaseName,
+  ]);
   if (rowCount === 0) {
     await runMaintenanceQuery(
       `create database ${escapeIdentifier(databaseName)} template ${escapeIdentifier(templateName)} encoding 'UTF8'`,

@@ -31,7 +31,10 @@ async function seedTestLogins(database: Database): Promise<void> {
 async function seedSites(lock: CompanyLock): Promise<void> {
   for (const demo of DEMO_SITES) {
     const siteFields = createInsertFields(lock, { id: demo.id, createdBy: OPERATOR_ID });
-    await lock.transaction.insert(sites).values({ ...siteFields, ...demo.site }).onConflictDoNothing();
+    await lock.transaction
+      .insert(sites)
+      .values({ ...siteFields, ...demo.site })
+      .onConflictDoNothing();
     const equipmentFields = createInsertFields(lock, { id: demo.equipmentId, createdBy: OPERATOR_ID });
     await lock.transaction
       .insert(equipment)

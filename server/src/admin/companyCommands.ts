@@ -9,7 +9,11 @@ export function addCompanyCommands(program: Command, runAction: RunAction): void
   program
     .command('create-company')
     .description('create a company')
-    .argument('<name>', 'the name that its crew and customers see', createArgumentParser(companySchema.shape.name))
+    .argument(
+      '<name>',
+      'the name that its crew and customers see',
+      createArgumentParser(companySchema.shape.name),
+    )
     .action((name: string) =>
       runAction(async (database) => `Created ${name} with the id ${await createCompany(database, name)}`),
     );

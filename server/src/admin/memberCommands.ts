@@ -39,8 +39,16 @@ export function addMemberCommands(program: Command, runAction: RunAction): void 
     .action((nameOrId: string) =>
       runAction(async (database) => {
         const company = await resolveCompany(database, nameOrId);
-        const crew = await listMemberships(database, and(eq(members.companyId, company.id), not(members.deleted)));
-        const rows = crew.map(({ email, name, role, seatActive }) => [email, name, role, formatSeat(seatActive)]);
+        const crew = await listMemberships(
+          database,
+          and(eq(members.companyId, company.id), not(members.deleted)),
+        );
+        const rows = crew.map(({ email, name, role, seatActive }) => [
+          email,
+          name,
+          role,
+          formatSeat(seatActive),
+        ]);
         return rows.length > 0
           ? formatTable(['EMAIL', 'NAME', 'ROLE', 'SEAT'], rows.sort())
           : `${company.name} has no members. Run add-member.`;
@@ -78,7 +86,9 @@ export function addMemberCommands(program: Command, runAction: RunAction): void 
     .addArgument(new Argument('<state>', 'an inactive seat pauses sync').choices(['active', 'inactive']))
     .action((email: string, state: string) =>
       runAction(async (database) => {
-        await updateMember(database, await resolveMember(database, email), { seatActive: state === 'active' });
+        await updateMember(database, await resolveMember(database, email), {
+          seatActive: state === 'active',
+        });
         return `The seat of ${email} is now ${state}.`;
       }),
     );

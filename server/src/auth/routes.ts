@@ -74,7 +74,8 @@ export const authRoutes: RoutesPlugin = (server, dependencies, done) => {
       config: { access: 'member' },
       schema: {
         summary: 'Leave the company',
-        description: "The company keeps the caller's records. Each of the caller's tokens then gets membership_ended.",
+        description:
+          "The company keeps the caller's records. Each of the caller's tokens then gets membership_ended.",
         response: { 200: emptyResponseSchema },
       },
     },

@@ -15,12 +15,17 @@ function hashToken(token: string): string {
 /** Returns the bearer token. Only its hash is stored. */
 export async function createSession(queryable: Queryable, { userId, companyId }: MemberKey): Promise<string> {
   const token = randomBytes(TOKEN_BYTES).toString('base64url');
-  await queryable.insert(sessions).values({ tokenHash: hashToken(token), userId, companyId, expiresAt: IDLE_EXPIRY });
+  await queryable
+    .insert(sessions)
+    .values({ tokenHash: hashToken(token), userId, companyId, expiresAt: IDLE_EXPIRY });
   return token;
 }
 
 /** Returns the present state of the token's membership, or undefined if the token is unknown or expired. */
-export async function authenticateToken(queryable: Queryable, token: string): Promise<Membership | undefined> {
+export async function authenticateToken(
+  queryable: Queryable,
+  token: string,
+): Promise<Membership | undefined> {
   const isSession = eq(sessions.tokenHash, hashToken(token));
   const [session] = await queryable
     .select({

@@ -1,6 +1,10 @@
 import { createHmac, randomInt } from 'node:crypto';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
-import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES, type VerifyRequest } from '../../../common/api/auth';
+import {
+  SIGN_IN_CODE_LENGTH,
+  SIGN_IN_CODE_LIFETIME_MINUTES,
+  type VerifyRequest,
+} from '../../../common/api/auth';
 import type { ServerDependencies } from '../dependencies';
 import { signInCodes } from './tables';
 
@@ -12,7 +16,10 @@ function calculateCodeHmac(secret: string, { email, code }: VerifyRequest): stri
 }
 
 /** Returns a new code, which replaces the user's previous one. */
-export async function createSignInCode({ database, config }: ServerDependencies, email: string): Promise<string> {
+export async function createSignInCode(
+  { database, config }: ServerDependencies,
+  email: string,
+): Promise<string> {
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
   const values = {
     codeHmac: calculateCodeHmac(config.SIGN_IN_CODE_SECRET, { email, code }),
@@ -36,7 +43,11 @@ export async function redeemSignInCode(
     .update(signInCodes)
     .set({ attemptCount: sql`${signInCodes.attemptCount} + 1` })
     .where(
-      and(isUserCode, lt(signInCodes.attemptCount, MAX_ATTEMPTS_PER_CODE), gt(signInCodes.expiresAt, sql`now()`)),
+      and(
+        isUserCode,
+        lt(signInCodes.attemptCount, MAX_ATTEMPTS_PER_CODE),
+        gt(signInCodes.expiresAt, sql`now()`),
+      ),
     );
   if (attempt.rowCount === 0) {
     return false;

@@ -15,7 +15,10 @@ export interface NewMember extends RecordContent<Member> {
 }
 
 /** Adds a new or previously removed member. A user belongs to one company at a time. */
-export function addMember(database: Database, { companyId, email, ...content }: NewMember): Promise<MemberKey> {
+export function addMember(
+  database: Database,
+  { companyId, email, ...content }: NewMember,
+): Promise<MemberKey> {
   return withCompanyLock(database, companyId, async (lock) => {
     const { transaction } = lock;
     const previous = await findMembershipByEmail(transaction, email);
@@ -41,7 +44,9 @@ export function addMember(database: Database, { companyId, email, ...content }: 
 export async function updateMember(
   database: Database,
   member: MemberKey,
-  changes: Partial<Pick<typeof members.$inferInsert, 'name' | 'role' | 'seatActive' | 'deleted' | 'deletedBy'>>,
+  changes: Partial<
+    Pick<typeof members.$inferInsert, 'name' | 'role' | 'seatActive' | 'deleted' | 'deletedBy'>
+  >,
 ): Promise<void> {
   await withCompanyLock(database, member.companyId, (lock) =>
     lock.transaction

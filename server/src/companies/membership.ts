@@ -38,7 +38,10 @@ export function listMemberships(queryable: Queryable, condition: SQL | undefined
 }
 
 /** Returns the user's current membership or, without one, the membership that ended last. */
-export async function findMembershipByEmail(queryable: Queryable, email: string): Promise<Membership | undefined> {
+export async function findMembershipByEmail(
+  queryable: Queryable,
+  email: string,
+): Promise<Membership | undefined> {
   const [membership] = await listMemberships(queryable, eq(users.email, email));
   return membership;
 }

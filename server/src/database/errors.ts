@@ -43,5 +43,7 @@ export function isUnavailableError(error: unknown): boolean {
 /** A one-line error for a failed first connection. It omits the credentials in `databaseUrl`. */
 export function createConnectionError(databaseUrl: string, cause: unknown): Error {
   const address = URL.parse(databaseUrl)?.host || 'DATABASE_URL';
-  return new Error(`Cannot connect to PostgreSQL at ${address} (${describeError(cause)}). Check DATABASE_URL.`);
+  return new Error(
+    `Cannot connect to PostgreSQL at ${address} (${describeError(cause)}). Check DATABASE_URL.`,
+  );
 }

@@ -14,8 +14,8 @@ export async function migrateDatabase(databaseUrl: string, logger: Logger): Prom
   // This pool has no statement or lock timeout, and closing it releases the advisory lock.
   const pool = createPool({ connectionString: databaseUrl }, logger);
   const client = await pool.connect().catch((error: unknown) => {
- throw createConnectionError(databaseUrl, error);
-});
+    throw createConnectionError(databaseUrl, error);
+  });
   try {
     await client.query("select pg_advisory_lock(hashtext('sightglass_migrations'))");
     await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIRECTORY });

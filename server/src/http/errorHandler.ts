@@ -13,7 +13,10 @@ function createErrorBody(error: FastifyError, request: FastifyRequest): ErrorBod
     return { code: 'invalid_request', message: `${field}: ${issue.message}` };
   }
   if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
-    return { code: 'payload_too_large', message: `body: the limit is ${request.routeOptions.bodyLimit} bytes` };
+    return {
+      code: 'payload_too_large',
+      message: `body: the limit is ${request.routeOptions.bodyLimit} bytes`,
+    };
   }
   if (error.statusCode === 413) {
     return { code: 'payload_too_large', message: error.message };

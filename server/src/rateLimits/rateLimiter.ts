@@ -28,7 +28,12 @@ export async function consumeRateLimit(queryable: Queryable, limit: RateLimit, k
   const isExpired = sql`${counters.expiresAt} <= now()`;
   const [counter] = await queryable
     .insert(counters)
-    .values({ limitName: name, key, count: 1, expiresAt: sql`now() + make_interval(secs => ${windowSeconds})` })
+    .values({
+      limitName: name,
+      key,
+      count: 1,
+      expiresAt: sql`now() + make_interval(secs => ${windowSeconds})`,
+    })
     .onConflictDoUpdate({
       target: [counters.limitName, counters.key],
       set: {

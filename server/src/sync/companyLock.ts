@@ -46,7 +46,15 @@ export function createInsertFields(
 ): RecordFields & { companyId: string } {
   const now = new Date().toISOString();
   const version = lock.allocateVersion();
-  return { id, companyId: lock.companyId, version, createdAt: now, createdBy, updatedAt: now, deleted: false };
+  return {
+    id,
+    companyId: lock.companyId,
+    version,
+    createdAt: now,
+    createdBy,
+    updatedAt: now,
+    deleted: false,
+  };
 }
 
 /** The columns to set when the server updates one row. */

@@ -17,7 +17,9 @@ export async function findLogEntries(
   const entries = await transaction
     .select()
     .from(pushedItems)
-    .where(and(eq(pushedItems.companyId, companyId), sql`${pushedItems.itemId} = any(${sql.param(itemIds)})`));
+    .where(
+      and(eq(pushedItems.companyId, companyId), sql`${pushedItems.itemId} = any(${sql.param(itemIds)})`),
+    );
   return new Map(entries.map((entry) => [entry.itemId, entry]));
 }
 

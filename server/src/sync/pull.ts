@@ -25,8 +25,15 @@ function buildPageQuery(companyId: string, sinceVersion: number): SQL {
 }
 
 /** Returns a PullResponse as JSON text. Records were validated when written, so they are not parsed again. */
-export async function pullChanges(database: Database, companyId: string, since: string | null): Promise<string> {
-  const [counter] = await database.select().from(companyCounters).where(eq(companyCounters.companyId, companyId));
+export async function pullChanges(
+  database: Database,
+  companyId: string,
+  since: string | null,
+): Promise<string> {
+  const [counter] = await database
+    .select()
+    .from(companyCounters)
+    .where(eq(companyCounters.companyId, companyId));
   if (!counter) {
     throw new ApiError('not_found', `No company has the id ${companyId}`);
   }

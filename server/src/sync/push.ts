@@ -48,7 +48,11 @@ export async function pushItems(
 }
 
 /** The statement count does not depend on the item count. */
-async function applyInBulk(lock: CompanyLock, sender: PushSender, items: ParsedItem[]): Promise<PushResult[]> {
+async function applyInBulk(
+  lock: CompanyLock,
+  sender: PushSender,
+  items: ParsedItem[],
+): Promise<PushResult[]> {
   const logEntries = await findLogEntries(
     lock,
     items.map(({ itemId }) => itemId),

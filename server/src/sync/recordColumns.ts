@@ -42,8 +42,5 @@ export function createRecordReference(
   columns: [parentId: AnyPgColumn, companyId: AnyPgColumn],
   parent: RecordColumns,
 ): ForeignKeyBuilder {
-  return foreignKey({    name,
-    columns,
-    foreignColumns: [parent.id, parent.companyId],
-  });
+  return foreignKey({ name, columns, foreignColumns: [parent.id, parent.companyId] });
 }

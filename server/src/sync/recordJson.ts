@@ -10,6 +10,8 @@ function buildFieldValue(column: PgColumn): SQL {
 
 /** An expression that converts a row to the JSON of its record. PostgreSQL copies json columns unparsed. */
 export function buildRecordJson({ fields }: SyncedTable): SQL {
-  const properties = fields.map(({ name, column }) => sql`${buildFieldValue(column)} as ${sql.identifier(name)}`);
+  const properties = fields.map(
+    ({ name, column }) => sql`${buildFieldValue(column)} as ${sql.identifier(name)}`,
+  );
   return sql`(select row_to_json(record) from (select ${sql.join(properties, sql`, `)}) as record)`;
 }

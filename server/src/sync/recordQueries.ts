@@ -27,7 +27,9 @@ export async function findRecords(
   if (tableQueries.length === 0) {
     return new Map();
   }
-  const { rows } = await transaction.execute<Readonly<StoredRecord>>(sql.join(tableQueries, sql` union all `));
+  const { rows } = await transaction.execute<Readonly<StoredRecord>>(
+    sql.join(tableQueries, sql` union all `),
+  );
   return new Map(rows.map((row) => [getRecordKey({ entity: row.entity, id: row.record.id }), row]));
 }
 
@@ -52,7 +54,10 @@ async function upsertRows(
     ...fields.map(({ name, column }) => ({ column, values: records.map((record) => record[name]) })),
     { column: table.installationId, values: writes.map(({ installationId }) => installationId) },
   ];
-  const deletedBy = { column: table.deletedBy, values: records.map(({ deleted }) => (deleted ? userId : null)) };
+  const deletedBy = {
+    column: table.deletedBy,
+    values: records.map(({ deleted }) => (deleted ? userId : null)),
+  };
   const assignments = replacedValues
     .map(({ column }) => sql.identifier(column.name))
     .map((columnName) => sql`${columnName} = excluded.${columnName}`);

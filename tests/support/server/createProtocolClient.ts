@@ -2,9 +2,18 @@ import { randomUUID } from 'node:crypto';
 import type { PushEntity } from '../../../common/records/entities';
 import { SYNC_SCHEMA_VERSION } from '../../../common/sync/limits';
 import { pullResponseSchema, type Change } from '../../../common/sync/pull';
-import { pushResponseSchema, type PushItem, type PushRecord, type PushRequest } from '../../../common/sync/push';
+import {
+  pushResponseSchema,
+  type PushItem,
+  type PushRecord,
+  type PushRequest,
+} from '../../../common/sync/push';
 
-export function buildPushItem(entity: PushEntity, record: PushRecord, overrides: Partial<PushItem> = {}): PushItem {
+export function buildPushItem(
+  entity: PushEntity,
+  record: PushRecord,
+  overrides: Partial<PushItem> = {},
+): PushItem {
   return {
     id: randomUUID(),
     entity,
@@ -60,7 +69,9 @@ export function createProtocolClient({ url, fetch = globalThis.fetch }: Protocol
   }
 
   async function pullPage() {
-    const page = pullResponseSchema.parse(await sendRequest(cursor ? `/sync/pull?since=${cursor}` : '/sync/pull'));
+    const page = pullResponseSchema.parse(
+      await sendRequest(cursor ? `/sync/pull?since=${cursor}` : '/sync/pull'),
+    );
     cursor = page.cursor;
     return page;
   }
@@ -77,7 +88,11 @@ export function createProtocolClient({ url, fetch = globalThis.fetch }: Protocol
   }
 
   /** Pushes `record`, expects it to be applied, and returns it as the server holds it. */
-  async function save<TRecord extends PushRecord>(entity: PushEntity, record: TRecord, overrides?: Partial<PushItem>) {
+  async function save<TRecord extends PushRecord>(
+    entity: PushEntity,
+    record: TRecord,
+    overrides?: Partial<PushItem>,
+  ) {
     const [result] = await push([buildPushItem(entity, record, overrides)]);
     if (result?.outcome !== 'applied') {
       throw new Error(`Expected the outcome applied, received ${JSON.stringify(result)}`);

@@ -33,7 +33,11 @@ export async function startTestServer(environmentOverrides: Environment = {}) {
   const testDatabase = await createTestDatabase();
   const smtpServer = await startFakeSmtpServer();
   const environment = {
-    ...createLocalEnvironment({ databaseUrl: testDatabase.url, smtpUrl: smtpServer.url, port: await findFreePort() }),
+    ...createLocalEnvironment({
+      databaseUrl: testDatabase.url,
+      smtpUrl: smtpServer.url,
+      port: await findFreePort(),
+    }),
     DATABASE_POOL_SIZE: '5',
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
     ...environmentOverrides,

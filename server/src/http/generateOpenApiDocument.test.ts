@@ -1,0 +1,6 @@
+import committedDocument from '../../../docs/openapi.json';
+import { generateOpenApiDocument } from './generateOpenApiDocument';
+
+it('matches docs/openapi.json, which `npm run openapi` updates', async () => {
+  expect(await generateOpenApiDocument()).toEqual(committedDocument);
+});
