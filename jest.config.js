@@ -18,6 +18,8 @@ const unitProject = {
 const serverProject = {
   displayName: 'server',
   testMatch: ['<rootDir>/{server,tests/integration}/**/*.test.ts'],
+  // fastify.inject requires `cookie`, which is published only as an ES module.
+  transformIgnorePatterns: ['/node_modules/(?!cookie/)'],
   globalSetup: '<rootDir>/tests/support/server/createTemplateDatabase.ts',
   globalTeardown: '<rootDir>/tests/support/server/dropTemplateDatabase.ts',
 };
