@@ -52,3 +52,7 @@ export const COMPATIBLE_SLOTS: Record<ChannelKind, readonly Slot[]> = {
 export function getChannelId(probeId: string, channelKey: string): string {
   return `${probeId}/${channelKey}`;
 }
+
+export function getProbeId(channelId: string): string {
+  return channelId.slice(0, channelId.lastIndexOf('/'));
+}

@@ -19,6 +19,7 @@ export type ChannelValues = Record<string, number | null>;
 export interface ProbeUpdate {
   values?: ChannelValues;
   battery?: Battery;
+  rssiDbm?: number | null;
   model?: string;
   /** null: the firmware version could not be read. */
   firmware?: string | null;
