@@ -14,7 +14,9 @@ export async function requestAndroidPermissions(apiLevel: number): Promise<void>
 }
 
 /** Android reports the adapter as powered on even when the app may not scan. Shows no prompt. */
-export async function findAndroidRestriction(apiLevel: number): Promise<'denied' | 'location_off' | undefined> {
+export async function findAndroidRestriction(
+  apiLevel: number,
+): Promise<'denied' | 'location_off' | undefined> {
   const grants = await Promise.all(
     getRequiredPermissions(apiLevel).map((permission) => PermissionsAndroid.check(permission)),
   );

@@ -13,5 +13,7 @@ const ALLOW_LIST: readonly Required<FirmwareIdentity>[] = [
 ];
 
 export function isValidated({ brand, model, firmware }: FirmwareIdentity): boolean {
-  return ALLOW_LIST.some((entry) => entry.brand === brand && entry.model === model && entry.firmware === firmware);
+  return ALLOW_LIST.some(
+    (entry) => entry.brand === brand && entry.model === model && entry.firmware === firmware,
+  );
 }

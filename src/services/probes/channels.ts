@@ -16,7 +16,9 @@ export type ChannelKind = z.infer<typeof channelKindSchema>;
 export const channelSchema = z.object({
   key: z.string().describe('Unique within its probe'),
   kind: channelKindSchema,
-  hardwareSlot: slotSchema.optional().describe('The slot that a manifold port or a red/blue switch indicates'),
+  hardwareSlot: slotSchema
+    .optional()
+    .describe('The slot that a manifold port or a red/blue switch indicates'),
 });
 export type Channel = z.infer<typeof channelSchema>;
 

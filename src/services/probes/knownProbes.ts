@@ -20,6 +20,6 @@ export const knownProbeSchema = z.object({
 export type KnownProbe = z.infer<typeof knownProbeSchema>;
 
 export interface KnownProbeStorage {
-  loadProbes: () => KnownProbe[];
-  saveProbes: (probes: KnownProbe[]) => void;
+  read: () => Promise<KnownProbe[] | undefined>;
+  write: (probes: KnownProbe[]) => Promise<void>;
 }

@@ -1,7 +1,7 @@
 import type { Advertisement, BluetoothTransport } from '../device/bluetoothTransport';
 import { detectProbe, type ProbeDetection } from './drivers/probeDrivers';
-import { getDefaultProbeName } from './probeNames';
 import { openProbeLink, type ProbeLink } from './probeLink';
+import { getDefaultProbeName } from './probeNames';
 import { putProbe, removeProbe, updateProbe, type Probe, type ProbeStore } from './probeStore';
 import { createSharedScanner } from './sharedScanner';
 import { createUpdateRecorder, getSignalStrength } from './updateRecorder';
@@ -64,12 +64,23 @@ export function createLinkPool(transport: BluetoothTransport, store: ProbeStore)
 
   function addNearbyProbe({ probeId, driver, description }: ProbeDetection): void {
     const { probes } = store.getState();
-    if (probes[probeId] || incompatibleProbeIds.has(probeId) || Object.keys(probes).length >= MAX_PROBE_COUNT) {
+    if (
+      probes[probeId] ||
+      incompatibleProbeIds.has(probeId) ||
+      Object.keys(probes).length >= MAX_PROBE_COUNT
+    ) {
       return;
     }
     const identity = { ...description, id: probeId, brand: driver.brand };
     const name = getDefaultProbeName(identity);
-    putProbe(store, { ...identity, name, isNameEdited: false, lastSlots: {}, isKnown: false, linkState: 'idle' });
+    putProbe(store, {
+      ...identity,
+      name,
+      isNameEdited: false,
+      lastSlots: {},
+      isKnown: false,
+      linkState: 'idle',
+    });
   }
 
   function canLink(probe: Probe, { driver }: ProbeDetection): boolean {

@@ -24,7 +24,12 @@ export interface ProbeLink {
 }
 
 /** The link state machine of one probe, broadcast or connected. */
-export function openProbeLink({ transport, onStateChange, onUpdate, onIncompatible }: ProbeLinkOptions): ProbeLink {
+export function openProbeLink({
+  transport,
+  onStateChange,
+  onUpdate,
+  onIncompatible,
+}: ProbeLinkOptions): ProbeLink {
   const timer = createTimer();
   let state: LinkState = 'idle';
   let lastDetection: ProbeDetection | undefined;

@@ -46,13 +46,8 @@ export interface ProbeChannel {
   channel: Channel;
 }
 
-export function createProbeStore(knownProbes: readonly KnownProbe[]): ProbeStore {
-  const probes = knownProbes.map((probe): Probe => ({ ...probe, isKnown: true, linkState: 'idle' }));
-  return createStore<ProbeState>(() => ({
-    bluetoothStatus: 'unknown',
-    probes: Object.fromEntries(probes.map((probe) => [probe.id, probe])),
-    readings: {},
-  }));
+export function createProbeStore(): ProbeStore {
+  return createStore<ProbeState>(() => ({ bluetoothStatus: 'unknown', probes: {}, readings: {} }));
 }
 
 export function putProbe(store: ProbeStore, probe: Probe): void {
@@ -75,10 +70,19 @@ export function removeProbe(store: ProbeStore, probeId: string): void {
 }
 
 export function listProbeChannels(probe: Probe): ProbeChannel[] {
-  return probe.channels.map((channel) => ({ channelId: getChannelId(probe.id, channel.key), probe, channel }));
+  return probe.channels.map((channel) => ({
+    channelId: getChannelId(probe.id, channel.key),
+    probe,
+    channel,
+  }));
 }
 
-/** A string from the air must not make the reading set that contains it invalid. */
+export function findProbeChannel(probes: ProbeState['probes'], channelId: string): ProbeChannel | undefined {
+  const probe = probes[getProbeId(channelId)];
+  return probe && listProbeChannels(probe).find((candidate) => candidate.channelId === channelId);
+}
+
+/** A string that a probe reports must not make the reading set that contains it invalid. */
 function sanitizeIdentityText(text: string): string {
   return sanitizeText(text.slice(0, MAX_NAME_LENGTH));
 }

@@ -33,17 +33,28 @@ const MIN_PRESSURE_DIFFERENCE_KPA = 150;
 const MIN_LINE_DIFFERENCE_K = 3;
 
 /** Rough values of a residential R-410A system, in kPa gauge and °C. They only order the last-resort proposals. */
-const TYPICAL_LINE_VALUES = { suction_pressure: 700, liquid_pressure: 2200, suction_line: 10, liquid_line: 36 };
+const TYPICAL_LINE_VALUES = {
+  suction_pressure: 700,
+  liquid_pressure: 2200,
+  suction_line: 10,
+  liquid_line: 36,
+};
 const TYPICAL_VALUES: Record<OperatingMode, Partial<Record<Slot, number>>> = {
   cooling: { ...TYPICAL_LINE_VALUES, return_dry_bulb: 24, supply_dry_bulb: 13, outdoor_dry_bulb: 32 },
   heating: { ...TYPICAL_LINE_VALUES, return_dry_bulb: 20, supply_dry_bulb: 35, outdoor_dry_bulb: 5 },
 };
 
-function createComparisonRule(kind: ChannelKind, [lowSlot, highSlot]: [Slot, Slot], minDifference: number): SuggestionRule {
+function createComparisonRule(
+  kind: ChannelKind,
+  [lowSlot, highSlot]: [Slot, Slot],
+  minDifference: number,
+): SuggestionRule {
   return ({ candidates }) => {
     const ranked = candidates
       .flatMap((candidate) =>
-        candidate.kind === kind && candidate.valueSI !== undefined ? { candidate, valueSI: candidate.valueSI } : [],
+        candidate.kind === kind && candidate.valueSI !== undefined
+          ? { candidate, valueSI: candidate.valueSI }
+          : [],
       )
       .sort((a, b) => a.valueSI - b.valueSI);
     const [lowest, highest] = [ranked.at(0), ranked.at(-1)];
@@ -58,7 +69,9 @@ function createComparisonRule(kind: ChannelKind, [lowSlot, highSlot]: [Slot, Slo
 }
 
 function getDistanceFromTypical({ valueSI }: SuggestionCandidate, typicalValue: number | undefined): number {
-  return valueSI === undefined || typicalValue === undefined ? Number.MAX_VALUE : Math.abs(valueSI - typicalValue);
+  return valueSI === undefined || typicalValue === undefined
+    ? Number.MAX_VALUE
+    : Math.abs(valueSI - typicalValue);
 }
 
 /**
@@ -70,14 +83,21 @@ const proposeByTypicalValue: SuggestionRule = ({ candidates, mode }) =>
     .filter(({ kind, hardwareSlot }) => kind !== 'humidity' && !hardwareSlot)
     .flatMap((candidate) => {
       const proposals = COMPATIBLE_SLOTS[candidate.kind]
-        .map((slot) => ({ candidate, slot, distance: getDistanceFromTypical(candidate, TYPICAL_VALUES[mode][slot]) }))
+        .map((slot) => ({
+          candidate,
+          slot,
+          distance: getDistanceFromTypical(candidate, TYPICAL_VALUES[mode][slot]),
+        }))
         .sort((a, b) => a.distance - b.distance);
       return candidate.valueSI === undefined ? proposals : proposals.slice(0, 1);
     })
     .sort((a, b) => a.distance - b.distance);
 
 /** Relative humidity is meaningful only with the dry bulb of the same air. */
-const proposeReturnHumidity: SuggestionRule = ({ candidates, assignments: { return_dry_bulb: returnChannelId } }) =>
+const proposeReturnHumidity: SuggestionRule = ({
+  candidates,
+  assignments: { return_dry_bulb: returnChannelId },
+}) =>
   candidates
     .filter(({ channelId }) => returnChannelId && getProbeId(channelId) === getProbeId(returnChannelId))
     .map((candidate) => ({ candidate, slot: 'return_rh' }));
@@ -89,7 +109,8 @@ const proposeReturnHumidity: SuggestionRule = ({ candidates, assignments: { retu
 const RULES: readonly SuggestionRule[] = [
   ({ candidates }) => candidates.map((candidate) => ({ candidate, slot: candidate.hardwareSlot })),
   createComparisonRule('pressure', ['suction_pressure', 'liquid_pressure'], MIN_PRESSURE_DIFFERENCE_KPA),
-  ({ candidates }) => candidates.map((candidate) => ({ candidate, slot: candidate.hardwareSlot ?? candidate.lastSlot })),
+  ({ candidates }) =>
+    candidates.map((candidate) => ({ candidate, slot: candidate.hardwareSlot ?? candidate.lastSlot })),
   createComparisonRule('pipe_temperature', ['suction_line', 'liquid_line'], MIN_LINE_DIFFERENCE_K),
   createComparisonRule('thermocouple', ['suction_line', 'liquid_line'], MIN_LINE_DIFFERENCE_K),
   proposeByTypicalValue,

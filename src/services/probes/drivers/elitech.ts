@@ -74,7 +74,10 @@ async function startStream({ advertisement, connection, signal, emitUpdate }: St
       const liveData = functionCode === ELITECH_FUNCTIONS.liveData && decodeElitechLiveData(payload);
       if (liveData) {
         hasReported = true;
-        emitUpdate({ values: { vacuum: liveData.vacuumMicrons }, battery: { percent: liveData.batteryPercent } });
+        emitUpdate({
+          values: { vacuum: liveData.vacuumMicrons },
+          battery: { percent: liveData.batteryPercent },
+        });
       } else if (functionCode === ELITECH_FUNCTIONS.version && hasPrefix(payload, VERSION_REPLY_PREFIX)) {
         emitUpdate({ firmware: decodeFirmware(payload) });
       }

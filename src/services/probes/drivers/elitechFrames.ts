@@ -16,7 +16,11 @@ export interface ElitechFrame {
   payload: Uint8Array;
 }
 
-export function encodeElitechFrame(deviceType: number, functionCode: number, payload: Uint8Array): Uint8Array {
+export function encodeElitechFrame(
+  deviceType: number,
+  functionCode: number,
+  payload: Uint8Array,
+): Uint8Array {
   const crcOffset = HEADER_LENGTH + payload.length;
   const frame = new Uint8Array(crcOffset + TRAILER_LENGTH);
   const view = createDataView(frame);

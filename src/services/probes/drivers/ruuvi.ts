@@ -20,7 +20,9 @@ export const ruuviDriver: BroadcastDriver = {
   brand: 'Ruuvi',
   linkType: 'broadcast',
   identifyProbe: ({ manufacturerData }) =>
-    isSupportedPacket(manufacturerData) ? { productName: 'RuuviTag', channels: HYGROMETER_CHANNELS } : undefined,
+    isSupportedPacket(manufacturerData)
+      ? { productName: 'RuuviTag', channels: HYGROMETER_CHANNELS }
+      : undefined,
   decodeAdvertisement({ manufacturerData }) {
     if (!isSupportedPacket(manufacturerData)) {
       return {};
@@ -35,7 +37,8 @@ export const ruuviDriver: BroadcastDriver = {
         temperature: rawTemperature === INVALID_TEMPERATURE ? null : rawTemperature * CELSIUS_PER_COUNT,
         humidity: rawHumidity === INVALID_HUMIDITY ? null : rawHumidity * PERCENT_RH_PER_COUNT,
       },
-      battery: rawVoltage === INVALID_VOLTAGE ? undefined : { millivolts: rawVoltage + VOLTAGE_OFFSET_MILLIVOLTS },
+      battery:
+        rawVoltage === INVALID_VOLTAGE ? undefined : { millivolts: rawVoltage + VOLTAGE_OFFSET_MILLIVOLTS },
     };
   },
 };

@@ -25,7 +25,10 @@ export function decodeDeviceString(bytes: Uint8Array): string | undefined {
 }
 
 /** Returns no bytes if the device lacks the characteristic. */
-export async function readOptionalValue(connection: GattConnection, id: CharacteristicId): Promise<Uint8Array> {
+export async function readOptionalValue(
+  connection: GattConnection,
+  id: CharacteristicId,
+): Promise<Uint8Array> {
   return connection.hasCharacteristic(id) ? connection.readValue(id) : new Uint8Array();
 }
 

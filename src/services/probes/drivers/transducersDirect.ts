@@ -14,7 +14,9 @@ export const TRANSDUCER_PRESSURE: CharacteristicId = {
   characteristicUuid: '835ab4c0-51e4-11e3-a5bd-0002a5d5c51b',
 };
 
-export function decodePresentationFormat(bytes: Uint8Array): { exponent: number; unitCode: number } | undefined {
+export function decodePresentationFormat(
+  bytes: Uint8Array,
+): { exponent: number; unitCode: number } | undefined {
   if (bytes.length < 4) {
     return undefined;
   }
