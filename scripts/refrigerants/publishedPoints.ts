@@ -20,7 +20,13 @@ const publishedPointSchema = z.object({
 export type PublishedPoint = z.infer<typeof publishedPointSchema>;
 
 export function parsePublishedPoints(csvText: string): PublishedPoint[] {
-  const { data: rows } = Papa.parse(csvText, { header: true, skipEmptyLines: 'greedy' });
+  const { data: rows } = Papa.parse(csvText, {
+    header: true,
+    newline: '\n',
+    skipEmptyLines: 'greedy',
+    transform: (cell) => cell.trim(),
+    transformHeader: (header) => header.trim().toLowerCase(),
+  });
   if (rows.length === 0) {
     throw new Error('csvText must have a header and at least one data row');
   }
