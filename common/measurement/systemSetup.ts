@@ -21,7 +21,7 @@ export const efficiencyClassSchema = z.enum([
 ]);
 export type EfficiencyClass = z.infer<typeof efficiencyClassSchema>;
 
-export const ELEVATION_LIMITS_M: Range = { min: -450, max: 5500 };
+export const ELEVATION_LIMITS_M: Range = { min: -400, max: 5000 };
 export const TARGET_LIMITS_K: Range = { min: 0, max: 25 };
 
 export const refrigerantIdSchema = createTextSchema(20).min(1).describe('ASHRAE designation, such as R-410A');

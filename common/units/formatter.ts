@@ -7,6 +7,8 @@ const NO_BREAK_SPACE = '\u00a0';
 /** Turns SI values into text in one reader's units. */
 export interface UnitFormatter {
   units: UnitPreferences;
+  /** Replaces the "-" and "." of `text` with the minus sign and the reader's decimal separator. */
+  localizeNumber: (text: string) => string;
   /** A number that is already in display units: "−3.5". */
   formatNumber: (value: number, fractionDigits: number) => string;
   /** "°F" */
@@ -15,7 +17,9 @@ export interface UnitFormatter {
   formatValue: (valueSI: number, quantity: Quantity) => string;
   /** "62.0 °F" */
   formatQuantity: (valueSI: number, quantity: Quantity) => string;
-  /** "10 °F": no trailing zeros, for a target or a limit. */
+  /** "10": no trailing zeros, for a typed value, a target or a limit. */
+  formatNominalValue: (valueSI: number, quantity: Quantity) => string;
+  /** "10 °F" */
   formatNominalQuantity: (valueSI: number, quantity: Quantity) => string;
   /** "4–25 °F", or "−76 to 194 °F" where a dash would read as a sign. */
   formatRange: (rangeSI: Range, quantity: Quantity) => string;
@@ -59,9 +63,11 @@ export function createUnitFormatter(units: UnitPreferences): UnitFormatter {
 
   return {
     units,
+    localizeNumber,
     formatNumber,
     getUnitSymbol,
     formatValue,
+    formatNominalValue,
     formatQuantity: (valueSI, quantity) => appendUnit(formatValue(valueSI, quantity), quantity),
     formatNominalQuantity: (valueSI, quantity) => appendUnit(formatNominalValue(valueSI, quantity), quantity),
     formatRange,
