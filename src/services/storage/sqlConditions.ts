@@ -1,0 +1,22 @@
+import { normalizeSearchText } from '../../../common/text';
+import type { SqlValue } from './database';
+
+export interface SqlCondition {
+  sql: string;
+  parameters: SqlValue[];
+}
+
+/** Joins the defined conditions with AND. */
+export function combineConditions(conditions: (SqlCondition | undefined)[]): SqlCondition {
+  const definedConditions = conditions.filter((condition) => condition !== undefined);
+  return {
+    sql: definedConditions.map(({ sql }) => sql).join(' AND '),
+    parameters: definedConditions.flatMap(({ parameters }) => parameters),
+  };
+}
+
+/** Requires every word of `searchText` in the search_text column. Unlike LIKE, instr has no wildcards. */
+export function createSearchConditions(searchText: string): SqlCondition[] {
+  const words = normalizeSearchText(searchText).match(/\S+/g) ?? [];
+  return words.map((word) => ({ sql: 'instr(search_text, ?) > 0', parameters: [word] }));
+}
