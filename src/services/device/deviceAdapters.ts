@@ -1,0 +1,27 @@
+import type { DatabaseFiles } from '../storage/database';
+import type { KeyValueStorage } from '../storage/storedValue';
+import type { AppLifecycle } from './appLifecycle';
+import type { BackButton } from './backButton';
+import type { Dialogs } from './dialogs';
+import type { Display } from './display';
+import type { Geolocation } from './geolocation';
+import type { Haptics } from './haptics';
+import type { Region } from './region';
+import type { ShareSheet } from './shareSheet';
+import type { SystemLinks } from './systemLinks';
+
+/** Everything that the app needs from the phone. An entry point supplies the implementations. */
+export interface DeviceAdapters {
+  appLifecycle: AppLifecycle;
+  backButton: BackButton;
+  createId: () => string;
+  databaseFiles: DatabaseFiles;
+  dialogs: Dialogs;
+  display: Display;
+  geolocation: Geolocation;
+  haptics: Haptics;
+  keyValueStorage: KeyValueStorage;
+  region: Region;
+  shareSheet: ShareSheet;
+  systemLinks: SystemLinks;
+}

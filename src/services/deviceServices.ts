@@ -1,0 +1,39 @@
+import type { i18n as I18n } from 'i18next';
+import type { DeviceAdapters } from './device/deviceAdapters';
+import { createI18n } from './i18n/createI18n';
+import { createMeasurementStore, type MeasurementStore } from './measurement/measurementStore';
+import { createSessionStore, type SessionStore } from './session/sessionStore';
+import { createSettingsStore, type SettingsStore } from './settings/settingsStore';
+
+/** The services that live as long as the app. */
+export interface DeviceServices extends DeviceAdapters {
+  i18n: I18n;
+  measurementStore: MeasurementStore;
+  sessionStore: SessionStore;
+  settingsStore: SettingsStore;
+  /** Reads the stored state that the first screen needs. It makes no network call. */
+  load: () => Promise<void>;
+  /** Stops all timers and connections, and closes the databases. */
+  close: () => Promise<void>;
+}
+
+export function createDeviceServices(adapters: DeviceAdapters): DeviceServices {
+  const settingsStore = createSettingsStore(adapters.keyValueStorage, adapters.region);
+  const measurementStore = createMeasurementStore(adapters.keyValueStorage);
+  const sessionStore = createSessionStore(adapters);
+
+  return {
+    ...adapters,
+    i18n: createI18n(),
+    measurementStore,
+    sessionStore,
+    settingsStore,
+    async load() {
+      await Promise.all([settingsStore.load(), measurementStore.load()]);
+      await sessionStore.load();
+    },
+    async close() {
+      await sessionStore.close();
+    },
+  };
+}

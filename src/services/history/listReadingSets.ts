@@ -1,0 +1,51 @@
+import dayjs from 'dayjs';
+import type { ReadingSet } from '../../../common/records/readingSet';
+import type { SqlExecutor } from '../storage/database';
+import { selectRecords } from '../storage/recordTables';
+import { combineConditions, createSearchConditions, type SqlCondition } from '../storage/sqlConditions';
+
+export const HISTORY_PAGE_SIZE = 30;
+
+/** Days in the phone's time zone, as YYYY-MM-DD. Both are included. */
+export interface DateRange {
+  firstDay: string;
+  lastDay: string;
+}
+
+export interface HistoryFilter {
+  searchText?: string;
+  dateRange?: DateRange;
+  siteId?: string;
+  equipmentId?: string;
+}
+
+/** The last set of the previous page. */
+export type PageCursor = Pick<ReadingSet, 'createdAt' | 'id'>;
+
+/** Returns one page, newest first. The cost of a page does not depend on its position. */
+export function listReadingSets(
+  executor: SqlExecutor,
+  filter: HistoryFilter,
+  cursor?: PageCursor,
+  pageSize = HISTORY_PAGE_SIZE,
+): Promise<ReadingSet[]> {
+  const { sql, parameters } = combineConditions([
+    { sql: 'deleted = 0', parameters: [] },
+    ...createSearchConditions(filter.searchText ?? ''),
+    filter.dateRange && createDateCondition(filter.dateRange),
+    filter.siteId ? { sql: 'site_id = ?', parameters: [filter.siteId] } : undefined,
+    filter.equipmentId ? { sql: 'equipment_id = ?', parameters: [filter.equipmentId] } : undefined,
+    cursor && { sql: '(created_at, id) < (?, ?)', parameters: [cursor.createdAt, cursor.id] },
+  ]);
+  return selectRecords(executor, 'reading_set', `WHERE ${sql} ORDER BY created_at DESC, id DESC LIMIT ?`, [
+    ...parameters,
+    pageSize,
+  ]);
+}
+
+function createDateCondition({ firstDay, lastDay }: DateRange): SqlCondition {
+  return {
+    sql: 'created_at BETWEEN ? AND ?',
+    parameters: [dayjs(firstDay).startOf('day').toISOString(), dayjs(lastDay).endOf('day').toISOString()],
+  };
+}

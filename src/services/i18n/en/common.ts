@@ -1,0 +1,48 @@
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  clearSearch: 'Clear search',
+  delete: 'Delete',
+  discard: 'Discard',
+  done: 'Done',
+  edit: 'Edit',
+  loading: 'Loading',
+  openSettings: 'Open Settings',
+  optional: 'Optional',
+  retry: 'Try again',
+  save: 'Save',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  noValue: '– –',
+  age: {
+    now: 'just now',
+    minute: '{{count}} min ago',
+    hour: '{{count}} h ago',
+    day_one: '{{count}} day ago',
+    day_other: '{{count}} days ago',
+  },
+  tabs: { measure: 'Measure', pt: 'PT', history: 'History', work: 'Work', settings: 'Settings' },
+  saveFailed: {
+    title: 'Could not save',
+    message: 'What you entered is still here. Free up some storage on the phone, then try again.',
+  },
+  loadFailed: { title: 'Could not load this', message: 'Nothing was deleted. Try again.' },
+  launchFailed: {
+    title: 'Could not open your records',
+    message: 'Nothing was deleted. Check that the phone has free storage and that Sightglass is up to date.',
+  },
+  recordMissing: {
+    title: 'This is no longer here',
+    message: 'It was deleted, or it has not synced to this phone yet.',
+  },
+  crash: {
+    title: 'Something went wrong',
+    message: 'Your saved work and the readings in progress are safe.',
+  },
+  discardChanges: {
+    title: 'Discard your changes?',
+    message: 'What you entered has not been saved.',
+    keepEditing: 'Keep editing',
+  },
+} as const;

@@ -1,0 +1,40 @@
+/** The trade's words for the codes that several features show. */
+export const terms = {
+  result: 'Result',
+  superheat: 'Superheat',
+  subcooling: 'Subcooling',
+  slots: {
+    suction_pressure: 'Suction pressure',
+    liquid_pressure: 'Liquid pressure',
+    suction_line: 'Suction line',
+    liquid_line: 'Liquid line',
+    return_dry_bulb: 'Return air',
+    return_rh: 'Return humidity',
+    return_wet_bulb: 'Return wet bulb',
+    outdoor_dry_bulb: 'Outdoor air',
+    supply_dry_bulb: 'Supply air',
+    vacuum: 'Vacuum',
+  },
+  systemTypes: {
+    comfort_cooling: 'Comfort cooling',
+    heat_pump_cooling: 'Heat pump, cooling',
+    heat_pump_heating: 'Heat pump, heating',
+    refrigeration: 'Refrigeration',
+  },
+  shortSystemTypes: {
+    comfort_cooling: 'Cooling',
+    heat_pump_cooling: 'Cooling',
+    heat_pump_heating: 'Heating',
+    refrigeration: 'Refrigeration',
+  },
+  metering: { txv: 'TXV / EEV', fixed_orifice: 'Fixed orifice' },
+  shortMetering: { txv: 'TXV', fixed_orifice: 'Fixed orifice' },
+  efficiencyClasses: {
+    unknown: 'Not known',
+    seer_below_10: 'Below 10 SEER',
+    seer_10_to_12: '10–12 SEER',
+    seer_13_to_15: '13–15 SEER',
+    seer_16_plus: '16 SEER or more',
+  },
+  provenance: { manual: 'Manual', validated: 'validated', notValidated: 'not validated', stale: 'Stale' },
+} as const;

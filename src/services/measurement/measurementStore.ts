@@ -1,0 +1,98 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createManualSample } from '../../../common/measurement/reading';
+import type { ReadingSet } from '../../../common/records/readingSet';
+import { createStoredValue, type KeyValueStorage } from '../storage/storedValue';
+import { applySetupChanges } from './applySetupChanges';
+import {
+  createDraft,
+  hasUnsavedValues,
+  isDraftIdle,
+  measurementDraftSchema,
+  updateCoil,
+  type MeasurementDraft,
+  type MeasurementSetup,
+} from './measurementDraft';
+import { getExclusiveSlotKeys, getSlotKey, type SlotAddress } from './slotAddress';
+
+export interface MeasurementState {
+  draft: MeasurementDraft | null;
+}
+
+export interface MeasurementStore {
+  state: StoreApi<MeasurementState>;
+  load: () => Promise<void>;
+  /** Returns, once, the restored draft if it has unsaved values and is not idle. */
+  takeInterruptedDraft: () => MeasurementDraft | null;
+  startDraft: (setup: MeasurementSetup) => void;
+  discardDraft: () => void;
+  /** Applies `getChanges` and stores the draft. Does nothing without a draft. */
+  updateDraft: (getChanges: (draft: MeasurementDraft) => Partial<MeasurementDraft>) => void;
+  updateSetup: (changes: Partial<MeasurementSetup>) => void;
+  /** A `valueSI` of null empties the slot. */
+  setManualValue: (address: SlotAddress, valueSI: number | null) => void;
+  markSaved: (readingSets: ReadingSet[]) => void;
+}
+
+export function createMeasurementStore(storage: KeyValueStorage): MeasurementStore {
+  const storedDraft = createStoredValue(storage, 'measurementDraft', measurementDraftSchema.nullable());
+  const state = createStore<MeasurementState>(() => ({ draft: null }));
+
+  let interruptedDraft: MeasurementDraft | null = null;
+
+  async function load(): Promise<void> {
+    const draft = (await storedDraft.read()) ?? null;
+    interruptedDraft = draft && hasUnsavedValues(draft) && !isDraftIdle(draft, Date.now()) ? draft : null;
+    state.setState({ draft });
+  }
+
+  function takeInterruptedDraft(): MeasurementDraft | null {
+    const draft = interruptedDraft;
+    interruptedDraft = null;
+    return draft;
+  }
+
+  function setDraft(draft: MeasurementDraft | null): void {
+    state.setState({ draft });
+    storedDraft.write(draft).catch(console.error);
+  }
+
+  const updateDraft: MeasurementStore['updateDraft'] = (getChanges) => {
+    const { draft } = state.getState();
+    if (draft) {
+      setDraft({ ...draft, updatedAt: new Date().toISOString(), ...getChanges(draft) });
+    }
+  };
+
+  function setManualValue(address: SlotAddress, valueSI: number | null): void {
+    updateDraft((draft) => {
+      const samples = { ...draft.samples };
+      for (const slotKey of getExclusiveSlotKeys(address)) {
+        delete samples[slotKey];
+      }
+      if (valueSI !== null) {
+        samples[getSlotKey(address)] = createManualSample(valueSI, new Date().toISOString());
+      }
+      return { samples, coils: updateCoil(draft.coils, address.coilIndex, { hasUnsavedValues: true }) };
+    });
+  }
+
+  function markSaved(readingSets: ReadingSet[]): void {
+    for (const { id, coilIndex } of readingSets) {
+      updateDraft(({ coils }) => ({
+        coils: updateCoil(coils, coilIndex, { savedReadingSetId: id, hasUnsavedValues: false }),
+      }));
+    }
+  }
+
+  return {
+    state,
+    load,
+    takeInterruptedDraft,
+    startDraft: (setup) => setDraft(createDraft(setup)),
+    discardDraft: () => setDraft(null),
+    updateDraft,
+    updateSetup: (changes) => updateDraft((draft) => ({ setup: applySetupChanges(draft.setup, changes) })),
+    setManualValue,
+    markSaved,
+  };
+}

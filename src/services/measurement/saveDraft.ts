@@ -1,0 +1,83 @@
+import { dequal } from 'dequal';
+import { getCurrentReadings } from '../../../common/measurement/reading';
+import type { ReadingSet } from '../../../common/records/readingSet';
+import type { RecordContent } from '../../../common/records/recordFields';
+import { evaluateReadingSet } from '../grading/evaluateReadingSet';
+import { getSlotValues } from '../grading/slotValues';
+import type { RecordStore } from '../storage/recordStore';
+import { findRecord } from '../storage/recordTables';
+import { createCoilInput } from './createCoilInput';
+import { measurementSetupSchema, type DraftCoil, type MeasurementSetup } from './measurementDraft';
+import type { MeasurementStore } from './measurementStore';
+import { selectCoilSamples, type CoilSamples } from './selectors';
+
+type ReadingSetContent = RecordContent<ReadingSet>;
+
+interface SaveDependencies {
+  measurementStore: MeasurementStore;
+  records: RecordStore;
+  createId: () => string;
+}
+
+/**
+ * Saves one reading set for each coil of `coilIndexes` that has a value, in one transaction.
+ * A coil that is unchanged since its last save returns that set again.
+ */
+export async function saveDraft(
+  { measurementStore, records, createId }: SaveDependencies,
+  coilIndexes: number[],
+): Promise<ReadingSet[]> {
+  const state = measurementStore.state.getState();
+  const { draft } = state;
+  if (!draft) {
+    return [];
+  }
+  const readingSets = await records.runTransaction(async (writer, transaction) => {
+    const savedSets: ReadingSet[] = [];
+    for (const coil of draft.coils.filter(({ coilIndex }) => coilIndexes.includes(coilIndex))) {
+      const content = createContent(draft.setup, coil, selectCoilSamples(state, coil.coilIndex), createId);
+      const previousSet =
+        coil.savedReadingSetId && (await findRecord(transaction, 'reading_set', coil.savedReadingSetId));
+      if (previousSet && isSameMeasurement(previousSet, content)) {
+        savedSets.push(previousSet);
+      } else if (content.readings.length > 0) {
+        savedSets.push(await writer.create('reading_set', content));
+      }
+    }
+    return savedSets;
+  });
+  measurementStore.markSaved(readingSets);
+  return readingSets;
+}
+
+function createContent(
+  setup: MeasurementSetup,
+  { coilIndex, coilName }: DraftCoil,
+  samples: CoilSamples,
+  createId: () => string,
+): ReadingSetContent {
+  const input = createCoilInput(setup, samples, createId);
+  return {
+    ...setup,
+    ...input,
+    coilIndex,
+    coilName,
+    notes: '',
+    chosenFault: null,
+    chosenFaultText: '',
+    isHealthy: false,
+    vacuumTest: null,
+    evaluation: evaluateReadingSet(input),
+  };
+}
+
+function isSameMeasurement(first: ReadingSetContent, second: ReadingSetContent): boolean {
+  const getMeasurement = (content: ReadingSetContent): unknown => ({
+    setup: measurementSetupSchema.parse(content),
+    values: getSlotValues(Object.values(getCurrentReadings(content.readings))),
+    coilName: content.coilName,
+    isSteadyState: content.isSteadyState,
+    vacuumTest: content.vacuumTest,
+  });
+  return dequal(getMeasurement(first), getMeasurement(second));
+}

@@ -1,0 +1,59 @@
+import { QueryClient } from '@tanstack/react-query';
+import type { Entity } from '../../../common/records/entities';
+import { LOCAL_USER_ID } from '../../../common/records/recordFields';
+import type { DeviceAdapters } from '../device/deviceAdapters';
+import type { Database } from '../storage/database';
+import { openDatabase } from '../storage/openDatabase';
+import { createRecordStore, type RecordStore } from '../storage/recordStore';
+
+export interface AccountIdentity {
+  userId: string;
+  /** null for the signed-out account. */
+  companyId: string | null;
+}
+
+export const LOCAL_IDENTITY: AccountIdentity = { userId: LOCAL_USER_ID, companyId: null };
+
+/** The services that hold one account's data. Each account has its own database file. */
+export interface AccountServices extends AccountIdentity {
+  accountId: string;
+  database: Database;
+  records: RecordStore;
+  /** A query is refetched when a record changes whose entity is an element of its key. */
+  queryClient: QueryClient;
+  close: () => Promise<void>;
+}
+
+export async function createAccountServices(
+  { databaseFiles, createId }: Pick<DeviceAdapters, 'databaseFiles' | 'createId'>,
+  { userId, companyId }: AccountIdentity,
+): Promise<AccountServices> {
+  const accountId = companyId === null ? userId : `${companyId}_${userId}`;
+  const database = await openDatabase(databaseFiles, `${accountId}.db`);
+  // The default network mode would pause SQLite queries while the phone is offline.
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+
+  function invalidateEntities(entities: Entity[]): void {
+    void queryClient.invalidateQueries({
+      predicate: ({ queryKey }) => entities.some((entity) => queryKey.includes(entity)),
+    });
+  }
+
+  return {
+    accountId,
+    userId,
+    companyId,
+    database,
+    queryClient,
+    records: createRecordStore({ database, userId, companyId, createId, onCommit: invalidateEntities }),
+    async close() {
+      queryClient.clear();
+      await database.close();
+    },
+  };
+}
