@@ -1,0 +1,34 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, StyleSheet } from 'react-native';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { SPACING } from '../../../common/theme';
+import { useTheme } from '../../contexts/ThemeContext';
+import { OverlayHeader } from './OverlayHeader';
+
+interface ModalScreenProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A full-height modal for a searchable picker. It is open while it is mounted. */
+export function ModalScreen({ title, onClose, children }: ModalScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+
+  return (
+    <Modal animationType="slide" presentationStyle="pageSheet" allowSwipeDismissal onRequestClose={onClose}>
+      <SafeAreaProvider>
+        <SafeAreaView style={[styles.content, { backgroundColor: colors.background }]}>
+          <OverlayHeader title={title} action={{ label: t('common.cancel'), onPress: onClose }} />
+          {children}
+        </SafeAreaView>
+      </SafeAreaProvider>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+});

@@ -1,0 +1,83 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ColorName } from '../../../common/theme';
+import { useTheme } from '../../contexts/ThemeContext';
+import { useNumberEntry, type NumberField } from '../../hooks/useNumberEntry';
+import { useUnitFormatter } from '../../hooks/useUnitFormatter';
+import { Card } from './Card';
+import { Keypad } from './Keypad';
+import { Sheet } from './Sheet';
+import { StatusLine } from './StatusLine';
+import { ValueWithUnit } from './ValueWithUnit';
+
+export interface NumberSheetProps extends NumberField {
+  title: string;
+  titleColor?: ColorName;
+  /** Returns the line below the number, for the value that is being typed. */
+  getHint?: (valueSI: number | null) => string | undefined;
+  /** When given, the tall key is Next. It is called after the typed value is accepted. */
+  onNext?: () => void;
+  onClose: () => void;
+  /** Shown between the number and the keypad. */
+  children?: ReactNode;
+}
+
+/** Edits one quantity in the user's units. A value outside `limits` is refused. */
+export function NumberSheet({
+  title,
+  titleColor,
+  getHint,
+  onNext,
+  onClose,
+  children,
+  ...field
+}: NumberSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { formatRange, getUnitSymbol } = useUnitFormatter();
+  const entry = useNumberEntry(field);
+
+  const doneAction = { label: t('common.done'), onPress: () => entry.submit(onClose) };
+  const nextAction = onNext && { label: t('keypad.next'), onPress: () => entry.submit(onNext) };
+  const cancelAction = { label: t('common.cancel'), onPress: onClose };
+
+  // An accidental swipe or tap outside the sheet must not lose a valid value.
+  function submitAndClose(): void {
+    entry.submit();
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title={title}
+      titleColor={titleColor}
+      action={nextAction ? doneAction : cancelAction}
+      onClose={submitAndClose}
+    >
+      <Card
+        isHighlighted
+        accessible
+        aria-live="polite"
+        style={[{ gap: 0 }, entry.isRefused && { borderColor: colors.danger }]}
+      >
+        <ValueWithUnit
+          size="readout"
+          valueText={entry.displayText}
+          unitSymbol={getUnitSymbol(field.quantity)}
+          color={entry.isEdited ? 'text' : 'textSecondary'}
+        />
+        {entry.isRefused ? (
+          <StatusLine
+            icon="alert-circle"
+            color="danger"
+            text={t('keypad.outOfRange', { range: formatRange(field.limits, field.quantity) })}
+          />
+        ) : (
+          <StatusLine text={getHint?.(entry.valueSI) ?? ' '} />
+        )}
+      </Card>
+      {children}
+      <Keypad onKeyPress={entry.pressKey} action={nextAction ?? doneAction} />
+    </Sheet>
+  );
+}

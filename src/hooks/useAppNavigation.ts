@@ -1,0 +1,41 @@
+import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
+import {
+  useNavigation,
+  type CompositeNavigationProp,
+  type NavigatorScreenParams,
+  type RouteProp,
+} from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+
+/** Every tab has its own stack of these screens, so a screen opens inside the current tab. */
+export type StackParamList = {
+  MeasureSetup: undefined;
+  DraftSetup: undefined;
+  LiveReadings: { coilIndex: number };
+  Result: { readingSetId: string };
+  History: undefined;
+  ReadingSetDetail: { readingSetId: string };
+  Notes: { readingSetId: string };
+  Settings: undefined;
+};
+
+type TabParams = NavigatorScreenParams<StackParamList> | undefined;
+
+export type TabParamList = {
+  MeasureTab: TabParams;
+  HistoryTab: TabParams;
+  SettingsTab: TabParams;
+};
+
+export interface RouteProps<TName extends keyof StackParamList> {
+  route: RouteProp<StackParamList, TName>;
+}
+
+export type AppNavigation = CompositeNavigationProp<
+  NativeStackNavigationProp<StackParamList>,
+  BottomTabNavigationProp<TabParamList>
+>;
+
+export function useAppNavigation(): AppNavigation {
+  return useNavigation<AppNavigation>();
+}

@@ -1,0 +1,33 @@
+import { StackActions } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { useServices } from '../contexts/ServicesContext';
+import { DRAFT_IDLE_TIMEOUT_MS } from '../services/measurement/measurementDraft';
+import { useAppNavigation } from './useAppNavigation';
+import { useDraftActions } from './useDraftActions';
+
+/**
+ * For the Measure setup screen. At launch it reopens a recent draft. After the idle timeout in the
+ * background it returns to the setup screen, which asks whether to resume.
+ */
+export function useDraftRestoration(): void {
+  const { appLifecycle, measurementStore } = useServices();
+  const navigation = useAppNavigation();
+  const openDraft = useEffectEvent(useDraftActions().openDraft);
+
+  useEffect(() => {
+    if (measurementStore.takeInterruptedDraft()) {
+      openDraft();
+    }
+  }, [measurementStore]);
+
+  useEffect(() => {
+    let backgroundedAtMs = Infinity;
+    return appLifecycle.subscribe((isForeground) => {
+      const { index, key } = navigation.getState();
+      if (isForeground && index > 0 && Date.now() - backgroundedAtMs >= DRAFT_IDLE_TIMEOUT_MS) {
+        navigation.dispatch({ ...StackActions.popToTop(), target: key });
+      }
+      backgroundedAtMs = isForeground ? Infinity : Date.now();
+    });
+  }, [appLifecycle, navigation]);
+}

@@ -1,0 +1,18 @@
+import type { ReadingSet } from '../../common/records/readingSet';
+import { useAccount } from '../contexts/AccountContext';
+import { useServices } from '../contexts/ServicesContext';
+import { saveDraft } from '../services/measurement/saveDraft';
+import { useExclusiveMutation, type ExclusiveMutation } from './useExclusiveMutation';
+
+/** The mutation takes the indexes of the coils to save. Coils without a value give no set. */
+export function useSaveDraft(
+  onSaved: (readingSets: ReadingSet[]) => void,
+): ExclusiveMutation<number[], ReadingSet[]> {
+  const { measurementStore, createId } = useServices();
+  const { records } = useAccount();
+
+  return useExclusiveMutation(
+    (coilIndexes) => saveDraft({ measurementStore, records, createId }, coilIndexes),
+    onSaved,
+  );
+}
