@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { HistoryFilter } from '../../services/history/listReadingSets';
+import { SearchField } from '../ui/SearchField';
+
+export interface HistoryFilterProps {
+  filter: HistoryFilter;
+  onChange: (filter: HistoryFilter) => void;
+}
+
+export function HistoryFilters({ filter, onChange }: HistoryFilterProps): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <SearchField
+      label={t('history.search')}
+      value={filter.searchText ?? ''}
+      onChange={(searchText) => onChange({ ...filter, searchText })}
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ReadingSet } from '../../../common/records/readingSet';
+import { useAccount } from '../../contexts/AccountContext';
+import type { RouteProps } from '../../hooks/useAppNavigation';
+import { useCanEditReadingSet } from '../../hooks/useCanEditReadingSet';
+import { formatReadingSetTitle, formatSetup } from '../../services/i18n/formatReadingSet';
+import { DeleteButton } from '../records/DeleteButton';
+import { RecordLoader } from '../records/RecordLoader';
+import { Screen } from '../ui/Screen';
+import { NotesSection } from './NotesSection';
+import { ReadingsSection } from './ReadingsSection';
+import { RecordSection } from './RecordSection';
+import { ResultSummaryCard } from './ResultSummaryCard';
+
+export function ReadingSetDetailScreen({ route }: RouteProps<'ReadingSetDetail'>): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <RecordLoader entity="reading_set" id={route.params.readingSetId} title={t('history.detail.title')}>
+      {(readingSet) => <ReadingSetDetail readingSet={readingSet} />}
+    </RecordLoader>
+  );
+}
+
+function ReadingSetDetail({ readingSet }: { readingSet: ReadingSet }): ReactElement {
+  const { t } = useTranslation();
+  const { records } = useAccount();
+  const canEdit = useCanEditReadingSet(readingSet);
+
+  return (
+    <Screen title={formatReadingSetTitle(t, readingSet)} subtitle={formatSetup(t, readingSet)}>
+      <ResultSummaryCard readingSet={readingSet} />
+      <ReadingsSection readingSet={readingSet} />
+      <NotesSection readingSet={readingSet} />
+      <RecordSection readingSet={readingSet} />
+      {canEdit && (
+        <DeleteButton
+          label={t('history.detail.delete')}
+          confirmationTitle={t('history.detail.deleteTitle')}
+          confirmationMessage={t('history.detail.deleteMessage')}
+          deleteRecord={() => records.remove('reading_set', readingSet.id)}
+        />
+      )}
+    </Screen>
+  );
+}

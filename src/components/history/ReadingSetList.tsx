@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ReadingSet } from '../../../common/records/readingSet';
+import { useReadingSets } from '../../hooks/useReadingSets';
+import { groupByDay } from '../../services/history/groupByDay';
+import type { HistoryFilter } from '../../services/history/listReadingSets';
+import { formatDay } from '../../services/i18n/formatDates';
+import { CardList } from '../ui/CardList';
+import { QueryContent } from '../ui/QueryContent';
+import { Section } from '../ui/Section';
+import { ReadingSetCard } from './ReadingSetCard';
+
+interface ReadingSetListProps {
+  filter: HistoryFilter;
+  emptyState: ReactElement;
+  onSelect: (readingSet: ReadingSet) => void;
+}
+
+/** The sets that match `filter`, grouped by day. */
+export function ReadingSetList({ filter, emptyState, onSelect }: ReadingSetListProps): ReactElement {
+  const { t } = useTranslation();
+  const query = useReadingSets(filter);
+
+  return (
+    <QueryContent query={query}>
+      {(readingSets) => (
+        <CardList
+          data={groupByDay(readingSets)}
+          keyExtractor={(item) => item.key}
+          getItemType={(item) => item.type}
+          ListEmptyComponent={emptyState}
+          onEndReached={() => void query.fetchNextPage({ cancelRefetch: false })}
+          renderItem={({ item }) =>
+            item.type === 'day' ? (
+              <Section title={formatDay(t, item.timestamp)} />
+            ) : (
+              <ReadingSetCard readingSet={item.readingSet} onPress={() => onSelect(item.readingSet)} />
+            )
+          }
+        />
+      )}
+    </QueryContent>
+  );
+}

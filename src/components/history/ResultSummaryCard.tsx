@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ReadingSet } from '../../../common/records/readingSet';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useUnitFormatter } from '../../hooks/useUnitFormatter';
+import { formatSignalSummary } from '../../services/i18n/formatReadingSet';
+import { Card } from '../ui/Card';
+import { Column } from '../ui/Column';
+import { Icon } from '../ui/Icon';
+import { Row } from '../ui/Row';
+import { Text } from '../ui/Text';
+import { ChargeBadge } from './ChargeBadge';
+
+export function ResultSummaryCard({ readingSet }: { readingSet: ReadingSet }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const signalSummary = formatSignalSummary(t, useUnitFormatter(), readingSet.evaluation.signals);
+
+  return (
+    <Card onPress={() => navigation.navigate('Result', { readingSetId: readingSet.id }, { pop: true })}>
+      <Row>
+        <Column flex={1}>
+          <Text size="subtitle" weight="semibold">
+            {t('history.detail.result')}
+          </Text>
+        </Column>
+        <ChargeBadge grade={readingSet.evaluation.grade} />
+        <Icon name="chevron-right" size={22} />
+      </Row>
+      {signalSummary ? <Text>{signalSummary}</Text> : null}
+    </Card>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation, type RouteProps } from '../../hooks/useAppNavigation';
+import { useMeasurement } from '../../hooks/useMeasurement';
+import { useWakeLock } from '../../hooks/useWakeLock';
+import { formatSetup } from '../../services/i18n/formatReadingSet';
+import { IconButton } from '../ui/IconButton';
+import { Screen } from '../ui/Screen';
+import { LiveReadingsFooter } from './LiveReadingsFooter';
+import { LiveReadout } from './LiveReadout';
+import { SlotGrid } from './SlotGrid';
+
+export function LiveReadingsScreen({ route }: RouteProps<'LiveReadings'>): ReactElement | null {
+  const { coilIndex } = route.params;
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const setup = useMeasurement((state) => state.draft?.setup);
+  useWakeLock();
+
+  if (!setup) {
+    return null;
+  }
+  return (
+    <Screen
+      title={t('measure.live.title')}
+      subtitle={formatSetup(t, setup)}
+      headerActions={
+        <IconButton
+          icon="tune-variant"
+          label={t('measure.setup.edit')}
+          onPress={() => navigation.navigate('DraftSetup')}
+        />
+      }
+      footer={<LiveReadingsFooter systemType={setup.systemType} coilIndex={coilIndex} />}
+    >
+      <LiveReadout setup={setup} coilIndex={coilIndex} />
+      <SlotGrid setup={setup} coilIndex={coilIndex} />
+    </Screen>
+  );
+}

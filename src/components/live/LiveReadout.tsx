@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { SystemSetup } from '../../../common/measurement/systemSetup';
+import { useLiveEvaluation } from '../../hooks/useLiveEvaluation';
+import { useMeasurement } from '../../hooks/useMeasurement';
+import { useUnitFormatter } from '../../hooks/useUnitFormatter';
+import { formatSaturation } from '../../services/i18n/formatSaturation';
+import { selectCoilSamples } from '../../services/measurement/selectors';
+import { Grid } from '../ui/Grid';
+import { ReadoutPanel } from '../ui/ReadoutPanel';
+import { ReadoutValue } from './ReadoutValue';
+
+interface LiveReadoutProps {
+  setup: SystemSetup;
+  coilIndex: number;
+}
+
+export function LiveReadout({ setup, coilIndex }: LiveReadoutProps): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useUnitFormatter();
+  const samples = useMeasurement((state) => selectCoilSamples(state, coilIndex));
+  const { signals } = useLiveEvaluation(setup, coilIndex);
+
+  function getCaption(slot: 'suction_pressure' | 'liquid_pressure'): string {
+    const valueSI = samples[slot]?.isStale ? undefined : samples[slot]?.valueSI;
+    return formatSaturation(t, formatter, setup, slot, valueSI) ?? t(`measure.live.needsPressure.${slot}`);
+  }
+
+  return (
+    <ReadoutPanel>
+      <Grid>
+        <ReadoutValue
+          label={t('terms.superheat')}
+          valueK={signals.superheatK}
+          caption={getCaption('suction_pressure')}
+        />
+        <ReadoutValue
+          label={t('terms.subcooling')}
+          valueK={signals.subcoolingK}
+          caption={getCaption('liquid_pressure')}
+        />
+      </Grid>
+    </ReadoutPanel>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useUnitFormatter } from '../../hooks/useUnitFormatter';
+import { Column } from '../ui/Column';
+import { Text } from '../ui/Text';
+import { ValueWithUnit } from '../ui/ValueWithUnit';
+
+/** A longer value, such as "−12.5", does not fit half of a narrow phone at the readout size. */
+const MAX_FULL_SIZE_LENGTH = 4;
+
+interface ReadoutValueProps {
+  label: string;
+  valueK: number | null;
+  caption: string;
+}
+
+export function ReadoutValue({ label, valueK, caption }: ReadoutValueProps): ReactElement {
+  const { formatValue, getUnitSymbol } = useUnitFormatter();
+  const valueText = valueK === null ? null : formatValue(valueK, 'temperature_difference');
+
+  return (
+    <Column accessible>
+      <Text size="caption" weight="semibold" color="readoutTextSecondary">
+        {label}
+      </Text>
+      <ValueWithUnit
+        size={valueText && valueText.length > MAX_FULL_SIZE_LENGTH ? 'heading' : 'readout'}
+        valueText={valueText}
+        unitSymbol={getUnitSymbol('temperature_difference')}
+        color="readoutText"
+        unitColor="readoutTextSecondary"
+      />
+      <Text size="caption" color="readoutTextSecondary">
+        {caption}
+      </Text>
+    </Column>
+  );
+}

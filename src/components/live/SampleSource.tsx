@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Sample } from '../../../common/measurement/reading';
+import { AGE_REFRESH_INTERVAL_MS, useNowMs } from '../../hooks/useNowMs';
+import { formatAge } from '../../services/i18n/formatDates';
+import { formatProvenance } from '../../services/i18n/formatReadingSet';
+import { joinParts } from '../../services/i18n/joinParts';
+import { isSampleOld } from '../../services/measurement/measurementDraft';
+import { StatusLine } from '../ui/StatusLine';
+
+/** Where a tile's value came from. An old value also shows its age. */
+export function SampleSource({ sample }: { sample: Sample }): ReactElement {
+  const { t } = useTranslation();
+  const nowMs = useNowMs(AGE_REFRESH_INTERVAL_MS);
+  const provenance = formatProvenance(t, sample);
+
+  return isSampleOld(sample, nowMs) ? (
+    <StatusLine
+      icon="clock-outline"
+      color="warning"
+      text={joinParts([provenance, formatAge(t, sample.capturedAt, nowMs)])}
+    />
+  ) : (
+    <StatusLine icon="pencil-outline" text={provenance} />
+  );
+}

@@ -1,0 +1,33 @@
+import { useState, type ReactElement } from 'react';
+import type { Slot } from '../../../common/measurement/slots';
+import type { SystemSetup } from '../../../common/measurement/systemSetup';
+import { useMeasurement } from '../../hooks/useMeasurement';
+import { selectHumiditySlot } from '../../services/measurement/selectors';
+import { getEntryOrder } from '../../services/measurement/slotAddress';
+import { Grid } from '../ui/Grid';
+import { SlotEntrySheet } from './SlotEntrySheet';
+import { SlotTile } from './SlotTile';
+
+interface SlotGridProps {
+  setup: SystemSetup;
+  coilIndex: number;
+}
+
+/** The tiles of one coil, and the keypad that a tap on a tile opens. */
+export function SlotGrid({ setup, coilIndex }: SlotGridProps): ReactElement {
+  const [editedSlot, setEditedSlot] = useState<Slot | null>(null);
+  const slots: Slot[] = [...getEntryOrder(useMeasurement(selectHumiditySlot)), 'vacuum'];
+
+  return (
+    <>
+      <Grid>
+        {slots.map((slot) => (
+          <SlotTile key={slot} coilIndex={coilIndex} slot={slot} onPress={() => setEditedSlot(slot)} />
+        ))}
+      </Grid>
+      {editedSlot && (
+        <SlotEntrySheet setup={setup} coilIndex={coilIndex} slot={editedSlot} onSlotChange={setEditedSlot} />
+      )}
+    </>
+  );
+}

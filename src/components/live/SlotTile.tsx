@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SLOT_QUANTITIES } from '../../../common/measurement/slots';
+import { SPACING } from '../../../common/theme';
+import { useMeasurement } from '../../hooks/useMeasurement';
+import { useUnitFormatter } from '../../hooks/useUnitFormatter';
+import { selectSample } from '../../services/measurement/selectors';
+import type { SlotAddress } from '../../services/measurement/slotAddress';
+import { Card } from '../ui/Card';
+import { StatusLine } from '../ui/StatusLine';
+import { Text } from '../ui/Text';
+import { ValueWithUnit } from '../ui/ValueWithUnit';
+import { SampleSource } from './SampleSource';
+import { SLOT_COLORS } from './slotColors';
+
+interface SlotTileProps extends SlotAddress {
+  onPress: () => void;
+}
+
+export function SlotTile({ coilIndex, slot, onPress }: SlotTileProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatValue, formatNominalValue, getUnitSymbol } = useUnitFormatter();
+  const sample = useMeasurement((state) => selectSample(state, { coilIndex, slot }));
+  const quantity = SLOT_QUANTITIES[slot];
+  const formatSample = sample?.source === 'manual' ? formatNominalValue : formatValue;
+
+  return (
+    <Card onPress={onPress} style={styles.tile}>
+      <Text size="caption" weight="semibold" color={SLOT_COLORS[slot] ?? 'textSecondary'}>
+        {t(`terms.slots.${slot}`)}
+      </Text>
+      <ValueWithUnit
+        size="value"
+        valueText={sample ? formatSample(sample.valueSI, quantity) : null}
+        unitSymbol={getUnitSymbol(quantity)}
+      />
+      {sample ? <SampleSource sample={sample} /> : <StatusLine text={t('measure.live.tapToAdd')} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, gap: SPACING.xs },
+});

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../ui/Screen';
+import { AboutSection } from './AboutSection';
+import { UnitSettings } from './UnitSettings';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Screen title={t('settings.title')}>
+      <UnitSettings />
+      <AboutSection />
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, type IconName } from '../components/ui/Icon';
+import { FONT_FAMILIES } from '../components/ui/Text';
+import { useTheme } from '../contexts/ThemeContext';
+import type { TabParamList } from '../hooks/useAppNavigation';
+import { TabStack } from './TabStack';
+
+const TAB_BAR_HEIGHT = 58;
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+function createTabOptions(title: string, icon: IconName): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarAccessibilityLabel: title,
+    tabBarIcon: ({ focused }) => <Icon name={icon} color={focused ? 'primary' : 'textSecondary'} />,
+  };
+}
+
+export function TabNavigator(): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarAllowFontScaling: false,
+        tabBarInactiveTintColor: colors.textSecondary,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: {
+          fontFamily: FONT_FAMILIES.semibold,
+          fontSize: 12,
+          lineHeight: 16,
+          fontWeight: 'normal',
+        },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+      }}
+    >
+      <Tab.Screen name="MeasureTab" options={createTabOptions(t('common.tabs.measure'), 'gauge')}>
+        {() => <TabStack initialRouteName="MeasureSetup" />}
+      </Tab.Screen>
+      <Tab.Screen name="HistoryTab" options={createTabOptions(t('common.tabs.history'), 'history')}>
+        {() => <TabStack initialRouteName="History" />}
+      </Tab.Screen>
+      <Tab.Screen name="SettingsTab" options={createTabOptions(t('common.tabs.settings'), 'cog-outline')}>
+        {() => <TabStack initialRouteName="Settings" />}
+      </Tab.Screen>
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,34 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { HistoryScreen } from '../components/history/HistoryScreen';
+import { NotesScreen } from '../components/history/NotesScreen';
+import { ReadingSetDetailScreen } from '../components/history/ReadingSetDetailScreen';
+import { LiveReadingsScreen } from '../components/live/LiveReadingsScreen';
+import { ResultScreen } from '../components/result/ResultScreen';
+import { SettingsScreen } from '../components/settings/SettingsScreen';
+import { DraftSetupScreen } from '../components/setup/DraftSetupScreen';
+import { MeasureSetupScreen } from '../components/setup/MeasureSetupScreen';
+import { useAccount } from '../contexts/AccountContext';
+import type { StackParamList } from '../hooks/useAppNavigation';
+
+const Stack = createNativeStackNavigator<StackParamList>();
+
+/** The stack of one tab. A change of account resets it, so no screen keeps another account's records. */
+export function TabStack({ initialRouteName }: { initialRouteName: keyof StackParamList }): ReactElement {
+  const { accountId } = useAccount();
+
+  return (
+    <Stack.Navigator initialRouteName={initialRouteName} screenOptions={{ headerShown: false }}>
+      <Stack.Group navigationKey={accountId}>
+        <Stack.Screen name="MeasureSetup" component={MeasureSetupScreen} />
+        <Stack.Screen name="DraftSetup" component={DraftSetupScreen} />
+        <Stack.Screen name="LiveReadings" component={LiveReadingsScreen} />
+        <Stack.Screen name="Result" component={ResultScreen} />
+        <Stack.Screen name="History" component={HistoryScreen} />
+        <Stack.Screen name="ReadingSetDetail" component={ReadingSetDetailScreen} />
+        <Stack.Screen name="Notes" component={NotesScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}
