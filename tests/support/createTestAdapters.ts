@@ -1,0 +1,42 @@
+import { randomUUID } from 'node:crypto';
+import { fakeGeolocation } from '../../dev/device/fakeGeolocation';
+import { createFakeKeyValueStorage } from '../../dev/device/fakeKeyValueStorage';
+import { createNodeDatabaseFiles } from '../../dev/device/nodeDatabaseFiles';
+import { createTemporaryDirectory } from './cleanup';
+
+export const METRIC_REGION = { unitSystem: 'metric', decimalSeparator: '.' };
+
+/** A subscription source whose events the test sends with `emit`. */
+export function createEventSource() {
+  const listeners = new Set();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    emit: (event) => [...listeners].forEach((listener) => listener(event)),
+  };
+}
+
+/** The adapters of a phone with a fresh install. Dialogs are confirmed. */
+export function createTestAdapters(overrides = {}) {
+  const backPresses = createEventSource();
+  return {
+    appLifecycle: createEventSource(),
+    backButton: { intercept: backPresses.subscribe, press: backPresses.emit },
+    createId: randomUUID,
+    databaseFiles: createNodeDatabaseFiles(createTemporaryDirectory()),
+    dialogs: { confirm: jest.fn().mockResolvedValue(true) },
+    display: { hideSplashScreen: jest.fn(), acquireWakeLock: jest.fn(), releaseWakeLock: jest.fn() },
+    geolocation: fakeGeolocation,
+    haptics: { playKeyPress: jest.fn(), playError: jest.fn() },
+    keyValueStorage: createFakeKeyValueStorage(),
+    region: { unitSystem: 'imperial', decimalSeparator: '.' },
+    shareSheet: { shareCsv: jest.fn().mockResolvedValue(undefined) },
+    systemLinks: {
+      openAppSettings: jest.fn().mockResolvedValue(undefined),
+      openUrl: jest.fn().mockResolvedValue(true),
+    },
+    ...overrides,
+  };
+}
