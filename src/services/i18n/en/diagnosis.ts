@@ -1,0 +1,38 @@
+import { checks } from './checks';
+
+export const diagnosis = {
+  faults: {
+    undercharge: 'Undercharge',
+    overcharge: 'Overcharge',
+    low_indoor_airflow: 'Low indoor airflow',
+    low_outdoor_airflow: 'Low outdoor airflow',
+    liquid_line_restriction: 'Liquid line restriction',
+    non_condensables: 'Non-condensables',
+    valve_leakage: 'Compressor or valve leakage',
+    metering_overfeed: 'Metering device overfeeding',
+    no_fault: 'No fault',
+    other: 'Another cause',
+  },
+  evidence: {
+    superheat_low: 'Superheat is low at {{value}}',
+    superheat_normal: 'Superheat is not high at {{value}}',
+    superheat_high: 'Superheat is high at {{value}}',
+    subcooling_low: 'Subcooling is low at {{value}}',
+    subcooling_normal: 'Subcooling is normal at {{value}}',
+    subcooling_high: 'Subcooling is high at {{value}}',
+    evaporator_td_low: 'Suction is high: the coil is only {{value}} colder than {{evaporatorAir}}',
+    evaporator_td_normal: 'Suction is normal: the coil is {{value}} colder than {{evaporatorAir}}',
+    evaporator_td_high: 'Suction is low: the coil is {{value}} colder than {{evaporatorAir}}',
+    condenser_td_low: 'Head is low: condensing only {{value}} over {{condenserAir}}',
+    condenser_td_normal: 'Head is normal: condensing {{value}} over {{condenserAir}}',
+    condenser_td_high: 'Head is high: condensing {{value}} over {{condenserAir}}',
+    approach_low: 'Approach is low: the liquid line is {{value}} over {{condenserAir}}',
+    approach_normal: 'Approach is normal: the liquid line is {{value}} over {{condenserAir}}',
+    approach_high: 'Approach is high: the liquid line is {{value}} over {{condenserAir}}',
+  },
+  evaporatorAir: { cooling: 'return air', heating: 'outdoor air' },
+  condenserAir: { cooling: 'outdoor air', heating: 'return air' },
+  efforts: { quick: 'Quick', medium: 'Medium', long: 'Long' },
+  effortDurations: { quick: 'Up to 10 minutes', medium: 'Up to an hour', long: 'More than an hour' },
+  checks,
+} as const;
