@@ -1,15 +1,19 @@
 import { common } from './common';
+import { diagnosis } from './diagnosis';
 import { history } from './history';
 import { keypad } from './keypad';
 import { measure } from './measure';
+import { result } from './result';
 import { settings } from './settings';
 import { terms } from './terms';
 
 export const en = {
   common,
+  diagnosis,
   history,
   keypad,
   measure,
+  result,
   settings,
   terms,
 } as const;
