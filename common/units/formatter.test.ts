@@ -21,3 +21,11 @@ it('omits trailing zeros from a nominal quantity', () => {
 it('separates a range with a negative limit by a word', () => {
   expect(imperial.formatRange({ min: -60, max: 90 }, 'temperature')).toBe('−76 to 194\u00a0°F');
 });
+
+it('rounds limits inward', () => {
+  expect(imperial.formatLimits({ min: 416.62, max: 7276 }, 'pressure')).toBe('60.5–1055.2\u00a0psig');
+});
+
+it('keeps limits that need no rounding', () => {
+  expect(imperial.formatLimits({ min: -60, max: 90 }, 'temperature')).toBe('−76 to 194\u00a0°F');
+});

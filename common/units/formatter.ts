@@ -1,5 +1,5 @@
 import type { Range } from '../range';
-import { convertFromSI, getDisplayUnit, type Quantity, type UnitPreferences } from './units';
+import { convertFromSI, convertToSI, getDisplayUnit, type Quantity, type UnitPreferences } from './units';
 
 export const MINUS_SIGN = '−';
 const NO_BREAK_SPACE = '\u00a0';
@@ -23,6 +23,8 @@ export interface UnitFormatter {
   formatNominalQuantity: (valueSI: number, quantity: Quantity) => string;
   /** "4–25 °F", or "−76 to 194 °F" where a dash would read as a sign. */
   formatRange: (rangeSI: Range, quantity: Quantity) => string;
+  /** A range that is rounded inward, so that both printed numbers are accepted when typed. */
+  formatLimits: (limitsSI: Range, quantity: Quantity) => string;
 }
 
 export function createUnitFormatter(units: UnitPreferences): UnitFormatter {
@@ -61,6 +63,18 @@ export function createUnitFormatter(units: UnitPreferences): UnitFormatter {
     return appendUnit(`${minText}${separator}${formatNominalValue(max, quantity)}`, quantity);
   }
 
+  function formatLimits({ min, max }: Range, quantity: Quantity): string {
+    const { scale, fractionDigits } = getDisplayUnit(quantity, units);
+    const stepSI = 10 ** -fractionDigits / scale;
+    const roundToStep = (valueSI: number): number =>
+      convertToSI(Number(convertFromSI(valueSI, quantity, units).toFixed(fractionDigits)), quantity, units);
+    const innerRange = {
+      min: roundToStep(min) < min ? min + stepSI : min,
+      max: roundToStep(max) > max ? max - stepSI : max,
+    };
+    return formatRange(innerRange, quantity);
+  }
+
   return {
     units,
     localizeNumber,
@@ -71,5 +85,6 @@ export function createUnitFormatter(units: UnitPreferences): UnitFormatter {
     formatQuantity: (valueSI, quantity) => appendUnit(formatValue(valueSI, quantity), quantity),
     formatNominalQuantity: (valueSI, quantity) => appendUnit(formatNominalValue(valueSI, quantity), quantity),
     formatRange,
+    formatLimits,
   };
 }

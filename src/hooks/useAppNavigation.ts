@@ -13,6 +13,7 @@ export type StackParamList = {
   DraftSetup: undefined;
   LiveReadings: { coilIndex: number };
   Result: { readingSetId: string };
+  Pt: undefined;
   History: undefined;
   ReadingSetDetail: { readingSetId: string };
   Notes: { readingSetId: string };
@@ -23,6 +24,7 @@ type TabParams = NavigatorScreenParams<StackParamList> | undefined;
 
 export type TabParamList = {
   MeasureTab: TabParams;
+  PtTab: TabParams;
   HistoryTab: TabParams;
   SettingsTab: TabParams;
 };

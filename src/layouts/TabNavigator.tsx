@@ -44,6 +44,9 @@ export function TabNavigator(): ReactElement {
       <Tab.Screen name="MeasureTab" options={createTabOptions(t('common.tabs.measure'), 'gauge')}>
         {() => <TabStack initialRouteName="MeasureSetup" />}
       </Tab.Screen>
+      <Tab.Screen name="PtTab" options={createTabOptions(t('common.tabs.pt'), 'thermometer-lines')}>
+        {() => <TabStack initialRouteName="Pt" />}
+      </Tab.Screen>
       <Tab.Screen name="HistoryTab" options={createTabOptions(t('common.tabs.history'), 'history')}>
         {() => <TabStack initialRouteName="History" />}
       </Tab.Screen>

@@ -4,6 +4,8 @@ import { useAppNavigation, type RouteProps } from '../../hooks/useAppNavigation'
 import { useMeasurement } from '../../hooks/useMeasurement';
 import { useWakeLock } from '../../hooks/useWakeLock';
 import { formatSetup } from '../../services/i18n/formatReadingSet';
+import { HazardNotice } from '../pt/HazardNotice';
+import { LiveDryIceWarning } from '../pt/LiveDryIceWarning';
 import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
 import { LiveReadingsFooter } from './LiveReadingsFooter';
@@ -34,6 +36,8 @@ export function LiveReadingsScreen({ route }: RouteProps<'LiveReadings'>): React
       footer={<LiveReadingsFooter systemType={setup.systemType} coilIndex={coilIndex} />}
     >
       <LiveReadout setup={setup} coilIndex={coilIndex} />
+      <HazardNotice setup={setup} />
+      <LiveDryIceWarning setup={setup} coilIndex={coilIndex} />
       <SlotGrid setup={setup} coilIndex={coilIndex} />
     </Screen>
   );

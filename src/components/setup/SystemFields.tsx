@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { meteringSchema, systemTypeSchema, type SystemType } from '../../../common/measurement/systemSetup';
+import { HazardNotice } from '../pt/HazardNotice';
 import { RefrigerantRow } from '../refrigerants/RefrigerantRow';
 import { Grid } from '../ui/Grid';
 import type { IconName } from '../ui/Icon';
@@ -53,6 +54,7 @@ export function SystemFields({ setup, onChange }: SetupFieldProps): ReactElement
         <TargetRow setup={setup} onChange={onChange} />
         <ElevationRow elevationM={setup.elevationM} onChange={(elevationM) => onChange({ elevationM })} />
       </ListGroup>
+      <HazardNotice setup={setup} />
     </>
   );
 }

@@ -15,6 +15,8 @@ export interface NumberSheetProps extends NumberField {
   titleColor?: ColorName;
   /** Returns the line below the number, for the value that is being typed. */
   getHint?: (valueSI: number | null) => string | undefined;
+  /** Returns the content below the number, for the value that is being typed. */
+  renderPreview?: (valueSI: number | null) => ReactNode;
   /** When given, the tall key is Next. It is called after the typed value is accepted. */
   onNext?: () => void;
   onClose: () => void;
@@ -27,6 +29,7 @@ export function NumberSheet({
   title,
   titleColor,
   getHint,
+  renderPreview,
   onNext,
   onClose,
   children,
@@ -34,7 +37,7 @@ export function NumberSheet({
 }: NumberSheetProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatRange, getUnitSymbol } = useUnitFormatter();
+  const { formatLimits, getUnitSymbol } = useUnitFormatter();
   const entry = useNumberEntry(field);
 
   const doneAction = { label: t('common.done'), onPress: () => entry.submit(onClose) };
@@ -70,12 +73,13 @@ export function NumberSheet({
           <StatusLine
             icon="alert-circle"
             color="danger"
-            text={t('keypad.outOfRange', { range: formatRange(field.limits, field.quantity) })}
+            text={t('keypad.outOfRange', { range: formatLimits(field.limits, field.quantity) })}
           />
         ) : (
           <StatusLine text={getHint?.(entry.valueSI) ?? ' '} />
         )}
       </Card>
+      {renderPreview?.(entry.valueSI)}
       {children}
       <Keypad onKeyPress={entry.pressKey} action={nextAction ?? doneAction} />
     </Sheet>

@@ -8,6 +8,7 @@ import {
   getTablePressureRangeKPaAbsolute,
   getTableTemperatureRangeC,
   isAboveCriticalPressure,
+  isInDryIceBand,
   SATURATION_POINTS,
   type SaturationPoint,
 } from './saturation';
@@ -18,9 +19,11 @@ export interface PtInput {
   refrigerant: Refrigerant;
   elevationM: number;
   quantity: PtQuantity;
-  /** kPa gauge or °C, as `quantity` says. */
-  valueSI: number;
+  /** kPa gauge or °C, as `quantity` says. null until a value is typed. */
+  valueSI: number | null;
 }
+
+type CompletePtInput = PtInput & { valueSI: number };
 
 export interface TableRangeError {
   /** Near either end of a blend's table, a pressure can be outside one column only. */
@@ -31,18 +34,40 @@ export interface TableRangeError {
 }
 
 export interface PtConversion {
-  /** °C for a pressure input, kPa gauge for a temperature input. Undefined outside the table. */
-  resultsSI: Record<SaturationPoint, number | undefined>;
-  rangeError: TableRangeError | undefined;
+  resultQuantity: PtQuantity;
+  /** kPa gauge or °C, as `resultQuantity` says. A point outside the table has no result. */
+  resultsSI: Partial<Record<SaturationPoint, number>>;
+  rangeError?: TableRangeError;
+  isInDryIceBand: boolean;
 }
 
-export function convertPtInput(input: PtInput): PtConversion {
+export function convertPtInput({ refrigerant, elevationM, quantity, valueSI }: PtInput): PtConversion {
+  const resultQuantity = quantity === 'pressure' ? 'temperature' : 'pressure';
+  if (valueSI === null) {
+    return { resultQuantity, resultsSI: {}, isInDryIceBand: false };
+  }
+  const input = { refrigerant, elevationM, quantity, valueSI };
   const resultsSI = { bubble: convertAtPoint(input, 'bubble'), dew: convertAtPoint(input, 'dew') };
   const missingPoints = SATURATION_POINTS.filter((point) => resultsSI[point] === undefined);
-  return { resultsSI, rangeError: buildRangeError(input, missingPoints) };
+  return {
+    resultQuantity,
+    resultsSI,
+    rangeError: buildRangeError(input, missingPoints),
+    isInDryIceBand:
+      quantity === 'pressure' && isInDryIceBand(refrigerant, convertGaugeToAbsoluteKPa(valueSI, elevationM)),
+  };
 }
 
-function convertAtPoint(input: PtInput, point: SaturationPoint): number | undefined {
+/** The saturation temperature at `point`, whether it was typed or is the result. Undefined without a result. */
+export function getPointTemperatureC(input: PtInput, point: SaturationPoint): number | undefined {
+  const resultSI = convertPtInput(input).resultsSI[point];
+  if (input.valueSI === null || resultSI === undefined) {
+    return undefined;
+  }
+  return input.quantity === 'temperature' ? input.valueSI : resultSI;
+}
+
+function convertAtPoint(input: CompletePtInput, point: SaturationPoint): number | undefined {
   const { refrigerant, elevationM, quantity, valueSI } = input;
   if (quantity === 'pressure') {
     return getSaturationTemperatureC(refrigerant, convertGaugeToAbsoluteKPa(valueSI, elevationM), point);
@@ -53,7 +78,10 @@ function convertAtPoint(input: PtInput, point: SaturationPoint): number | undefi
     : convertAbsoluteToGaugeKPa(pressureKPaAbsolute, elevationM);
 }
 
-function buildRangeError(input: PtInput, missingPoints: SaturationPoint[]): TableRangeError | undefined {
+function buildRangeError(
+  input: CompletePtInput,
+  missingPoints: SaturationPoint[],
+): TableRangeError | undefined {
   const [firstMissingPoint] = missingPoints;
   if (!firstMissingPoint) {
     return undefined;
@@ -77,7 +105,7 @@ function getInputRangeSI({ refrigerant, elevationM, quantity }: PtInput, point: 
   return { min: convertAbsoluteToGaugeKPa(min, elevationM), max: convertAbsoluteToGaugeKPa(max, elevationM) };
 }
 
-function isAboveCriticalPoint({ refrigerant, elevationM, quantity, valueSI }: PtInput): boolean {
+function isAboveCriticalPoint({ refrigerant, elevationM, quantity, valueSI }: CompletePtInput): boolean {
   if (quantity === 'pressure') {
     return isAboveCriticalPressure(refrigerant, convertGaugeToAbsoluteKPa(valueSI, elevationM));
   }

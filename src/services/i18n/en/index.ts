@@ -3,6 +3,7 @@ import { diagnosis } from './diagnosis';
 import { history } from './history';
 import { keypad } from './keypad';
 import { measure } from './measure';
+import { pt } from './pt';
 import { result } from './result';
 import { settings } from './settings';
 import { terms } from './terms';
@@ -13,6 +14,7 @@ export const en = {
   history,
   keypad,
   measure,
+  pt,
   result,
   settings,
   terms,

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { ColorName } from '../../../common/theme';
+import { useUnitFormatter } from '../../hooks/useUnitFormatter';
+import { formatInchesOfMercury } from '../../services/i18n/formatPt';
+import { joinParts } from '../../services/i18n/joinParts';
+import type { PtQuantity } from '../../services/refrigerants/ptConversion';
+import type { SaturationPoint } from '../../services/refrigerants/saturation';
+import { Card } from '../ui/Card';
+import { Row } from '../ui/Row';
+import { StatusLine } from '../ui/StatusLine';
+import { ValueWithUnit } from '../ui/ValueWithUnit';
+
+const POINT_COLORS: Record<SaturationPoint, ColorName> = { dew: 'suction', bubble: 'liquid' };
+
+interface PtResultCardProps {
+  point: SaturationPoint;
+  quantity: PtQuantity;
+  valueSI: number | undefined;
+  isSelected: boolean;
+  onSelect?: () => void;
+}
+
+export function PtResultCard({
+  point,
+  quantity,
+  valueSI,
+  isSelected,
+  onSelect,
+}: PtResultCardProps): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useUnitFormatter();
+  const hasValue = valueSI !== undefined;
+  const title = t(`pt.points.${point}`);
+  const caption = t(`pt.pointUses.${point}`);
+  const vacuumText = hasValue && quantity === 'pressure' && formatInchesOfMercury(t, formatter, valueSI);
+
+  return (
+    <Card
+      accessible
+      aria-label={joinParts([
+        title,
+        hasValue && formatter.formatQuantity(valueSI, quantity),
+        vacuumText,
+        caption,
+      ])}
+      role={onSelect && 'radio'}
+      aria-checked={onSelect && isSelected}
+      isHighlighted={isSelected}
+      onPress={onSelect}
+      style={styles.card}
+    >
+      <Row justify="space-between" gap="xs" wrap>
+        <StatusLine text={title} color={POINT_COLORS[point]} />
+        {vacuumText ? <StatusLine text={vacuumText} /> : null}
+      </Row>
+      <ValueWithUnit
+        size="heading"
+        valueText={hasValue ? formatter.formatValue(valueSI, quantity) : null}
+        unitSymbol={formatter.getUnitSymbol(quantity)}
+      />
+      <StatusLine text={caption} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, gap: 2 },
+});
