@@ -1,0 +1,22 @@
+import dayjs from 'dayjs';
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '../contexts/AccountContext';
+import { useServices } from '../contexts/ServicesContext';
+import { DAY_FORMAT } from '../services/history/dateRange';
+import { exportCsv } from '../services/history/exportCsv';
+import type { HistoryFilter } from '../services/history/listReadingSets';
+import { useExclusiveMutation, type ExclusiveMutation } from './useExclusiveMutation';
+import { useUnitFormatter } from './useUnitFormatter';
+
+/** Exports the sets that match a filter, and opens the share sheet with the file. */
+export function useCsvExport(): ExclusiveMutation<HistoryFilter, void> {
+  const { t } = useTranslation();
+  const { shareSheet } = useServices();
+  const { database } = useAccount();
+  const formatter = useUnitFormatter();
+
+  return useExclusiveMutation(async (filter) => {
+    const csvText = await exportCsv(database, filter, t, formatter);
+    await shareSheet.shareCsv(`sightglass-history-${dayjs().format(DAY_FORMAT)}.csv`, csvText);
+  });
+}
