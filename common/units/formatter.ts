@@ -21,6 +21,8 @@ export interface UnitFormatter {
   formatNominalValue: (valueSI: number, quantity: Quantity) => string;
   /** "10 °F" */
   formatNominalQuantity: (valueSI: number, quantity: Quantity) => string;
+  /** "+3.5": the difference between the two values as they are displayed. */
+  formatChange: (beforeSI: number, afterSI: number, quantity: Quantity) => string;
   /** "4–25 °F", or "−76 to 194 °F" where a dash would read as a sign. */
   formatRange: (rangeSI: Range, quantity: Quantity) => string;
   /** A range that is rounded inward, so that both printed numbers are accepted when typed. */
@@ -44,9 +46,18 @@ export function createUnitFormatter(units: UnitPreferences): UnitFormatter {
     );
   }
 
-  function formatNominalValue(valueSI: number, quantity: Quantity): string {
+  function getDisplayedValue(valueSI: number, quantity: Quantity): number {
     const { fractionDigits } = getDisplayUnit(quantity, units);
-    return localizeNumber(String(Number(convertFromSI(valueSI, quantity, units).toFixed(fractionDigits))));
+    return Number(convertFromSI(valueSI, quantity, units).toFixed(fractionDigits));
+  }
+
+  function formatNominalValue(valueSI: number, quantity: Quantity): string {
+    return localizeNumber(String(getDisplayedValue(valueSI, quantity)));
+  }
+
+  function formatChange(beforeSI: number, afterSI: number, quantity: Quantity): string {
+    const change = getDisplayedValue(afterSI, quantity) - getDisplayedValue(beforeSI, quantity);
+    return `${change > 0 ? '+' : ''}${formatNumber(change, getDisplayUnit(quantity, units).fractionDigits)}`;
   }
 
   function getUnitSymbol(quantity: Quantity): string {
@@ -84,6 +95,7 @@ export function createUnitFormatter(units: UnitPreferences): UnitFormatter {
     formatNominalValue,
     formatQuantity: (valueSI, quantity) => appendUnit(formatValue(valueSI, quantity), quantity),
     formatNominalQuantity: (valueSI, quantity) => appendUnit(formatNominalValue(valueSI, quantity), quantity),
+    formatChange,
     formatRange,
     formatLimits,
   };

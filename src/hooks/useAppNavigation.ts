@@ -16,6 +16,7 @@ export type StackParamList = {
   Pt: undefined;
   History: undefined;
   ReadingSetDetail: { readingSetId: string };
+  Compare: { readingSetId: string };
   Notes: { readingSetId: string };
   Settings: undefined;
 };

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { CompareScreen } from '../components/history/CompareScreen';
 import { HistoryScreen } from '../components/history/HistoryScreen';
 import { NotesScreen } from '../components/history/NotesScreen';
 import { ReadingSetDetailScreen } from '../components/history/ReadingSetDetailScreen';
@@ -28,6 +29,7 @@ export function TabStack({ initialRouteName }: { initialRouteName: keyof StackPa
         <Stack.Screen name="Pt" component={PtScreen} />
         <Stack.Screen name="History" component={HistoryScreen} />
         <Stack.Screen name="ReadingSetDetail" component={ReadingSetDetailScreen} />
+        <Stack.Screen name="Compare" component={CompareScreen} />
         <Stack.Screen name="Notes" component={NotesScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Group>

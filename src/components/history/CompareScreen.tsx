@@ -31,7 +31,12 @@ function Compare({ readingSet }: { readingSet: ReadingSet }): ReactElement {
   }
   const { before, after, rows } = compareReadingSets(readingSet, otherSet);
   return (
-    <Screen title={t('history.compare.title')} footer={<Button variant="secondary" label={t('history.compare.action')} onPress={() => setOtherSet(null)} />}>
+    <Screen
+      title={t('history.compare.title')}
+      footer={
+        <Button variant="secondary" label={t('history.compare.action')} onPress={() => setOtherSet(null)} />
+      }
+    >
       <Section title={t('history.compare.before')}>
         <ReadingSetCard readingSet={before} formatTimestamp={formatDateTime} />
       </Section>

@@ -21,7 +21,13 @@ export function ComparisonPicker({ excludedId, onSelect }: ComparisonPickerProps
       <HistoryFilters filter={filter} onChange={setFilter} />
       <ReadingSetList
         filter={filter}
-        emptyState={<EmptyState icon="compare-horizontal" title={t('history.compare.emptyTitle')} message={t('history.compare.emptyMessage')} />}
+        emptyState={
+          <EmptyState
+            icon="compare-horizontal"
+            title={t('history.compare.emptyTitle')}
+            message={t('history.compare.emptyMessage')}
+          />
+        }
         onSelect={onSelect}
       />
     </Screen>

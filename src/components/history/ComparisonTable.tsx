@@ -18,7 +18,9 @@ export function ComparisonTable({ rows }: { rows: ComparisonRow[] }): ReactEleme
       <Row gap="xs">
         <Column flex={LABEL_FLEX} />
         {(['before', 'after', 'change'] as const).map((column) => (
-          <Cell key={column} size="caption" color="textSecondary">{t(`history.compare.${column}`)}</Cell>
+          <Cell key={column} size="caption" color="textSecondary">
+            {t(`history.compare.${column}`)}
+          </Cell>
         ))}
       </Row>
       {rows.map((row) => (
@@ -34,21 +36,30 @@ export function ComparisonTable({ rows }: { rows: ComparisonRow[] }): ReactEleme
 function ValueRow({ field, quantity, beforeSI, afterSI }: ComparisonRow): ReactElement {
   const { t } = useTranslation();
   const { formatValue, formatChange, getUnitSymbol } = useUnitFormatter();
-  const formatCell = (valueSI: number | undefined): string => valueSI === undefined ? t('common.noValue') : formatValue(valueSI, quantity);
+  const formatCell = (valueSI: number | undefined): string =>
+    valueSI === undefined ? t('common.noValue') : formatValue(valueSI, quantity);
 
   return (
     <Row gap="xs" accessible>
       <Column flex={LABEL_FLEX}>
-        <Text>{field === 'superheat' || field === 'subcooling' ? t(`terms.${field}`) : t(`terms.slots.${field}`)}</Text>
-        <Text size="caption" color="textSecondary">{getUnitSymbol(quantity)}</Text>
+        <Text>
+          {field === 'superheat' || field === 'subcooling' ? t(`terms.${field}`) : t(`terms.slots.${field}`)}
+        </Text>
+        <Text size="caption" color="textSecondary">
+          {getUnitSymbol(quantity)}
+        </Text>
       </Column>
       <Cell>{formatCell(beforeSI)}</Cell>
       <Cell weight="bold">{formatCell(afterSI)}</Cell>
-      <Cell color="textSecondary">{beforeSI !== undefined && afterSI !== undefined && formatChange(beforeSI, afterSI, quantity)}</Cell>
+      <Cell color="textSecondary">
+        {beforeSI !== undefined && afterSI !== undefined && formatChange(beforeSI, afterSI, quantity)}
+      </Cell>
     </Row>
   );
 }
 
 function Cell(textProps: TextProps): ReactElement {
-  return <Text align="right" isTabular numberOfLines={1} adjustsFontSizeToFit style={{ flex: 1 }} {...textProps} />;
+  return (
+    <Text align="right" isTabular numberOfLines={1} adjustsFontSizeToFit style={{ flex: 1 }} {...textProps} />
+  );
 }

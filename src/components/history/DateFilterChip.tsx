@@ -14,7 +14,9 @@ interface DateFilterChipProps {
 export function DateFilterChip({ dateRange, onChange }: DateFilterChipProps): ReactElement {
   const { t } = useTranslation();
   const sheet = useDisclosure();
-  const label = dateRange ? formatDateRange(dateRange.firstDay, dateRange.lastDay) : t('history.dates.anyDate');
+  const label = dateRange
+    ? formatDateRange(dateRange.firstDay, dateRange.lastDay)
+    : t('history.dates.anyDate');
 
   return (
     <>

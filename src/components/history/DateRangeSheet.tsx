@@ -25,11 +25,19 @@ export function DateRangeSheet({ dateRange, onChange, onClose }: DateRangeSheetP
   }
 
   return (
-    <Sheet title={t('history.dates.title')} action={{ label: t('common.done'), onPress: onClose }} onClose={onClose}>
+    <Sheet
+      title={t('history.dates.title')}
+      action={{ label: t('common.done'), onPress: onClose }}
+      onClose={onClose}
+    >
       <Row wrap>
         <Chip label={t('history.dates.all')} onPress={() => selectPreset(undefined)} />
         {PRESET_DAY_COUNTS.map((count) => (
-          <Chip key={count} label={t('history.dates.recentDays', { count })} onPress={() => selectPreset(getRecentDays(count))} />
+          <Chip
+            key={count}
+            label={t('history.dates.recentDays', { count })}
+            onPress={() => selectPreset(getRecentDays(count))}
+          />
         ))}
       </Row>
       <StatusLine text={t('history.dates.hint')} />

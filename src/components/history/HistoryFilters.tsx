@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { HistoryFilter } from '../../services/history/listReadingSets';
+import { Row } from '../ui/Row';
 import { SearchField } from '../ui/SearchField';
+import { DateFilterChip } from './DateFilterChip';
 
 export interface HistoryFilterProps {
   filter: HistoryFilter;
@@ -12,10 +14,18 @@ export function HistoryFilters({ filter, onChange }: HistoryFilterProps): ReactE
   const { t } = useTranslation();
 
   return (
-    <SearchField
-      label={t('history.search')}
-      value={filter.searchText ?? ''}
-      onChange={(searchText) => onChange({ ...filter, searchText })}
-    />
+    <>
+      <SearchField
+        label={t('history.search')}
+        value={filter.searchText ?? ''}
+        onChange={(searchText) => onChange({ ...filter, searchText })}
+      />
+      <Row wrap>
+        <DateFilterChip
+          dateRange={filter.dateRange}
+          onChange={(dateRange) => onChange({ ...filter, dateRange })}
+        />
+      </Row>
+    </>
   );
 }

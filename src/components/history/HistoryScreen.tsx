@@ -1,7 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCsvExport } from '../../hooks/useCsvExport';
+import { useReadingSets } from '../../hooks/useReadingSets';
 import type { HistoryFilter } from '../../services/history/listReadingSets';
+import { Banner } from '../ui/Banner';
+import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
 import { HistoryEmptyState } from './HistoryEmptyState';
 import { HistoryFilters } from './HistoryFilters';
@@ -11,9 +15,25 @@ export function HistoryScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [filter, setFilter] = useState<HistoryFilter>({});
+  const hasReadingSets = Boolean(useReadingSets(filter).data?.length);
+  const csvExport = useCsvExport();
 
   return (
-    <Screen title={t('history.title')} isScrollable={false}>
+    <Screen
+      title={t('history.title')}
+      isScrollable={false}
+      headerActions={
+        hasReadingSets && (
+          <IconButton
+            icon="export-variant"
+            label={t('history.csv.action')}
+            isDisabled={csvExport.isPending}
+            onPress={() => csvExport.mutate(filter)}
+          />
+        )
+      }
+    >
+      {csvExport.isError && <Banner tone="danger" message={t('history.csv.failed')} />}
       <HistoryFilters filter={filter} onChange={setFilter} />
       <ReadingSetList
         filter={filter}

@@ -6,6 +6,7 @@ import { useRecord } from '../../hooks/useRecord';
 import { useUnitFormatter } from '../../hooks/useUnitFormatter';
 import { getSetProvenance } from '../../services/history/getSetProvenance';
 import { formatTime } from '../../services/i18n/formatDates';
+import { formatChosenFault } from '../../services/i18n/formatDiagnosis';
 import { formatReadingSetTitle, formatSignalSummary } from '../../services/i18n/formatReadingSet';
 import { joinParts } from '../../services/i18n/joinParts';
 import { Card } from '../ui/Card';
@@ -16,7 +17,7 @@ import { ChargeBadge } from './ChargeBadge';
 
 interface ReadingSetCardProps {
   readingSet: ReadingSet;
-  onPress: () => void;
+  onPress?: () => void;
   /** The default shows the time only, for a list that is grouped by day. */
   formatTimestamp?: (timestamp: string) => string;
 }
@@ -28,6 +29,7 @@ export function ReadingSetCard({
 }: ReadingSetCardProps): ReactElement {
   const { t } = useTranslation();
   const signalSummary = formatSignalSummary(t, useUnitFormatter(), readingSet.evaluation.signals);
+  const chosenFaultName = formatChosenFault(t, readingSet);
   const authorName = useAuthorName(readingSet.createdBy);
   const { data: site } = useRecord('site', readingSet.siteId, { includeDeleted: true });
 
@@ -40,6 +42,9 @@ export function ReadingSetCard({
         <ChargeBadge grade={readingSet.evaluation.grade} />
       </Row>
       {signalSummary ? <Text>{signalSummary}</Text> : null}
+      {chosenFaultName ? (
+        <StatusLine icon="account-check-outline" color="primary" text={chosenFaultName} />
+      ) : null}
       <StatusLine
         text={joinParts([
           formatTimestamp(readingSet.createdAt),

@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReadingSet } from '../../../common/records/readingSet';
 import { useAccount } from '../../contexts/AccountContext';
-import type { RouteProps } from '../../hooks/useAppNavigation';
+import { useAppNavigation, type RouteProps } from '../../hooks/useAppNavigation';
 import { useCanEditReadingSet } from '../../hooks/useCanEditReadingSet';
 import { formatReadingSetTitle, formatSetup } from '../../services/i18n/formatReadingSet';
 import { DeleteButton } from '../records/DeleteButton';
 import { RecordLoader } from '../records/RecordLoader';
+import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
 import { NotesSection } from './NotesSection';
 import { ReadingsSection } from './ReadingsSection';
@@ -25,6 +26,7 @@ export function ReadingSetDetailScreen({ route }: RouteProps<'ReadingSetDetail'>
 
 function ReadingSetDetail({ readingSet }: { readingSet: ReadingSet }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const { records } = useAccount();
   const canEdit = useCanEditReadingSet(readingSet);
 
@@ -34,6 +36,12 @@ function ReadingSetDetail({ readingSet }: { readingSet: ReadingSet }): ReactElem
       <ReadingsSection readingSet={readingSet} />
       <NotesSection readingSet={readingSet} />
       <RecordSection readingSet={readingSet} />
+      <Button
+        variant="secondary"
+        icon="compare-horizontal"
+        label={t('history.compare.action')}
+        onPress={() => navigation.navigate('Compare', { readingSetId: readingSet.id })}
+      />
       {canEdit && (
         <DeleteButton
           label={t('history.detail.delete')}

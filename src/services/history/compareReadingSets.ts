@@ -40,7 +40,12 @@ export function compareReadingSets(first: ReadingSet, second: ReadingSet): Compa
   const beforeValues = getFieldValues(before);
   const afterValues = getFieldValues(after);
   const rows = (['superheat', 'subcooling', ...SLOTS] as const)
-    .map((field) => ({ field, quantity: FIELD_QUANTITIES[field], beforeSI: beforeValues[field], afterSI: afterValues[field] }))
+    .map((field) => ({
+      field,
+      quantity: FIELD_QUANTITIES[field],
+      beforeSI: beforeValues[field],
+      afterSI: afterValues[field],
+    }))
     .filter(({ beforeSI, afterSI }) => beforeSI !== undefined || afterSI !== undefined);
   return { before, after, rows };
 }

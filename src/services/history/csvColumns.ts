@@ -20,13 +20,19 @@ export interface CsvColumn {
 }
 
 export function createCsvColumns(t: TFunction, formatter: UnitFormatter): CsvColumn[] {
-  function createQuantityColumn(name: string, quantity: Quantity, getValueSI: (row: CsvRow) => number | null | undefined): CsvColumn {
+  function createQuantityColumn(
+    name: string,
+    quantity: Quantity,
+    getValueSI: (row: CsvRow) => number | null | undefined,
+  ): CsvColumn {
     return {
       header: `${name} (${formatter.getUnitSymbol(quantity)})`,
       getCell(row) {
         const valueSI = getValueSI(row);
         // A spreadsheet reads only the ASCII hyphen as a sign.
-        return typeof valueSI === 'number' ? formatter.formatValue(valueSI, quantity).replace(MINUS_SIGN, '-') : '';
+        return typeof valueSI === 'number'
+          ? formatter.formatValue(valueSI, quantity).replace(MINUS_SIGN, '-')
+          : '';
       },
     };
   }
@@ -35,20 +41,33 @@ export function createCsvColumns(t: TFunction, formatter: UnitFormatter): CsvCol
     return {
       header,
       getCell: ({ currentReadings }) =>
-        Object.values(currentReadings).filter(isListed).map(({ slot }) => t(`terms.slots.${slot}`)).join(', '),
+        Object.values(currentReadings)
+          .filter(isListed)
+          .map(({ slot }) => t(`terms.slots.${slot}`))
+          .join(', '),
     };
   }
 
-  function createSetColumn(header: string, getCell: (readingSet: ReadingSet) => string | undefined): CsvColumn {
+  function createSetColumn(
+    header: string,
+    getCell: (readingSet: ReadingSet) => string | undefined,
+  ): CsvColumn {
     return { header, getCell: ({ readingSet }) => getCell(readingSet) };
   }
 
-  function createDifferenceColumn(name: string, getValueK: (evaluation: ReadingSet['evaluation']) => number | null | undefined): CsvColumn {
-    return createQuantityColumn(name, 'temperature_difference', (row) => getValueK(row.readingSet.evaluation));
+  function createDifferenceColumn(
+    name: string,
+    getValueK: (evaluation: ReadingSet['evaluation']) => number | null | undefined,
+  ): CsvColumn {
+    return createQuantityColumn(name, 'temperature_difference', (row) =>
+      getValueK(row.readingSet.evaluation),
+    );
   }
 
   return [
-    createSetColumn(t('history.detail.savedAt'), ({ createdAt }) => dayjs(createdAt).format('YYYY-MM-DD HH:mm')),
+    createSetColumn(t('history.detail.savedAt'), ({ createdAt }) =>
+      dayjs(createdAt).format('YYYY-MM-DD HH:mm'),
+    ),
     createSetColumn(t('measure.setup.label'), ({ label }) => label),
     { header: t('history.csv.site'), getCell: ({ siteName }) => siteName },
     createSetColumn(t('history.csv.coil'), ({ coilName }) => coilName),
@@ -57,7 +76,13 @@ export function createCsvColumns(t: TFunction, formatter: UnitFormatter): CsvCol
     createSetColumn(t('measure.setup.metering'), ({ metering }) => t(`terms.metering.${metering}`)),
     createSetColumn(t('measure.setup.refrigerant'), ({ refrigerantId }) => refrigerantId),
     createQuantityColumn(t('measure.elevation.title'), 'elevation', (row) => row.readingSet.elevationM),
-    ...SLOTS.map((slot) => createQuantityColumn(t(`terms.slots.${slot}`), SLOT_QUANTITIES[slot], (row) => row.currentReadings[slot]?.valueSI)),
+    ...SLOTS.map((slot) =>
+      createQuantityColumn(
+        t(`terms.slots.${slot}`),
+        SLOT_QUANTITIES[slot],
+        (row) => row.currentReadings[slot]?.valueSI,
+      ),
+    ),
     createSlotListColumn(t('history.csv.validatedReadings'), ({ validated }) => validated),
     createSlotListColumn(t('history.csv.manualReadings'), ({ source }) => source === 'manual'),
     createSlotListColumn(t('history.csv.staleReadings'), ({ isStale }) => isStale),
@@ -65,8 +90,12 @@ export function createCsvColumns(t: TFunction, formatter: UnitFormatter): CsvCol
     createDifferenceColumn(t('measure.setup.targetSuperheat'), ({ targetSuperheatK }) => targetSuperheatK),
     createDifferenceColumn(t('terms.subcooling'), ({ signals }) => signals.subcoolingK),
     createDifferenceColumn(t('measure.setup.targetSubcooling'), ({ subcooling }) => subcooling?.targetK),
-    createSetColumn(t('history.csv.targetSource'), ({ evaluation }) => evaluation.subcooling?.isTargetAssumed ? t('history.csv.assumed') : ''),
-    createSetColumn(t('history.csv.charge'), ({ evaluation: { grade } }) => t(`history.charge.${grade.chargeGraded ? grade.chargeDirection : 'not_graded'}`)),
+    createSetColumn(t('history.csv.targetSource'), ({ evaluation }) =>
+      evaluation.subcooling?.isTargetAssumed ? t('history.csv.assumed') : '',
+    ),
+    createSetColumn(t('history.csv.charge'), ({ evaluation: { grade } }) =>
+      t(`history.charge.${grade.chargeGraded ? grade.chargeDirection : 'not_graded'}`),
+    ),
     createSetColumn(t('history.csv.likelyFaults'), ({ evaluation, systemType }) =>
       evaluation.faultRanks.map(({ faultCode }) => formatFaultName(t, faultCode, systemType)).join(', '),
     ),

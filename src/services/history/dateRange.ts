@@ -11,7 +11,10 @@ export interface DateRange {
 /** The `dayCount` days that end today. */
 export function getRecentDays(dayCount: number): DateRange {
   const today = dayjs();
-  return { firstDay: today.subtract(dayCount - 1, 'day').format(DAY_FORMAT), lastDay: today.format(DAY_FORMAT) };
+  return {
+    firstDay: today.subtract(dayCount - 1, 'day').format(DAY_FORMAT),
+    lastDay: today.format(DAY_FORMAT),
+  };
 }
 
 /** A first tap selects one day, and a second tap extends the range to the tapped day. */

@@ -16,17 +16,28 @@ const BYTE_ORDER_MARK = '\ufeff';
 /** A cell that a spreadsheet would evaluate. Papa Parse's own pattern misses text with a line break. */
 const FORMULA_PATTERN = /^(?!-\d+([.,]\d+)?$)[=+\-@\t\r]/;
 
-async function getNamesById(executor: SqlExecutor, entity: 'site' | 'member'): Promise<Map<string | null, string>> {
+async function getNamesById(
+  executor: SqlExecutor,
+  entity: 'site' | 'member',
+): Promise<Map<string | null, string>> {
   const records = await selectRecords(executor, entity, '');
   return new Map(records.map(({ id, name }) => [id, name]));
 }
 
 /** Returns every set that matches `filter` as CSV, in the units and number format of `formatter`. */
-export async function exportCsv(executor: SqlExecutor, filter: HistoryFilter, t: TFunction, formatter: UnitFormatter): Promise<string> {
+export async function exportCsv(
+  executor: SqlExecutor,
+  filter: HistoryFilter,
+  t: TFunction,
+  formatter: UnitFormatter,
+): Promise<string> {
   const columns = createCsvColumns(t, formatter);
   const siteNames = await getNamesById(executor, 'site');
   const memberNames = await getNamesById(executor, 'member');
-  const options = { delimiter: formatter.units.decimalSeparator === ',' ? ';' : ',', escapeFormulae: FORMULA_PATTERN };
+  const options = {
+    delimiter: formatter.units.decimalSeparator === ',' ? ';' : ',',
+    escapeFormulae: FORMULA_PATTERN,
+  };
 
   function getCells(readingSet: ReadingSet): (string | undefined)[] {
     const row: CsvRow = {

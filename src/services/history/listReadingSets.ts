@@ -3,20 +3,16 @@ import type { ReadingSet } from '../../../common/records/readingSet';
 import type { SqlExecutor } from '../storage/database';
 import { selectRecords } from '../storage/recordTables';
 import { combineConditions, createSearchConditions, type SqlCondition } from '../storage/sqlConditions';
+import type { DateRange } from './dateRange';
 
 export const HISTORY_PAGE_SIZE = 30;
-
-/** Days in the phone's time zone, as YYYY-MM-DD. Both are included. */
-export interface DateRange {
-  firstDay: string;
-  lastDay: string;
-}
 
 export interface HistoryFilter {
   searchText?: string;
   dateRange?: DateRange;
   siteId?: string;
   equipmentId?: string;
+  excludedId?: string;
 }
 
 /** The last set of the previous page. */
@@ -35,6 +31,7 @@ export function listReadingSets(
     filter.dateRange && createDateCondition(filter.dateRange),
     filter.siteId ? { sql: 'site_id = ?', parameters: [filter.siteId] } : undefined,
     filter.equipmentId ? { sql: 'equipment_id = ?', parameters: [filter.equipmentId] } : undefined,
+    filter.excludedId ? { sql: 'id <> ?', parameters: [filter.excludedId] } : undefined,
     cursor && { sql: '(created_at, id) < (?, ?)', parameters: [cursor.createdAt, cursor.id] },
   ]);
   return selectRecords(executor, 'reading_set', `WHERE ${sql} ORDER BY created_at DESC, id DESC LIMIT ?`, [

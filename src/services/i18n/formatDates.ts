@@ -11,6 +11,17 @@ export function formatDate(timestamp: string): string {
   return dayjs(timestamp).format('MMM D, YYYY');
 }
 
+/** "Jan 8, 2027" for one day, else "Jan 2 – Jan 8, 2027" */
+export function formatDateRange(firstDay: string, lastDay: string): string {
+  if (firstDay === lastDay) {
+    return formatDate(lastDay);
+  }
+  const firstText = dayjs(firstDay).isSame(lastDay, 'year')
+    ? dayjs(firstDay).format('MMM D')
+    : formatDate(firstDay);
+  return `${firstText} – ${formatDate(lastDay)}`;
+}
+
 export function formatDateTime(timestamp: string): string {
   return `${formatDate(timestamp)}, ${formatTime(timestamp)}`;
 }
