@@ -1,0 +1,55 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { RecordContent } from '../../../common/records/recordFields';
+import { siteSchema, type Site } from '../../../common/records/site';
+import { MAX_DESCRIPTION_LENGTH, MAX_NAME_LENGTH } from '../../../common/text';
+import { useAccount } from '../../contexts/AccountContext';
+import { useFormSave } from '../../hooks/useFormSave';
+import { FormTextField } from '../ui/FormTextField';
+import { SaveFooter } from '../ui/SaveFooter';
+import { Screen } from '../ui/Screen';
+
+const siteFormSchema = siteSchema.pick({ name: true, address: true, lat: true, lng: true });
+
+export function SiteForm({ site }: { site?: Site }): ReactElement {
+  const { t } = useTranslation();
+  const { records } = useAccount();
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(siteFormSchema),
+    defaultValues: site ?? { name: '', address: '', lat: null, lng: null },
+  });
+  const save = useFormSave({
+    isDirty: formState.isDirty,
+    save: (content: RecordContent<Site>) =>
+      site ? records.update('site', site.id, () => content) : records.create('site', content),
+  });
+  const submit = handleSubmit((values) => save.mutate(values));
+
+  return (
+    <Screen
+      title={t(site ? 'sites.edit' : 'sites.add')}
+      footer={
+        <SaveFooter label={t('sites.form.save')} hasFailed={save.isError} onPress={() => void submit()} />
+      }
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('sites.form.name')}
+        placeholder={t('sites.form.namePlaceholder')}
+        errorMessage={t('sites.form.nameError')}
+        maxLength={MAX_NAME_LENGTH}
+        autoCapitalize="words"
+      />
+      <FormTextField
+        control={control}
+        name="address"
+        label={t('sites.form.address')}
+        placeholder={t('sites.form.addressPlaceholder')}
+        maxLength={MAX_DESCRIPTION_LENGTH}
+      />
+    </Screen>
+  );
+}

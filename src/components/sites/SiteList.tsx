@@ -1,0 +1,50 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { RefreshControlProps } from 'react-native';
+import type { Site } from '../../../common/records/site';
+import { useSites } from '../../hooks/useSites';
+import { CardList } from '../ui/CardList';
+import { EmptyState } from '../ui/EmptyState';
+import { QueryContent } from '../ui/QueryContent';
+import { SearchField } from '../ui/SearchField';
+import { SiteCard } from './SiteCard';
+
+interface SiteListProps {
+  selectedSiteId?: string | null;
+  refreshControl?: ReactElement<RefreshControlProps>;
+  onSelect: (site: Site) => void;
+}
+
+/** The company's sites below a search field. */
+export function SiteList({ selectedSiteId, refreshControl, onSelect }: SiteListProps): ReactElement {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const query = useSites(searchText);
+  const emptyReason = searchText.trim() === '' ? 'empty' : 'noMatch';
+
+  return (
+    <>
+      <SearchField label={t('sites.search')} value={searchText} onChange={setSearchText} />
+      <QueryContent query={query}>
+        {(sites) => (
+          <CardList
+            data={sites}
+            keyExtractor={(site) => site.id}
+            refreshControl={refreshControl}
+            onEndReached={() => void query.fetchNextPage({ cancelRefetch: false })}
+            renderItem={({ item: site }) => (
+              <SiteCard site={site} isSelected={site.id === selectedSiteId} onPress={() => onSelect(site)} />
+            )}
+            ListEmptyComponent={
+              <EmptyState
+                icon="office-building-marker-outline"
+                title={t(`sites.${emptyReason}.title`)}
+                message={t(`sites.${emptyReason}.message`)}
+              />
+            }
+          />
+        )}
+      </QueryContent>
+    </>
+  );
+}
