@@ -19,6 +19,8 @@ export type StackParamList = {
   Compare: { readingSetId: string };
   Notes: { readingSetId: string };
   Settings: undefined;
+  Work: undefined;
+  SiteForm: { siteId: string } | undefined;
 };
 
 type TabParams = NavigatorScreenParams<StackParamList> | undefined;
@@ -27,6 +29,7 @@ export type TabParamList = {
   MeasureTab: TabParams;
   PtTab: TabParams;
   HistoryTab: TabParams;
+  WorkTab: TabParams;
   SettingsTab: TabParams;
 };
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/ui/Icon';
 import { FONT_FAMILIES } from '../components/ui/Text';
+import { useAccount } from '../contexts/AccountContext';
 import { useTheme } from '../contexts/ThemeContext';
 import type { TabParamList } from '../hooks/useAppNavigation';
 import { TabStack } from './TabStack';
@@ -23,6 +24,7 @@ function createTabOptions(title: string, icon: IconName): BottomTabNavigationOpt
 export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { companyId } = useAccount();
   const insets = useSafeAreaInsets();
 
   return (
@@ -50,6 +52,11 @@ export function TabNavigator(): ReactElement {
       <Tab.Screen name="HistoryTab" options={createTabOptions(t('common.tabs.history'), 'history')}>
         {() => <TabStack initialRouteName="History" />}
       </Tab.Screen>
+      {companyId !== null && (
+        <Tab.Screen name="WorkTab" options={createTabOptions(t('common.tabs.work'), 'briefcase-outline')}>
+          {() => <TabStack initialRouteName="Work" />}
+        </Tab.Screen>
+      )}
       <Tab.Screen name="SettingsTab" options={createTabOptions(t('common.tabs.settings'), 'cog-outline')}>
         {() => <TabStack initialRouteName="Settings" />}
       </Tab.Screen>

@@ -10,6 +10,8 @@ import { ResultScreen } from '../components/result/ResultScreen';
 import { SettingsScreen } from '../components/settings/SettingsScreen';
 import { DraftSetupScreen } from '../components/setup/DraftSetupScreen';
 import { MeasureSetupScreen } from '../components/setup/MeasureSetupScreen';
+import { SiteFormScreen } from '../components/sites/SiteFormScreen';
+import { WorkScreen } from '../components/work/WorkScreen';
 import { useAccount } from '../contexts/AccountContext';
 import type { StackParamList } from '../hooks/useAppNavigation';
 
@@ -32,6 +34,8 @@ export function TabStack({ initialRouteName }: { initialRouteName: keyof StackPa
         <Stack.Screen name="Compare" component={CompareScreen} />
         <Stack.Screen name="Notes" component={NotesScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Work" component={WorkScreen} />
+        <Stack.Screen name="SiteForm" component={SiteFormScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

@@ -6,7 +6,9 @@ import { measure } from './measure';
 import { pt } from './pt';
 import { result } from './result';
 import { settings } from './settings';
+import { sites } from './sites';
 import { terms } from './terms';
+import { work } from './work';
 
 export const en = {
   common,
@@ -17,5 +19,7 @@ export const en = {
   pt,
   result,
   settings,
+  sites,
   terms,
+  work,
 } as const;
