@@ -1,24 +1,63 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ReadingSet } from '../../../common/records/readingSet';
 import { useAppNavigation, type RouteProps } from '../../hooks/useAppNavigation';
-import { ReadingSetCard } from '../history/ReadingSetCard';
+import { useCanEditReadingSet } from '../../hooks/useCanEditReadingSet';
+import { formatTimeOnDay } from '../../services/i18n/formatDates';
+import { formatSetup } from '../../services/i18n/formatReadingSet';
+import { joinParts } from '../../services/i18n/joinParts';
+import { NotesSection } from '../history/NotesSection';
 import { RecordLoader } from '../records/RecordLoader';
+import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
+import { ChosenFaultBanner } from './ChosenFaultBanner';
+import { DerivedValuesSection } from './DerivedValuesSection';
+import { DiagnosisSection } from './DiagnosisSection';
+import { ResultFooter } from './ResultFooter';
+import { TargetPrompt } from './TargetPrompt';
+import { VerdictCard } from './VerdictCard';
+import { WarningBanners } from './WarningBanners';
 
 export function ResultScreen({ route }: RouteProps<'Result'>): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
 
   return (
     <RecordLoader entity="reading_set" id={route.params.readingSetId} title={t('terms.result')}>
-      {(readingSet) => (
-        <Screen title={t('terms.result')}>
-          <ReadingSetCard
-            readingSet={readingSet}
-            onPress={() => navigation.navigate('ReadingSetDetail', route.params)}
-          />
-        </Screen>
-      )}
+      {(readingSet) => <Result readingSet={readingSet} />}
     </RecordLoader>
+  );
+}
+
+function Result({ readingSet }: { readingSet: ReadingSet }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const canEdit = useCanEditReadingSet(readingSet);
+  const savedAt = t('result.savedAt', {
+    time: formatTimeOnDay(readingSet.createdAt, new Date().toISOString()),
+  });
+
+  return (
+    <Screen
+      title={t('terms.result')}
+      subtitle={joinParts([readingSet.coilName, formatSetup(t, readingSet), savedAt])}
+      headerActions={
+        <IconButton
+          icon="format-list-bulleted"
+          label={t('result.openReadings')}
+          onPress={() =>
+            navigation.navigate('ReadingSetDetail', { readingSetId: readingSet.id }, { pop: true })
+          }
+        />
+      }
+      footer={canEdit && <ResultFooter readingSet={readingSet} />}
+    >
+      <VerdictCard readingSet={readingSet} />
+      <TargetPrompt readingSet={readingSet} />
+      <WarningBanners readingSet={readingSet} />
+      <ChosenFaultBanner readingSet={readingSet} />
+      <DiagnosisSection readingSet={readingSet} />
+      <DerivedValuesSection signals={readingSet.evaluation.signals} />
+      {readingSet.notes ? <NotesSection readingSet={readingSet} /> : null}
+    </Screen>
   );
 }

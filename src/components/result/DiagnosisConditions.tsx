@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ReadingSet } from '../../../common/records/readingSet';
+import { formatSlotList } from '../../services/i18n/formatVerdict';
+import { StatusLine } from '../ui/StatusLine';
+
+/** States which bands the ranking used and which readings it lacked. */
+export function DiagnosisConditions({ readingSet }: { readingSet: ReadingSet }): ReactElement {
+  const { t } = useTranslation();
+  const { unitBaseline } = readingSet;
+  const { grade, missingDiagnosisSlots } = readingSet.evaluation;
+  const isOffDesign =
+    !grade.chargeGraded &&
+    (grade.reason === 'inverter_outside_test_mode' || grade.reason === 'low_outdoor_temperature');
+
+  return (
+    <>
+      {unitBaseline && (
+        <StatusLine
+          icon="chart-line"
+          color="primary"
+          text={t('result.faults.unitBaseline', { count: unitBaseline.healthySetCount })}
+        />
+      )}
+      {isOffDesign && <StatusLine icon="information-outline" text={t('result.faults.upperLimitsOnly')} />}
+      {missingDiagnosisSlots.length > 0 && (
+        <StatusLine
+          icon="alert"
+          color="warning"
+          text={t('result.faults.missingReadings', { slots: formatSlotList(t, missingDiagnosisSlots) })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Metering } from '../../../common/measurement/systemSetup';
+import type { ReadingSet } from '../../../common/records/readingSet';
+import { useUnitFormatter } from '../../hooks/useUnitFormatter';
+import { formatNextStep } from '../../services/i18n/formatVerdict';
+import { Card } from '../ui/Card';
+import { StatusLine } from '../ui/StatusLine';
+import { Text } from '../ui/Text';
+import { EditReadingsButton } from './EditReadingsButton';
+import { SignalRow, type GradedSignalName } from './SignalRow';
+import { VerdictHeading } from './VerdictHeading';
+
+/** The signal that judges the charge comes first. */
+const SIGNAL_ORDER: Record<Metering, GradedSignalName[]> = {
+  txv: ['subcooling', 'superheat'],
+  fixed_orifice: ['superheat', 'subcooling'],
+};
+
+export function VerdictCard({ readingSet }: { readingSet: ReadingSet }): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useUnitFormatter();
+  const { evaluation, metering } = readingSet;
+
+  return (
+    <Card>
+      <VerdictHeading grade={evaluation.grade} />
+      <Text aria-live="polite">{formatNextStep(t, formatter, readingSet)}</Text>
+      {SIGNAL_ORDER[metering].map((signalName) => (
+        <SignalRow key={signalName} signalName={signalName} evaluation={evaluation} />
+      ))}
+      {evaluation.grade.chargeGraded && <StatusLine text={t('result.steadyStateReminder')} />}
+      <EditReadingsButton readingSet={readingSet} />
+    </Card>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ChargeDirection, ChargeGrade } from '../../../common/measurement/grade';
+import { GRADE_TONES } from '../../../common/measurement/gradeTones';
+import { TONE_COLORS } from '../../../common/theme';
+import { Icon, type IconName } from '../ui/Icon';
+import { Row } from '../ui/Row';
+import { Text } from '../ui/Text';
+
+type Verdict = ChargeDirection | 'not_graded' | 'refrigeration';
+
+const VERDICT_ICONS: Record<Verdict, IconName> = {
+  low: 'arrow-down-circle',
+  slightly_low: 'arrow-down-circle-outline',
+  on_target: 'check-circle',
+  slightly_high: 'arrow-up-circle-outline',
+  high: 'arrow-up-circle',
+  not_graded: 'help-circle-outline',
+  refrigeration: 'snowflake',
+};
+
+function getVerdict(grade: ChargeGrade): Verdict {
+  if (grade.chargeGraded) {
+    return grade.chargeDirection;
+  }
+  return grade.reason === 'refrigeration' ? 'refrigeration' : 'not_graded';
+}
+
+export function VerdictHeading({ grade }: { grade: ChargeGrade }): ReactElement {
+  const { t } = useTranslation();
+  const verdict = getVerdict(grade);
+  const color = grade.chargeGraded ? TONE_COLORS[GRADE_TONES[grade.chargeDirection]].foreground : 'text';
+
+  return (
+    <Row>
+      <Icon name={VERDICT_ICONS[verdict]} color={color} />
+      <Text role="heading" size="title" weight="bold" color={color}>
+        {t(`result.verdicts.${verdict}`)}
+      </Text>
+    </Row>
+  );
+}
