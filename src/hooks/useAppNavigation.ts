@@ -13,6 +13,7 @@ export type StackParamList = {
   DraftSetup: undefined;
   LiveReadings: { coilIndex: number };
   Result: { readingSetId: string };
+  ChosenFault: { readingSetId: string };
   Pt: undefined;
   History: undefined;
   ReadingSetDetail: { readingSetId: string };

@@ -6,6 +6,7 @@ import { NotesScreen } from '../components/history/NotesScreen';
 import { ReadingSetDetailScreen } from '../components/history/ReadingSetDetailScreen';
 import { LiveReadingsScreen } from '../components/live/LiveReadingsScreen';
 import { PtScreen } from '../components/pt/PtScreen';
+import { ChosenFaultScreen } from '../components/result/ChosenFaultScreen';
 import { ResultScreen } from '../components/result/ResultScreen';
 import { SettingsScreen } from '../components/settings/SettingsScreen';
 import { DraftSetupScreen } from '../components/setup/DraftSetupScreen';
@@ -28,6 +29,7 @@ export function TabStack({ initialRouteName }: { initialRouteName: keyof StackPa
         <Stack.Screen name="DraftSetup" component={DraftSetupScreen} />
         <Stack.Screen name="LiveReadings" component={LiveReadingsScreen} />
         <Stack.Screen name="Result" component={ResultScreen} />
+        <Stack.Screen name="ChosenFault" component={ChosenFaultScreen} />
         <Stack.Screen name="Pt" component={PtScreen} />
         <Stack.Screen name="History" component={HistoryScreen} />
         <Stack.Screen name="ReadingSetDetail" component={ReadingSetDetailScreen} />
