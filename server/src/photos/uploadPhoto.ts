@@ -1,0 +1,91 @@
+import { createHash } from 'node:crypto';
+import type { CurrentMember } from '../../../common/api/auth';
+import { photoVariantSchema, type PhotoUploadQuery } from '../../../common/api/photos';
+import { withActiveSeatLock } from '../auth/withActiveSeatLock';
+import type { Queryable } from '../database/database';
+import type { ServerDependencies } from '../dependencies';
+import { ApiError } from '../http/ApiError';
+import { readingSets, sites } from '../records/tables';
+import { createInsertFields } from '../sync/companyLock';
+import type { Photo } from '../../../common/records/photo';
+import { encodePhoto } from './encodePhoto';
+import { createMediaKey, getVariantKey } from './photoMedia';
+import { addUsedBytes, findPhoto, getUsedByteCount, matchRecord } from './photoQueries';
+import { photos } from './tables';
+
+const BYTES_PER_GB = 1e9;
+
+function requireChecksum(upload: Buffer, { checksum }: PhotoUploadQuery): void {
+  const digest = createHash('sha256').update(upload).digest('hex');
+  if (digest !== checksum) {
+    throw new ApiError('checksum_mismatch', `checksum is ${checksum}, but the body's digest is ${digest}`);
+  }
+}
+
+/** Returns the stored record if this upload is a retry. */
+async function findEarlierUpload(
+  database: Queryable,
+  companyId: string,
+  { id, checksum }: PhotoUploadQuery,
+): Promise<Photo | undefined> {
+  const photo = await findPhoto(database, { companyId, id });
+  if (photo && photo.checksum !== checksum) {
+    throw new ApiError('id_conflict', `id: the photo ${id} was uploaded with another checksum`);
+  }
+  return photo;
+}
+
+/** A tombstone counts, so a photo that was taken offline survives the deletion of its site. */
+async function requireParent(database: Queryable, companyId: string, query: PhotoUploadQuery): Promise<void> {
+  const parents = [
+    { field: 'siteId', table: sites, id: query.siteId },
+    { field: 'setId', table: readingSets, id: query.setId },
+  ];
+  for (const { field, table, id } of parents) {
+    if (id && (await database.$count(table, matchRecord(table, { companyId, id }))) === 0) {
+      throw new ApiError('not_found', `${field}: the company has no record with the id ${id}`);
+    }
+  }
+}
+
+/** Checked before anything is stored. Uploads in progress can exceed the quota by their own size. */
+async function requireQuota({ database, config }: ServerDependencies, companyId: string): Promise<void> {
+  if ((await getUsedByteCount(database, companyId)) >= config.PHOTO_QUOTA_GB * BYTES_PER_GB) {
+    throw new ApiError('quota_exceeded', `A company's photos are limited to ${config.PHOTO_QUOTA_GB} GB`);
+  }
+}
+
+/** Stores the media before the record, so that a pulled record never points to a missing file. */
+export async function uploadPhoto(
+  dependencies: ServerDependencies,
+  caller: CurrentMember,
+  query: PhotoUploadQuery,
+  upload: Buffer,
+): Promise<Photo> {
+  const { database, mediaStore } = dependencies;
+  const { companyId, userId } = caller;
+  requireChecksum(upload, query);
+  const earlierPhoto = await findEarlierUpload(database, companyId, query);
+  if (earlierPhoto) {
+    return earlierPhoto;
+  }
+  await Promise.all([requireParent(database, companyId, query), requireQuota(dependencies, companyId)]);
+
+  const images = await encodePhoto(upload);
+  const mediaKey = createMediaKey(companyId, query);
+  await Promise.all(
+    photoVariantSchema.options.map((variant) => mediaStore.write(getVariantKey(mediaKey, variant), images[variant])),
+  );
+
+  return withActiveSeatLock(database, caller, async (lock) => {
+    const concurrentPhoto = await findEarlierUpload(lock.transaction, companyId, query);
+    if (concurrentPhoto) {
+      return concurrentPhoto;
+    }
+    const { id, siteId = null, setId = null, takenAt, checksum } = query;
+    const photo = { ...createInsertFields(lock, { id, createdBy: userId }), siteId, setId, mediaKey, takenAt };
+    await lock.transaction.insert(photos).values({ ...photo, checksum });
+    await addUsedBytes(lock.transaction, companyId, images.full.length + images.thumbnail.length);
+    return photo;
+  });
+}
