@@ -1,3 +1,4 @@
+import path from 'node:path';
 import { parseConfig, serverConfigSchema } from '../../server/src/config';
 import { buildServer } from '../../server/src/buildServer';
 import { createDependencies } from '../../server/src/dependencies';
@@ -25,7 +26,12 @@ export async function startDevServer(
 
   const smtpServer = await startFakeSmtpServer(onEmail);
   const config = parseConfig(serverConfigSchema, {
-    ...createLocalEnvironment({ databaseUrl: getDatabaseUrl(databaseName), smtpUrl: smtpServer.url, port }),
+    ...createLocalEnvironment({
+      databaseUrl: getDatabaseUrl(databaseName),
+      smtpUrl: smtpServer.url,
+      port,
+      mediaDirectory: path.join(__dirname, '..', '.data', databaseName),
+    }),
     HOST: host,
     PUBLIC_URL: `http://${host}:${port}`,
     CORS_ORIGINS: ['localhost', '127.0.0.1', host].map((name) => `http://${name}:${previewPort}`).join(','),

@@ -9,10 +9,11 @@ import { healthRoutes } from './health/routes';
 import { handleError, handleNotFound } from './http/errorHandler';
 import { registerOpenApi } from './http/openApi';
 import type { RoutesPlugin } from './http/routesPlugin';
+import { photoRoutes } from './photos/routes';
 import { registerRequestRateLimit } from './rateLimits/requestRateLimit';
 import { syncRoutes } from './sync/routes';
 
-const FEATURE_ROUTES: RoutesPlugin[] = [healthRoutes, authRoutes, syncRoutes];
+const FEATURE_ROUTES: RoutesPlugin[] = [healthRoutes, authRoutes, syncRoutes, photoRoutes];
 
 /** A route that needs more sets its own `bodyLimit`. */
 const DEFAULT_BODY_LIMIT_BYTES = 64 * 1024;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { mediaConfigSchema } from './media/mediaConfig';
 
 const MIN_SECRET_LENGTH = 32;
 
@@ -13,7 +14,7 @@ export const databaseConfigSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
 });
 
-export const serverConfigSchema = databaseConfigSchema.extend({
+const apiConfigSchema = databaseConfigSchema.extend({
   DATABASE_POOL_SIZE: z.coerce.number().int().min(1).default(10),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   EMAIL_FROM: z.email(),
@@ -23,8 +24,11 @@ export const serverConfigSchema = databaseConfigSchema.extend({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   TRUSTED_PROXIES: commaSeparatedSchema.pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]))),
   CORS_ORIGINS: commaSeparatedSchema.pipe(z.array(httpUrlSchema)),
+  PHOTO_QUOTA_GB: z.coerce.number().positive().default(100),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
+
+export const serverConfigSchema = apiConfigSchema.and(mediaConfigSchema);
 export type ServerConfig = z.infer<typeof serverConfigSchema>;
 
 export type Environment = Record<string, string | undefined>;

@@ -2,6 +2,8 @@ import type { ServerConfig } from './config';
 import { createDatabase, type Database } from './database/database';
 import { createSmtpMailer, type Mailer } from './email/mailer';
 import { createLogger, type Logger } from './logger';
+import { createMediaStore } from './media/createMediaStore';
+import type { MediaStore } from './media/mediaStore';
 
 /** What routes and background tasks receive. */
 export interface ServerDependencies {
@@ -9,6 +11,7 @@ export interface ServerDependencies {
   logger: Logger;
   database: Database;
   mailer: Mailer;
+  mediaStore: MediaStore;
 }
 
 /** Opens no connection: each dependency connects on first use. */
@@ -19,5 +22,6 @@ export function createDependencies(config: ServerConfig): ServerDependencies {
     logger,
     database: createDatabase({ url: config.DATABASE_URL, poolSize: config.DATABASE_POOL_SIZE, logger }),
     mailer: createSmtpMailer({ url: config.SMTP_URL, senderAddress: config.EMAIL_FROM }),
+    mediaStore: createMediaStore(config),
   };
 }

@@ -8,6 +8,7 @@ import {
   buildPushRequest,
   createProtocolClient,
 } from '../support/server/createProtocolClient';
+import { buildUploadRequest, uploadTestPhoto } from '../support/server/photoRequests';
 import { readCompanyRows } from '../support/server/readCompanyRows';
 import { setUpTestServer } from '../support/server/setUpTestServer';
 import type { InjectOptions } from 'fastify';
@@ -29,6 +30,12 @@ const server = setUpTestServer();
 
 function savePrivateSite(owner: VerifyResponse) {
   return createProtocolClient(server, owner.token).save('site', buildSite({ name: PRIVATE_TEXT }));
+}
+
+async function arrangePhotoRequest(owner: VerifyResponse) {
+  const site = await savePrivateSite(owner);
+  const photo = await uploadTestPhoto(server, owner.token, { siteId: site.id });
+  return { url: `/photos/${photo.id}` };
 }
 
 const ROUTE_CASES: Record<string, RouteCase> = {
@@ -54,6 +61,13 @@ const ROUTE_CASES: Record<string, RouteCase> = {
       return { query: { companyId: owner.member.companyId } };
     },
   },
+  'POST /photos': {
+    access: 'active_seat',
+    outsiderStatus: 404,
+    arrangeRequest: async (owner) => buildUploadRequest({ siteId: (await savePrivateSite(owner)).id }),
+  },
+  'GET /photos/:id': { access: 'member', outsiderStatus: 404, arrangeRequest: arrangePhotoRequest },
+  'DELETE /photos/:id': { access: 'active_seat', outsiderStatus: 404, arrangeRequest: arrangePhotoRequest },
 };
 
 it('lists every route of the server with its access level', async () => {

@@ -8,6 +8,7 @@ const UNUSED_ENVIRONMENT = {
   SMTP_URL: 'smtp://unused.invalid',
   EMAIL_FROM: 'unused@unused.invalid',
   SIGN_IN_CODE_SECRET: 'unused'.repeat(6),
+  MEDIA_DIRECTORY: 'unused',
   PUBLIC_URL: 'https://unused.invalid',
 };
 

@@ -15,7 +15,11 @@ export const s3ConfigSchema = z.object({
 });
 export type S3Config = z.infer<typeof s3ConfigSchema>;
 
-export const mediaConfigSchema = z.discriminatedUnion('MEDIA_STORE', [directoryConfigSchema, s3ConfigSchema], {
-  error: 'must be directory or s3',
-});
+export const mediaConfigSchema = z.discriminatedUnion(
+  'MEDIA_STORE',
+  [directoryConfigSchema, s3ConfigSchema],
+  {
+    error: 'must be directory or s3',
+  },
+);
 export type MediaConfig = z.infer<typeof mediaConfigSchema>;

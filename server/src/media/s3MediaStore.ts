@@ -28,7 +28,9 @@ export function createS3MediaStore(client: S3Client, bucket: string): MediaStore
 
     async read(key) {
       try {
-        const { Body } = await client.send(new GetObjectCommand({ Bucket: bucket, Key: requireMediaKey(key) }));
+        const { Body } = await client.send(
+          new GetObjectCommand({ Bucket: bucket, Key: requireMediaKey(key) }),
+        );
         return Body && Buffer.from(await Body.transformToByteArray());
       } catch (error) {
         if (error instanceof NoSuchKey) {

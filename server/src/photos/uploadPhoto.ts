@@ -74,7 +74,9 @@ export async function uploadPhoto(
   const images = await encodePhoto(upload);
   const mediaKey = createMediaKey(companyId, query);
   await Promise.all(
-    photoVariantSchema.options.map((variant) => mediaStore.write(getVariantKey(mediaKey, variant), images[variant])),
+    photoVariantSchema.options.map((variant) =>
+      mediaStore.write(getVariantKey(mediaKey, variant), images[variant]),
+    ),
   );
 
   return withActiveSeatLock(database, caller, async (lock) => {
@@ -83,7 +85,13 @@ export async function uploadPhoto(
       return concurrentPhoto;
     }
     const { id, siteId = null, setId = null, takenAt, checksum } = query;
-    const photo = { ...createInsertFields(lock, { id, createdBy: userId }), siteId, setId, mediaKey, takenAt };
+    const photo = {
+      ...createInsertFields(lock, { id, createdBy: userId }),
+      siteId,
+      setId,
+      mediaKey,
+      takenAt,
+    };
     await lock.transaction.insert(photos).values({ ...photo, checksum });
     await addUsedBytes(lock.transaction, companyId, images.full.length + images.thumbnail.length);
     return photo;

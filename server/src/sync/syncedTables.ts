@@ -4,9 +4,11 @@ import type { Entity } from '../../../common/records/entities';
 import { equipmentSchema } from '../../../common/records/equipment';
 import { jobSchema } from '../../../common/records/job';
 import { memberSchema } from '../../../common/records/member';
+import { photoSchema } from '../../../common/records/photo';
 import { readingSetSchema } from '../../../common/records/readingSet';
 import { siteSchema } from '../../../common/records/site';
 import { companies, members } from '../companies/tables';
+import { photos } from '../photos/tables';
 import { equipment, jobs, readingSets, sites } from '../records/tables';
 import type { RecordColumns } from './recordColumns';
 
@@ -32,4 +34,5 @@ export const SYNCED_TABLES = {
   equipment: defineSyncedTable(equipmentSchema, equipment),
   job: defineSyncedTable(jobSchema, jobs),
   reading_set: defineSyncedTable(readingSetSchema, readingSets),
+  photo: defineSyncedTable(photoSchema, photos),
 } satisfies Partial<Record<Entity, SyncedTable>>;

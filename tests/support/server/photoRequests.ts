@@ -26,7 +26,10 @@ export async function uploadTestPhoto(
   query: Partial<PhotoUploadQuery>,
   upload?: Buffer,
 ) {
-  const response = await server.request('POST /photos', { ...(await buildUploadRequest(query, upload)), token });
+  const response = await server.request('POST /photos', {
+    ...(await buildUploadRequest(query, upload)),
+    token,
+  });
   if (response.statusCode !== 200) {
     throw new Error(`Expected the status 200, received ${response.statusCode} ${response.body}`);
   }

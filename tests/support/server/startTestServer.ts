@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import type { InjectOptions } from 'fastify';
 import { currentMemberSchema } from '../../../common/api/auth';
 import { createLocalEnvironment } from '../../../dev/server/createLocalEnvironment';
@@ -32,11 +35,13 @@ export async function addTestMember(database: Database, overrides: Partial<NewMe
 export async function startTestServer(environmentOverrides: Environment = {}) {
   const testDatabase = await createTestDatabase();
   const smtpServer = await startFakeSmtpServer();
+  const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'sightglass-media-'));
   const environment = {
     ...createLocalEnvironment({
       databaseUrl: testDatabase.url,
       smtpUrl: smtpServer.url,
       port: await findFreePort(),
+      mediaDirectory,
     }),
     DATABASE_POOL_SIZE: '5',
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
@@ -50,6 +55,7 @@ export async function startTestServer(environmentOverrides: Environment = {}) {
     await server.close();
     await smtpServer.close();
     await testDatabase.drop();
+    await rm(mediaDirectory, { recursive: true, force: true });
   }
 
   await startServer(server, dependencies).catch(async (error) => {
