@@ -10,10 +10,11 @@ import { handleError, handleNotFound } from './http/errorHandler';
 import { registerOpenApi } from './http/openApi';
 import type { RoutesPlugin } from './http/routesPlugin';
 import { photoRoutes } from './photos/routes';
+import { fontRoutes } from './pages/routes';
 import { registerRequestRateLimit } from './rateLimits/requestRateLimit';
 import { syncRoutes } from './sync/routes';
 
-const FEATURE_ROUTES: RoutesPlugin[] = [healthRoutes, authRoutes, syncRoutes, photoRoutes];
+const FEATURE_ROUTES: RoutesPlugin[] = [healthRoutes, authRoutes, syncRoutes, photoRoutes, fontRoutes];
 
 /** A route that needs more sets its own `bodyLimit`. */
 const DEFAULT_BODY_LIMIT_BYTES = 64 * 1024;

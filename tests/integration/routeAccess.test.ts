@@ -40,6 +40,7 @@ async function arrangePhotoRequest(owner: VerifyResponse) {
 
 const ROUTE_CASES: Record<string, RouteCase> = {
   'GET /health': { access: 'public' },
+  'GET /fonts/:fileName': { access: 'public' },
   'POST /auth/code': { access: 'public' },
   'POST /auth/verify': { access: 'public' },
   'GET /auth/member': { access: 'member', outsiderStatus: 200 },
