@@ -19,6 +19,7 @@ export const errorCodeSchema = z.enum([
   'locked_out',
   'internal_error',
   'unavailable',
+  'geocoder_unavailable',
 ]);
 export type ErrorCode = z.infer<typeof errorCodeSchema>;
 
@@ -41,6 +42,7 @@ export const HTTP_STATUS_BY_ERROR_CODE: Record<ErrorCode, number> = {
   locked_out: 429,
   internal_error: 500,
   unavailable: 503,
+  geocoder_unavailable: 503,
 };
 
 /** The body of every 4xx and 5xx response. A proxy can send any status, so clients act on `code`. */

@@ -6,6 +6,7 @@ import { startServer } from '../../server/src/startServer';
 import { createLocalEnvironment } from './createLocalEnvironment';
 import { createDatabaseIfMissing, getDatabaseUrl } from './databases';
 import { DEV_EMAILS_PATH, type ReceivedEmail } from './devApi';
+import { startFakePhotonServer } from './FakePhotonServer';
 import { startFakeSmtpServer } from './FakeSmtpServer';
 import { seedDemoData } from './seedDemoData';
 
@@ -17,7 +18,7 @@ export interface DevServerOptions {
   onEmail?: (email: ReceivedEmail) => void;
 }
 
-/** The production server with demo data, an SMTP sink and a route that lists the sink's emails. */
+/** The production server with demo data, a stand-in geocoder, an SMTP sink and a route that lists its emails. */
 export async function startDevServer(
   options: DevServerOptions,
 ): Promise<{ url: string; close: () => Promise<void> }> {
@@ -25,6 +26,7 @@ export async function startDevServer(
   await createDatabaseIfMissing(databaseName);
 
   const smtpServer = await startFakeSmtpServer(onEmail);
+  const photonServer = await startFakePhotonServer();
   const config = parseConfig(serverConfigSchema, {
     ...createLocalEnvironment({
       databaseUrl: getDatabaseUrl(databaseName),
@@ -32,6 +34,7 @@ export async function startDevServer(
       port,
       mediaDirectory: path.join(__dirname, '..', '.data', databaseName),
     }),
+    PHOTON_URL: photonServer.url,
     HOST: host,
     PUBLIC_URL: `http://${host}:${port}`,
     CORS_ORIGINS: ['localhost', '127.0.0.1', host].map((name) => `http://${name}:${previewPort}`).join(','),
@@ -44,6 +47,7 @@ export async function startDevServer(
   const close = async (): Promise<void> => {
     await server.close();
     await smtpServer.close();
+    await photonServer.close();
   };
   try {
     await startServer(server, dependencies);

@@ -5,6 +5,7 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 import { enforceRouteAccess } from './auth/access';
 import { authRoutes } from './auth/routes';
 import type { ServerDependencies } from './dependencies';
+import { geoRoutes } from './geo/routes';
 import { healthRoutes } from './health/routes';
 import { handleError, handleNotFound } from './http/errorHandler';
 import { registerOpenApi } from './http/openApi';
@@ -14,7 +15,14 @@ import { fontRoutes } from './pages/routes';
 import { registerRequestRateLimit } from './rateLimits/requestRateLimit';
 import { syncRoutes } from './sync/routes';
 
-const FEATURE_ROUTES: RoutesPlugin[] = [healthRoutes, authRoutes, syncRoutes, photoRoutes, fontRoutes];
+const FEATURE_ROUTES: RoutesPlugin[] = [
+  healthRoutes,
+  authRoutes,
+  syncRoutes,
+  geoRoutes,
+  photoRoutes,
+  fontRoutes,
+];
 
 /** A route that needs more sets its own `bodyLimit`. */
 const DEFAULT_BODY_LIMIT_BYTES = 64 * 1024;

@@ -20,6 +20,7 @@ const apiConfigSchema = databaseConfigSchema.extend({
   EMAIL_FROM: z.email(),
   SIGN_IN_CODE_SECRET: z.string().min(MIN_SECRET_LENGTH),
   PUBLIC_URL: httpUrlSchema,
+  PHOTON_URL: httpUrlSchema.optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   TRUSTED_PROXIES: commaSeparatedSchema.pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]))),

@@ -46,6 +46,12 @@ const ROUTE_CASES: Record<string, RouteCase> = {
   'GET /auth/member': { access: 'member', outsiderStatus: 200 },
   'POST /auth/sign-out': { access: 'member', outsiderStatus: 200 },
   'POST /auth/leave': { access: 'member', outsiderStatus: 200 },
+  'GET /geo/search': {
+    access: 'member',
+    // The route reads no company's records, and this server has no geocoder.
+    outsiderStatus: 503,
+    arrangeRequest: async () => ({ query: { q: 'Dock Road' } }),
+  },
   'POST /sync/push': {
     access: 'active_seat',
     outsiderStatus: 200,
