@@ -16,10 +16,6 @@ export const knownProbeSchema = z.object({
   name: probeNameSchema,
   isNameEdited: z.boolean().describe('false: the name is a suggestion and follows the assigned slot'),
   lastSlots: z.record(z.string(), slotSchema).describe('The last assignment, by channel key'),
+  lastCoilIndex: z.int().optional(),
 });
 export type KnownProbe = z.infer<typeof knownProbeSchema>;
-
-export interface KnownProbeStorage {
-  read: () => Promise<KnownProbe[] | undefined>;
-  write: (probes: KnownProbe[]) => Promise<void>;
-}

@@ -6,6 +6,9 @@ import { createTimer } from './timer';
 /** Links outlast the last lease by this long, so that a look at the result or the PT chart keeps the trends. */
 export const LINK_RELEASE_DELAY_MS = 120_000;
 
+/** One screen releases its lease before the next acquires one; nearby probes must survive that gap. */
+const HANDOVER_DELAY_MS = 1000;
+
 export type LeaseScope = Exclude<LinkScope, 'none'>;
 
 export interface LinkLeases {
@@ -27,6 +30,7 @@ export function createLinkLeases(
 ): LinkLeases {
   const leases = new Set<{ scope: LeaseScope }>();
   const releaseTimer = createTimer();
+  const handoverTimer = createTimer();
   let isMeasuring = false;
   let isForeground = true;
   let stopWatchingStatus: (() => void) | undefined;
@@ -40,6 +44,7 @@ export function createLinkLeases(
   }
 
   function applyScope(): void {
+    handoverTimer.cancel();
     const scope = getScope();
     pool.setScope(scope);
     if (scope !== 'none' && isForeground) {
@@ -73,7 +78,7 @@ export function createLinkLeases(
         if (leases.delete(lease) && leases.size === 0) {
           releaseTimer.start(LINK_RELEASE_DELAY_MS, releaseAllLinks);
         }
-        applyScope();
+        handoverTimer.start(HANDOVER_DELAY_MS, applyScope);
       };
     },
     setForeground(isNowForeground) {

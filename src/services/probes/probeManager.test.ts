@@ -10,7 +10,7 @@ const otherTesto = createFakeTesto('549i', () => 815, { serial: '49292207' });
 
 async function startWithKnownProbe() {
   const context = await startProbeManager(testo);
-  await context.manager.setLastSlot(context.getChannelId(), 'suction_pressure');
+  await context.manager.setLastSlot(context.getChannelId(), { coilIndex: 1, slot: 'suction_pressure' });
   return context;
 }
 
@@ -46,6 +46,7 @@ it('disconnects an unknown probe when discovery ends', async () => {
   const { transport, releaseLinks } = await startProbeManager(testo);
 
   releaseLinks();
+  await jest.advanceTimersByTimeAsync(1000);
 
   expect(transport.isConnected(testo)).toBe(false);
 });
@@ -90,7 +91,7 @@ describe('the name of a probe', () => {
   it('follows its slot', async () => {
     const { manager, getProbe, getChannelId } = await startWithKnownProbe();
 
-    await manager.setLastSlot(getChannelId(), 'liquid_pressure');
+    await manager.setLastSlot(getChannelId(), { coilIndex: 1, slot: 'liquid_pressure' });
 
     expect(getProbe().name).toBe('red 549i');
   });
@@ -99,7 +100,7 @@ describe('the name of a probe', () => {
     const { manager, getProbe, getChannelId } = await startWithKnownProbe();
     await manager.renameProbe(getProbe().id, ' Van 2 ');
 
-    await manager.setLastSlot(getChannelId(), 'liquid_pressure');
+    await manager.setLastSlot(getChannelId(), { coilIndex: 1, slot: 'liquid_pressure' });
 
     expect(getProbe().name).toBe('Van 2');
   });

@@ -1,6 +1,7 @@
-import type { Slot } from '../../../common/measurement/slots';
 import type { BluetoothTransport } from '../device/bluetoothTransport';
-import { knownProbeSchema, probeNameSchema, type KnownProbeStorage } from './knownProbes';
+import type { SlotAddress } from '../measurement/slotAddress';
+import type { StoredValue } from '../storage/storedValue';
+import { knownProbeSchema, probeNameSchema, type KnownProbe } from './knownProbes';
 import { createLinkLeases, type LinkLeases } from './linkLeases';
 import { createLinkPool } from './linkPool';
 import { suggestProbeName, type ProbeNameFormatter } from './probeNames';
@@ -8,7 +9,7 @@ import { createProbeStore, findProbeChannel, putProbe, type Probe, type ProbeSto
 
 interface ProbeManagerDependencies {
   transport: BluetoothTransport;
-  storage: KnownProbeStorage;
+  storage: StoredValue<KnownProbe[]>;
   formatName: ProbeNameFormatter;
 }
 
@@ -21,7 +22,7 @@ export interface ProbeManager extends LinkLeases {
   /** An empty `name` restores the suggested one. The probe becomes known. */
   renameProbe: (probeId: string, name: string) => Promise<void>;
   /** Stores the slot that the channel fills on the next job; null clears it. The probe becomes known. */
-  setLastSlot: (channelId: string, slot: Slot | null) => Promise<void>;
+  setLastSlot: (channelId: string, address: SlotAddress | null) => Promise<void>;
   forgetProbe: (probeId: string) => Promise<void>;
 }
 
@@ -72,18 +73,22 @@ export function createProbeManager({
       }
     },
 
-    async setLastSlot(channelId, slot) {
+    async setLastSlot(channelId, address) {
       const match = findProbeChannel(state.getState().probes, channelId);
       if (!match) {
         return;
       }
       const lastSlots = { ...match.probe.lastSlots };
-      if (slot) {
-        lastSlots[match.channel.key] = slot;
+      if (address) {
+        lastSlots[match.channel.key] = address.slot;
       } else {
         delete lastSlots[match.channel.key];
       }
-      await saveProbe({ ...match.probe, lastSlots });
+      await saveProbe({
+        ...match.probe,
+        lastSlots,
+        lastCoilIndex: address?.coilIndex ?? match.probe.lastCoilIndex,
+      });
     },
 
     forgetProbe(probeId) {

@@ -1,5 +1,7 @@
 import type { Slot } from '../../../common/measurement/slots';
 import type { KnownProbe } from './knownProbes';
+import { listProbeChannels, type Probe } from './probeStore';
+import type { SlotSuggestions } from './slotSuggestions';
 
 /** Blue is the suction side and red the liquid side, as on a gauge set. */
 export type ProbeRole = 'blue' | 'red' | 'return' | 'supply' | 'outdoor';
@@ -38,4 +40,16 @@ export function suggestProbeName(
   const [role, ...otherRoles] = new Set(Object.values(probe.lastSlots).map((slot) => ROLES_BY_SLOT[slot]));
   const name = role && otherRoles.length === 0 ? formatName(role, probe.productName) : probe.productName;
   return otherNames.includes(name) ? appendIdSuffix(name, probe.id) : name;
+}
+
+/** `probe` as it would be after accepting `suggestions`, to preview its name. */
+export function applySuggestedSlots(probe: Probe, suggestions: SlotSuggestions): Probe {
+  const lastSlots = { ...probe.lastSlots };
+  for (const { channelId, channel } of listProbeChannels(probe)) {
+    const slot = suggestions[channelId];
+    if (slot) {
+      lastSlots[channel.key] = slot;
+    }
+  }
+  return { ...probe, lastSlots };
 }

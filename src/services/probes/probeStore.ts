@@ -1,10 +1,11 @@
 import { dequal } from 'dequal';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Sample } from '../../../common/measurement/reading';
+import type { Slot } from '../../../common/measurement/slots';
 import { MAX_NAME_LENGTH, sanitizeText } from '../../../common/text';
 import type { BluetoothStatus } from '../device/bluetoothTransport';
 import { isValidated } from './allowList';
-import { getChannelId, getProbeId, type Channel } from './channels';
+import { COMPATIBLE_SLOTS, getChannelId, getProbeId, type Channel } from './channels';
 import type { Battery } from './drivers/probeDriver';
 import type { KnownProbe } from './knownProbes';
 import type { LinkState } from './probeLink';
@@ -77,9 +78,21 @@ export function listProbeChannels(probe: Probe): ProbeChannel[] {
   }));
 }
 
+export function listCompatibleChannels(probes: ProbeState['probes'], slot: Slot): ProbeChannel[] {
+  return Object.values(probes)
+    .flatMap(listProbeChannels)
+    .filter(({ channel }) => COMPATIBLE_SLOTS[channel.kind].includes(slot));
+}
+
 export function findProbeChannel(probes: ProbeState['probes'], channelId: string): ProbeChannel | undefined {
   const probe = probes[getProbeId(channelId)];
   return probe && listProbeChannels(probe).find((candidate) => candidate.channelId === channelId);
+}
+
+/** Returns undefined while the channel is stale. */
+export function getLiveValueSI({ readings }: ProbeState, channelId: string): number | undefined {
+  const reading = readings[channelId];
+  return reading?.isStale ? undefined : reading?.valueSI;
 }
 
 /** A string that a probe reports must not make the reading set that contains it invalid. */

@@ -4,14 +4,13 @@ import { suggestSlots } from './slotSuggestions';
 /** Takes candidates by channel id and returns slots by channel id. */
 function getSuggestions(candidatesById, options = {}) {
   const candidates = Object.entries(candidatesById).map(([channelId, fields]) => ({ channelId, ...fields }));
-  const suggestions = suggestSlots({
+  return suggestSlots({
     candidates,
     freeSlots: SLOTS,
     assignments: {},
     mode: 'cooling',
     ...options,
   });
-  return Object.fromEntries(suggestions.map(({ channelId, slot }) => [channelId, slot]));
 }
 
 it('gives the higher pressure the liquid slot, also against the last job', () => {

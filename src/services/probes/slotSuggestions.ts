@@ -3,7 +3,7 @@ import type { OperatingMode } from '../../../common/measurement/systemSetup';
 import { COMPATIBLE_SLOTS, getProbeId, type Channel, type ChannelKind } from './channels';
 
 /** Channel ids by slot. */
-export type SlotAssignments = Partial<Record<Slot, string>>;
+type SlotAssignments = Partial<Record<Slot, string>>;
 
 /** An unassigned channel. `valueSI` is undefined until it has delivered a value. */
 export interface SuggestionCandidate extends Pick<Channel, 'kind' | 'hardwareSlot'> {
@@ -117,20 +117,18 @@ const RULES: readonly SuggestionRule[] = [
   proposeReturnHumidity,
 ];
 
-export interface SlotSuggestion {
-  channelId: string;
-  slot: Slot;
-}
+/** Slots by channel id. */
+export type SlotSuggestions = Record<string, Slot>;
 
 /** Suggests at most one channel for each free slot. */
-export function suggestSlots(input: SuggestionInput): SlotSuggestion[] {
-  const suggestions: SlotSuggestion[] = [];
+export function suggestSlots(input: SuggestionInput): SlotSuggestions {
+  const suggestions: SlotSuggestions = {};
   let { candidates, freeSlots, assignments } = input;
   for (const applyRule of RULES) {
     for (const { candidate, slot } of applyRule({ candidates, freeSlots, assignments, mode: input.mode })) {
       const isAvailable = slot && freeSlots.includes(slot) && candidates.includes(candidate);
       if (isAvailable && COMPATIBLE_SLOTS[candidate.kind].includes(slot)) {
-        suggestions.push({ channelId: candidate.channelId, slot });
+        suggestions[candidate.channelId] = slot;
         candidates = candidates.filter((other) => other !== candidate);
         freeSlots = freeSlots.filter((other) => other !== slot);
         assignments = { ...assignments, [slot]: candidate.channelId };

@@ -13,8 +13,8 @@ it('is settling for the first two minutes', () => {
   expect(detectState(119)).toEqual({ isSteadyState: false });
 });
 
-it('dates the steady state from the start of the first steady window', () => {
-  expect(detectState(600)).toEqual({ isSteadyState: true, steadySinceMs: 0 });
+it('counts the duration from the start of the first steady window', () => {
+  expect(detectState(600)).toEqual({ isSteadyState: true, durationMinutes: 10 });
 });
 
 it('is settling while the subcooling rises by 0.4 K a minute', () => {

@@ -1,6 +1,7 @@
+import { z } from 'zod';
 import { appendTrendPoint, type TrendPoint } from './trend';
 
-export const STEADY_WINDOW_MS = 120_000;
+const STEADY_WINDOW_MS = 120_000;
 /** The system's behaviour during a longer gap is unknown, so the window restarts. */
 const MAX_GAP_MS = 30_000;
 /** The allowed peak-to-peak change in the window: 2 °F and 1 °F. A TXV always modulates the superheat a little. */
@@ -12,9 +13,11 @@ const SIGNAL_NAMES: readonly SignalName[] = ['superheatK', 'subcoolingK'];
 /** null: the signal is unavailable or comes from typed values only. */
 export type LiveSignals = Record<SignalName, number | null>;
 
-export type SteadyState = { isSteadyState: false } | { isSteadyState: true; steadySinceMs: number };
-
-const SETTLING: SteadyState = { isSteadyState: false };
+export const steadyStateSchema = z.discriminatedUnion('isSteadyState', [
+  z.object({ isSteadyState: z.literal(false) }),
+  z.object({ isSteadyState: z.literal(true), durationMinutes: z.int() }),
+]);
+export type SteadyState = z.infer<typeof steadyStateSchema>;
 
 function extendTrend(trend: readonly TrendPoint[], point: TrendPoint): readonly TrendPoint[] {
   const gapMs = point.timeMs - (trend.at(-1)?.timeMs ?? -Infinity);
@@ -27,15 +30,12 @@ function isTrendSteady(trend: readonly TrendPoint[], windowStartMs: number, tole
   return coversWindow && Math.max(...values) - Math.min(...values) <= toleranceK;
 }
 
-/**
- * Takes each new pair of signals. Returns null while neither is live, and the same object for as long as the
- * state does not change.
- */
+/** Takes each new pair of signals. Returns null while neither is live. */
 export type SteadyStateDetector = (signals: LiveSignals, timeMs: number) => SteadyState | null;
 
 export function createSteadyStateDetector(): SteadyStateDetector {
   const trends: Record<SignalName, readonly TrendPoint[]> = { superheatK: [], subcoolingK: [] };
-  let state = SETTLING;
+  let steadySinceMs: number | undefined;
 
   return (signals, timeMs) => {
     const windowStartMs = timeMs - STEADY_WINDOW_MS;
@@ -51,10 +51,10 @@ export function createSteadyStateDetector(): SteadyStateDetector {
       return null;
     }
     if (results.includes(false)) {
-      state = SETTLING;
-    } else if (!state.isSteadyState) {
-      state = { isSteadyState: true, steadySinceMs: windowStartMs };
+      steadySinceMs = undefined;
+      return { isSteadyState: false };
     }
-    return state;
+    steadySinceMs ??= windowStartMs;
+    return { isSteadyState: true, durationMinutes: Math.floor((timeMs - steadySinceMs) / 60_000) };
   };
 }

@@ -101,7 +101,7 @@ describe('a ThermaQ in manual mode', () => {
     const thermometer = createThermometer();
     const { manager, transport, getChannelId } = await startProbeManager(thermometer);
 
-    await manager.setLastSlot(getChannelId(), 'suction_line');
+    await manager.setLastSlot(getChannelId(), { coilIndex: 1, slot: 'suction_line' });
     await jest.advanceTimersByTimeAsync(2000);
     transport.disconnectProbe(thermometer);
     await jest.advanceTimersByTimeAsync(3000);

@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Slot } from '../../../common/measurement/slots';
+import { useChannelAssignment } from '../../hooks/useChannelAssignment';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { useProbes } from '../../hooks/useProbes';
+import { useUnitFormatter } from '../../hooks/useUnitFormatter';
+import { formatChannelName } from '../../services/i18n/formatProbe';
+import { joinParts } from '../../services/i18n/joinParts';
+import { CHANNEL_QUANTITIES, COMPATIBLE_SLOTS } from '../../services/probes/channels';
+import { getLiveValueSI, type ProbeChannel } from '../../services/probes/probeStore';
+import { SLOT_COLORS } from '../live/slotColors';
+import { ListRow } from '../ui/ListRow';
+import { OptionSheet } from '../ui/OptionSheet';
+import { StatusLine, type StatusLineProps } from '../ui/StatusLine';
+
+interface ChannelRowProps {
+  probeChannel: ProbeChannel;
+  coilIndex: number;
+  suggestedSlot: Slot | undefined;
+}
+
+/** One channel with its value and slot. A tap chooses the slot. */
+export function ChannelRow({ probeChannel, coilIndex, suggestedSlot }: ChannelRowProps): ReactElement {
+  const { channelId, channel } = probeChannel;
+  const { t } = useTranslation();
+  const { formatQuantity } = useUnitFormatter();
+  const sheet = useDisclosure();
+  const valueSI = useProbes((state) => getLiveValueSI(state, channelId));
+  const { slot, otherCoilName, setSlot } = useChannelAssignment(channelId, coilIndex);
+
+  function formatSlot(option: Slot | null): string {
+    return option ? t(`terms.slots.${option}`) : t('probes.notAssigned');
+  }
+
+  function getStatus(): StatusLineProps {
+    if (slot) {
+      return {
+        icon: 'check',
+        color: SLOT_COLORS[slot] ?? 'text',
+        text: joinParts([formatSlot(slot), otherCoilName]),
+      };
+    }
+    return suggestedSlot
+      ? { color: 'primary', text: t('probes.suggestedSlot', { slot: formatSlot(suggestedSlot) }) }
+      : { text: formatSlot(null) };
+  }
+
+  const title = formatChannelName(t, t(`probes.channelKinds.${channel.kind}`), probeChannel);
+  const valueText =
+    valueSI === undefined ? t('probes.noReading') : formatQuantity(valueSI, CHANNEL_QUANTITIES[channel.kind]);
+  const status = getStatus();
+
+  return (
+    <>
+      <ListRow
+        title={title}
+        value={valueText}
+        aria-label={[title, valueText, status.text].join(', ')}
+        onPress={sheet.open}
+      >
+        <StatusLine {...status} />
+      </ListRow>
+      {sheet.isOpen && (
+        <OptionSheet
+          title={joinParts([title, valueText])}
+          options={[...COMPATIBLE_SLOTS[channel.kind], null]}
+          value={otherCoilName === null ? slot : null}
+          getLabel={formatSlot}
+          onChange={setSlot}
+          onClose={sheet.close}
+        />
+      )}
+    </>
+  );
+}
