@@ -2,15 +2,18 @@ import { Platform } from 'react-native';
 import type { DeviceAdapters } from '../src/services/device/deviceAdapters';
 import { createDeviceServices, type DeviceServices } from '../src/services/deviceServices';
 import { createBrowserAdapters } from './device/createBrowserAdapters';
+import { createProbeSimulation, type ProbeSimulation } from './probes/probeSimulation';
 
 /** The app's services, and the stand-ins that the dev panel controls. */
 export interface DevEnvironment {
   services: DeviceServices;
+  /** Only the browser preview uses it. A phone reads real probes. */
+  probeSimulation: ProbeSimulation;
 }
 
-async function createPlatformAdapters(): Promise<DeviceAdapters> {
+async function createPlatformAdapters(probeSimulation: ProbeSimulation): Promise<DeviceAdapters> {
   if (Platform.OS === 'web') {
-    return createBrowserAdapters();
+    return createBrowserAdapters(probeSimulation.transport);
   }
   // Imported on demand, because some native libraries throw when a browser imports them.
   const { createNativeAdapters } = await import('../src/services/device/createNativeAdapters');
@@ -18,6 +21,7 @@ async function createPlatformAdapters(): Promise<DeviceAdapters> {
 }
 
 export async function createDevEnvironment(): Promise<DevEnvironment> {
-  const adapters = await createPlatformAdapters();
-  return { services: createDeviceServices(adapters) };
+  const probeSimulation = createProbeSimulation();
+  const adapters = await createPlatformAdapters(probeSimulation);
+  return { probeSimulation, services: createDeviceServices(adapters) };
 }

@@ -12,6 +12,8 @@ export type StackParamList = {
   MeasureSetup: undefined;
   DraftSetup: undefined;
   LiveReadings: { coilIndex: number };
+  Probes: { coilIndex: number };
+  ProbeDetail: { probeId: string };
   Result: { readingSetId: string };
   ChosenFault: { readingSetId: string };
   Pt: undefined;

@@ -5,6 +5,8 @@ import { HistoryScreen } from '../components/history/HistoryScreen';
 import { NotesScreen } from '../components/history/NotesScreen';
 import { ReadingSetDetailScreen } from '../components/history/ReadingSetDetailScreen';
 import { LiveReadingsScreen } from '../components/live/LiveReadingsScreen';
+import { ProbeDetailScreen } from '../components/probes/ProbeDetailScreen';
+import { ProbesScreen } from '../components/probes/ProbesScreen';
 import { PtScreen } from '../components/pt/PtScreen';
 import { ChosenFaultScreen } from '../components/result/ChosenFaultScreen';
 import { ResultScreen } from '../components/result/ResultScreen';
@@ -28,6 +30,8 @@ export function TabStack({ initialRouteName }: { initialRouteName: keyof StackPa
         <Stack.Screen name="MeasureSetup" component={MeasureSetupScreen} />
         <Stack.Screen name="DraftSetup" component={DraftSetupScreen} />
         <Stack.Screen name="LiveReadings" component={LiveReadingsScreen} />
+        <Stack.Screen name="Probes" component={ProbesScreen} />
+        <Stack.Screen name="ProbeDetail" component={ProbeDetailScreen} />
         <Stack.Screen name="Result" component={ResultScreen} />
         <Stack.Screen name="ChosenFault" component={ChosenFaultScreen} />
         <Stack.Screen name="Pt" component={PtScreen} />

@@ -2,11 +2,12 @@ import type { i18n as I18n } from 'i18next';
 import type { DeviceAdapters } from './device/deviceAdapters';
 import { createI18n } from './i18n/createI18n';
 import { createMeasurementStore, type MeasurementStore } from './measurement/measurementStore';
+import { createProbeServices, type ProbeServices } from './probes/probeServices';
 import { createSessionStore, type SessionStore } from './session/sessionStore';
 import { createSettingsStore, type SettingsStore } from './settings/settingsStore';
 
 /** The services that live as long as the app. */
-export interface DeviceServices extends DeviceAdapters {
+export interface DeviceServices extends DeviceAdapters, ProbeServices {
   i18n: I18n;
   measurementStore: MeasurementStore;
   sessionStore: SessionStore;
@@ -20,19 +21,23 @@ export interface DeviceServices extends DeviceAdapters {
 export function createDeviceServices(adapters: DeviceAdapters): DeviceServices {
   const settingsStore = createSettingsStore(adapters.keyValueStorage, adapters.region);
   const measurementStore = createMeasurementStore(adapters.keyValueStorage);
+  const i18n = createI18n();
+  const probeServices = createProbeServices(adapters, measurementStore, i18n.t);
   const sessionStore = createSessionStore(adapters);
 
   return {
     ...adapters,
-    i18n: createI18n(),
+    ...probeServices,
+    i18n,
     measurementStore,
     sessionStore,
     settingsStore,
     async load() {
-      await Promise.all([settingsStore.load(), measurementStore.load()]);
+      await Promise.all([settingsStore.load(), measurementStore.load(), probeServices.probeManager.load()]);
       await sessionStore.load();
     },
     async close() {
+      probeServices.closeProbes();
       await sessionStore.close();
     },
   };

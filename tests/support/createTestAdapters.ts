@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { fakeGeolocation } from '../../dev/device/fakeGeolocation';
 import { createFakeKeyValueStorage } from '../../dev/device/fakeKeyValueStorage';
 import { createNodeDatabaseFiles } from '../../dev/device/nodeDatabaseFiles';
+import { createFakeBluetoothTransport } from '../../dev/probes/fakeBluetoothTransport';
 import { createTemporaryDirectory } from './cleanup';
 
 export const METRIC_REGION = { unitSystem: 'metric', decimalSeparator: '.' };
@@ -24,6 +25,7 @@ export function createTestAdapters(overrides = {}) {
   return {
     appLifecycle: createEventSource(),
     backButton: { intercept: backPresses.subscribe, press: backPresses.emit },
+    bluetooth: createFakeBluetoothTransport(),
     createId: randomUUID,
     databaseFiles: createNodeDatabaseFiles(createTemporaryDirectory()),
     dialogs: { confirm: jest.fn().mockResolvedValue(true) },

@@ -5,7 +5,9 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMeasurement } from '../../hooks/useMeasurement';
 import { useSaveDraft } from '../../hooks/useSaveDraft';
 import { selectHasSamples } from '../../services/measurement/selectors';
+import { ProbesButton } from '../probes/ProbesButton';
 import { Button } from '../ui/Button';
+import { Row } from '../ui/Row';
 import { SaveErrorBanner } from '../ui/SaveErrorBanner';
 
 interface LiveReadingsFooterProps {
@@ -24,11 +26,15 @@ export function LiveReadingsFooter({ systemType, coilIndex }: LiveReadingsFooter
   return (
     <>
       {save.isError && <SaveErrorBanner />}
-      <Button
-        label={t(systemType === 'refrigeration' ? 'common.save' : 'measure.live.grade')}
-        isDisabled={!hasSamples}
-        onPress={() => save.mutate([coilIndex])}
-      />
+      <Row align="stretch">
+        <ProbesButton coilIndex={coilIndex} flex={2} />
+        <Button
+          flex={3}
+          label={t(systemType === 'refrigeration' ? 'common.save' : 'measure.live.grade')}
+          isDisabled={!hasSamples}
+          onPress={() => save.mutate([coilIndex])}
+        />
+      </Row>
     </>
   );
 }

@@ -2,8 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation, type RouteProps } from '../../hooks/useAppNavigation';
 import { useMeasurement } from '../../hooks/useMeasurement';
+import { useProbeLinks } from '../../hooks/useProbeLinks';
 import { useWakeLock } from '../../hooks/useWakeLock';
 import { formatSetup } from '../../services/i18n/formatReadingSet';
+import { BluetoothBanner } from '../probes/BluetoothBanner';
 import { HazardNotice } from '../pt/HazardNotice';
 import { LiveDryIceWarning } from '../pt/LiveDryIceWarning';
 import { IconButton } from '../ui/IconButton';
@@ -17,6 +19,7 @@ export function LiveReadingsScreen({ route }: RouteProps<'LiveReadings'>): React
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const setup = useMeasurement((state) => state.draft?.setup);
+  useProbeLinks();
   useWakeLock();
 
   if (!setup) {
@@ -35,6 +38,7 @@ export function LiveReadingsScreen({ route }: RouteProps<'LiveReadings'>): React
       }
       footer={<LiveReadingsFooter systemType={setup.systemType} coilIndex={coilIndex} />}
     >
+      <BluetoothBanner />
       <LiveReadout setup={setup} coilIndex={coilIndex} />
       <HazardNotice setup={setup} />
       <LiveDryIceWarning setup={setup} coilIndex={coilIndex} />

@@ -6,6 +6,7 @@ import { useMeasurement } from '../../hooks/useMeasurement';
 import { useUnitFormatter } from '../../hooks/useUnitFormatter';
 import { formatSaturation } from '../../services/i18n/formatSaturation';
 import { selectCoilSamples } from '../../services/measurement/selectors';
+import { SteadyStateIndicator } from '../probes/SteadyStateIndicator';
 import { Grid } from '../ui/Grid';
 import { ReadoutPanel } from '../ui/ReadoutPanel';
 import { ReadoutValue } from './ReadoutValue';
@@ -40,6 +41,7 @@ export function LiveReadout({ setup, coilIndex }: LiveReadoutProps): ReactElemen
           caption={getCaption('liquid_pressure')}
         />
       </Grid>
+      <SteadyStateIndicator coilIndex={coilIndex} />
     </ReadoutPanel>
   );
 }

@@ -11,6 +11,7 @@ import {
   isHumiditySlot,
   type SlotAddress,
 } from '../../services/measurement/slotAddress';
+import { ProbeChips } from '../probes/ProbeChips';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { SlotNumberSheet } from './SlotNumberSheet';
 
@@ -44,6 +45,11 @@ export function SlotEntrySheet({ setup, coilIndex, slot, onSlotChange }: SlotEnt
           onChange={onSlotChange}
         />
       )}
+      <ProbeChips
+        coilIndex={coilIndex}
+        slot={isHumiditySlot(slot) ? 'return_rh' : slot}
+        onDone={() => onSlotChange(null)}
+      />
     </SlotNumberSheet>
   );
 }

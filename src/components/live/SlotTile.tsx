@@ -5,14 +5,16 @@ import { SLOT_QUANTITIES } from '../../../common/measurement/slots';
 import { SPACING } from '../../../common/theme';
 import { useMeasurement } from '../../hooks/useMeasurement';
 import { useUnitFormatter } from '../../hooks/useUnitFormatter';
+import { selectAssignedChannelId } from '../../services/measurement/probeSelectors';
 import { selectSample } from '../../services/measurement/selectors';
 import type { SlotAddress } from '../../services/measurement/slotAddress';
+import { ChannelSparkline } from '../probes/ChannelSparkline';
 import { Card } from '../ui/Card';
-import { StatusLine } from '../ui/StatusLine';
+import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { ValueWithUnit } from '../ui/ValueWithUnit';
-import { SampleSource } from './SampleSource';
 import { SLOT_COLORS } from './slotColors';
+import { SlotSource } from './SlotSource';
 
 interface SlotTileProps extends SlotAddress {
   onPress: () => void;
@@ -22,6 +24,7 @@ export function SlotTile({ coilIndex, slot, onPress }: SlotTileProps): ReactElem
   const { t } = useTranslation();
   const { formatValue, formatNominalValue, getUnitSymbol } = useUnitFormatter();
   const sample = useMeasurement((state) => selectSample(state, { coilIndex, slot }));
+  const channelId = useMeasurement((state) => selectAssignedChannelId(state, { coilIndex, slot }));
   const quantity = SLOT_QUANTITIES[slot];
   const formatSample = sample?.source === 'manual' ? formatNominalValue : formatValue;
 
@@ -30,12 +33,16 @@ export function SlotTile({ coilIndex, slot, onPress }: SlotTileProps): ReactElem
       <Text size="caption" weight="semibold" color={SLOT_COLORS[slot] ?? 'textSecondary'}>
         {t(`terms.slots.${slot}`)}
       </Text>
-      <ValueWithUnit
-        size="value"
-        valueText={sample ? formatSample(sample.valueSI, quantity) : null}
-        unitSymbol={getUnitSymbol(quantity)}
-      />
-      {sample ? <SampleSource sample={sample} /> : <StatusLine text={t('measure.live.tapToAdd')} />}
+      <Row gap="xs" justify="space-between">
+        <ValueWithUnit
+          size="value"
+          valueText={sample ? formatSample(sample.valueSI, quantity) : null}
+          unitSymbol={getUnitSymbol(quantity)}
+          color={sample?.isStale ? 'textSecondary' : 'text'}
+        />
+        {channelId !== undefined && <ChannelSparkline channelId={channelId} slot={slot} />}
+      </Row>
+      <SlotSource sample={sample} channelId={channelId} />
     </Card>
   );
 }

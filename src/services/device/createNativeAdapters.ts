@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { appLifecycle } from './appLifecycle';
 import { backButton } from './backButton';
+import { createBlePlxTransport } from './blePlxTransport';
 import { databaseFiles } from './databaseFiles';
 import type { DeviceAdapters } from './deviceAdapters';
 import { dialogs } from './dialogs';
@@ -16,6 +17,7 @@ export function createNativeAdapters(): DeviceAdapters {
   return {
     appLifecycle,
     backButton,
+    bluetooth: createBlePlxTransport(),
     createId: randomUUID,
     databaseFiles,
     dialogs,

@@ -2,6 +2,7 @@ import type { DatabaseFiles } from '../storage/database';
 import type { KeyValueStorage } from '../storage/storedValue';
 import type { AppLifecycle } from './appLifecycle';
 import type { BackButton } from './backButton';
+import type { BluetoothTransport } from './bluetoothTransport';
 import type { Dialogs } from './dialogs';
 import type { Display } from './display';
 import type { Geolocation } from './geolocation';
@@ -14,6 +15,7 @@ import type { SystemLinks } from './systemLinks';
 export interface DeviceAdapters {
   appLifecycle: AppLifecycle;
   backButton: BackButton;
+  bluetooth: BluetoothTransport;
   createId: () => string;
   databaseFiles: DatabaseFiles;
   dialogs: Dialogs;

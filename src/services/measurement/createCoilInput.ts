@@ -8,11 +8,12 @@ import type { CoilSamples } from './selectors';
 export function createCoilInput(
   setup: SystemSetup,
   samples: CoilSamples,
+  isSteadyState: boolean | null,
   createId: () => string,
 ): EvaluationInput {
   const readings = SLOTS.flatMap((slot): Reading[] => {
     const sample = samples[slot];
     return sample ? [{ ...sample, id: createId(), slot, revision: 0 }] : [];
   });
-  return { ...setup, readings, checkAnswers: {}, isSteadyState: null, unitBaseline: null };
+  return { ...setup, readings, checkAnswers: {}, isSteadyState, unitBaseline: null };
 }

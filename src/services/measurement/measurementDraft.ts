@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { sampleSchema, type Sample } from '../../../common/measurement/reading';
+import { slotSchema } from '../../../common/measurement/slots';
 import { systemSetupSchema } from '../../../common/measurement/systemSetup';
 import { readingSetSchema } from '../../../common/records/readingSet';
 import { idSchema, timestampSchema } from '../../../common/records/recordFields';
+import { steadyStateSchema } from '../probes/steadyState';
 import type { RememberedSetup } from '../settings/settingsStore';
 
 export const DRAFT_IDLE_TIMEOUT_MS = 30 * 60_000;
@@ -20,12 +22,21 @@ const draftCoilSchema = readingSetSchema.pick({ coilIndex: true, coilName: true 
 });
 export type DraftCoil = z.infer<typeof draftCoilSchema>;
 
+const probeAssignmentSchema = z.object({ coilIndex: z.int(), slot: slotSchema, channelId: z.string() });
+export type ProbeAssignment = z.infer<typeof probeAssignmentSchema>;
+
 /** The measurement in progress. It is stored on every change and outlives the process. */
 export const measurementDraftSchema = z.object({
   setup: measurementSetupSchema,
   coils: z.array(draftCoilSchema),
   /** Keyed by getSlotKey. */
   samples: z.record(z.string(), sampleSchema),
+  /** The probe channel that feeds a slot. Keyed by getSlotKey. */
+  assignments: z.record(z.string(), probeAssignmentSchema),
+  /** A channel that has been assigned once is never assigned automatically again. */
+  usedChannelIds: z.array(z.string()),
+  /** Keyed by coil index. */
+  steadyStates: z.record(z.string(), steadyStateSchema.nullable()),
   updatedAt: timestampSchema,
 });
 export type MeasurementDraft = z.infer<typeof measurementDraftSchema>;
@@ -48,6 +59,9 @@ export function createDraft(setup: MeasurementSetup): MeasurementDraft {
     setup,
     coils: [{ coilIndex: FIRST_COIL_INDEX, coilName: '', savedReadingSetId: null, hasUnsavedValues: false }],
     samples: {},
+    assignments: {},
+    usedChannelIds: [],
+    steadyStates: {},
     updatedAt: new Date().toISOString(),
   };
 }

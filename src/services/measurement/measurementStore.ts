@@ -3,6 +3,7 @@ import { createManualSample } from '../../../common/measurement/reading';
 import type { ReadingSet } from '../../../common/records/readingSet';
 import { createStoredValue, type KeyValueStorage } from '../storage/storedValue';
 import { applySetupChanges } from './applySetupChanges';
+import { clearSlot, markAssignedSamplesStale } from './assignments';
 import {
   createDraft,
   hasUnsavedValues,
@@ -12,7 +13,9 @@ import {
   type MeasurementDraft,
   type MeasurementSetup,
 } from './measurementDraft';
-import { getExclusiveSlotKeys, getSlotKey, type SlotAddress } from './slotAddress';
+import { getSlotKey, type SlotAddress } from './slotAddress';
+
+const LIVE_VALUE_WRITE_INTERVAL_MS = 5000;
 
 export interface MeasurementState {
   draft: MeasurementDraft | null;
@@ -27,6 +30,8 @@ export interface MeasurementStore {
   discardDraft: () => void;
   /** Applies `getChanges` and stores the draft. Does nothing without a draft. */
   updateDraft: (getChanges: (draft: MeasurementDraft) => Partial<MeasurementDraft>) => void;
+  /** updateDraft for probe samples, which arrive too often to store each one. */
+  updateLiveValues: MeasurementStore['updateDraft'];
   updateSetup: (changes: Partial<MeasurementSetup>) => void;
   /** A `valueSI` of null empties the slot. */
   setManualValue: (address: SlotAddress, valueSI: number | null) => void;
@@ -38,9 +43,11 @@ export function createMeasurementStore(storage: KeyValueStorage): MeasurementSto
   const state = createStore<MeasurementState>(() => ({ draft: null }));
 
   let interruptedDraft: MeasurementDraft | null = null;
+  let lastLiveWriteMs = 0;
 
   async function load(): Promise<void> {
-    const draft = (await storedDraft.read()) ?? null;
+    const restoredDraft = await storedDraft.read();
+    const draft = restoredDraft ? markAssignedSamplesStale(restoredDraft) : null;
     interruptedDraft = draft && hasUnsavedValues(draft) && !isDraftIdle(draft, Date.now()) ? draft : null;
     state.setState({ draft });
   }
@@ -63,16 +70,27 @@ export function createMeasurementStore(storage: KeyValueStorage): MeasurementSto
     }
   };
 
+  const updateLiveValues: MeasurementStore['updateLiveValues'] = (getChanges) => {
+    const { draft } = state.getState();
+    if (Math.abs(Date.now() - lastLiveWriteMs) >= LIVE_VALUE_WRITE_INTERVAL_MS) {
+      lastLiveWriteMs = Date.now();
+      updateDraft(getChanges);
+    } else if (draft) {
+      state.setState({ draft: { ...draft, ...getChanges(draft) } });
+    }
+  };
+
   function setManualValue(address: SlotAddress, valueSI: number | null): void {
     updateDraft((draft) => {
-      const samples = { ...draft.samples };
-      for (const slotKey of getExclusiveSlotKeys(address)) {
-        delete samples[slotKey];
-      }
+      const { samples, assignments } = clearSlot(draft, address);
       if (valueSI !== null) {
         samples[getSlotKey(address)] = createManualSample(valueSI, new Date().toISOString());
       }
-      return { samples, coils: updateCoil(draft.coils, address.coilIndex, { hasUnsavedValues: true }) };
+      return {
+        samples,
+        assignments,
+        coils: updateCoil(draft.coils, address.coilIndex, { hasUnsavedValues: true }),
+      };
     });
   }
 
@@ -91,6 +109,7 @@ export function createMeasurementStore(storage: KeyValueStorage): MeasurementSto
     startDraft: (setup) => setDraft(createDraft(setup)),
     discardDraft: () => setDraft(null),
     updateDraft,
+    updateLiveValues,
     updateSetup: (changes) => updateDraft((draft) => ({ setup: applySetupChanges(draft.setup, changes) })),
     setManualValue,
     markSaved,

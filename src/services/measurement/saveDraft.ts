@@ -8,8 +8,9 @@ import type { RecordStore } from '../storage/recordStore';
 import { findRecord } from '../storage/recordTables';
 import { createCoilInput } from './createCoilInput';
 import { measurementSetupSchema, type DraftCoil, type MeasurementSetup } from './measurementDraft';
-import type { MeasurementStore } from './measurementStore';
-import { selectCoilSamples, type CoilSamples } from './selectors';
+import type { MeasurementState, MeasurementStore } from './measurementStore';
+import { selectIsSteadyState } from './probeSelectors';
+import { selectCoilSamples } from './selectors';
 
 type ReadingSetContent = RecordContent<ReadingSet>;
 
@@ -35,7 +36,7 @@ export async function saveDraft(
   const readingSets = await records.runTransaction(async (writer, transaction) => {
     const savedSets: ReadingSet[] = [];
     for (const coil of draft.coils.filter(({ coilIndex }) => coilIndexes.includes(coilIndex))) {
-      const content = createContent(draft.setup, coil, selectCoilSamples(state, coil.coilIndex), createId);
+      const content = createContent(draft.setup, coil, state, createId);
       const previousSet =
         coil.savedReadingSetId && (await findRecord(transaction, 'reading_set', coil.savedReadingSetId));
       if (previousSet && isSameMeasurement(previousSet, content)) {
@@ -53,10 +54,11 @@ export async function saveDraft(
 function createContent(
   setup: MeasurementSetup,
   { coilIndex, coilName }: DraftCoil,
-  samples: CoilSamples,
+  state: MeasurementState,
   createId: () => string,
 ): ReadingSetContent {
-  const input = createCoilInput(setup, samples, createId);
+  const samples = selectCoilSamples(state, coilIndex);
+  const input = createCoilInput(setup, samples, selectIsSteadyState(state, coilIndex), createId);
   return {
     ...setup,
     ...input,

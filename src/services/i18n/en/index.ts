@@ -3,6 +3,7 @@ import { diagnosis } from './diagnosis';
 import { history } from './history';
 import { keypad } from './keypad';
 import { measure } from './measure';
+import { probes } from './probes';
 import { pt } from './pt';
 import { result } from './result';
 import { settings } from './settings';
@@ -16,6 +17,7 @@ export const en = {
   history,
   keypad,
   measure,
+  probes,
   pt,
   result,
   settings,
