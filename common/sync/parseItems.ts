@@ -1,5 +1,4 @@
 import { describeIssues } from '../api/describeIssues';
-import { idSchema } from '../records/recordFields';
 import { pushItemSchema, type PushItem, type PushRequest } from './push';
 import { listReferences, type RecordReference } from './references';
 import { z } from 'zod';
@@ -9,7 +8,12 @@ export type ParsedItem = { itemId: string; payload: unknown } & (
   { item: PushItem; errorMessage?: undefined } | { item?: PushItem; errorMessage: string }
 );
 
-const compiledItemSchema = z.compile(pushItemSchema);
+/** Unlike z.looseObject, this passes the payload on without copying it. */
+const payloadSchema = z.custom<PushItem['payload']>(
+  (payload) => typeof payload === 'object' && payload !== null,
+);
+
+const compiledItemSchema = z.compile(pushItemSchema.extend({ payload: payloadSchema }));
 
 export function parseItems(inputs: PushRequest['items']): ParsedItem[] {
   return inputs.map((input) => {
@@ -25,7 +29,7 @@ export function listRequiredRecords(items: ParsedItem[]): RecordReference[] {
     item
       ? [
           { entity: item.entity, id: item.recordId },
-          ...listReferences(item.payload).filter(({ id }) => idSchema.safeParse(id).success),
+          ...listReferences(item.payload).filter(({ id }) => z.regexes.guid.test(id)),
         ]
       : [],
   );

@@ -14,9 +14,10 @@ export interface PlanContext extends PushContext {
 /** The effects of a push. A server stores `writes` and `logEntries` atomically, then returns `results`. */
 export interface PushPlan {
   results: PushResult[];
-  /** The final state of each changed record. */
-  writes: StoredRecord[];
-  logEntries: ItemLogEntry[];
+  /** The final state of each changed record, by record key. */
+  writes: Map<string, StoredRecord>;
+  /** By item id. */
+  logEntries: Map<string, ItemLogEntry>;
 }
 
 /** Resolves `items` in order, each against the state that the items before it leave. It does no I/O. */
@@ -52,7 +53,7 @@ export function planPush(items: ParsedItem[], context: PlanContext): PushPlan {
     return createResult(entry, payload, current?.record);
   });
 
-  return { results, writes: [...writes.values()], logEntries: [...logEntries.values()] };
+  return { results, writes, logEntries };
 }
 
 function createResult(entry: ItemLogEntry, payload: unknown, record: PushRecord | undefined): PushResult {

@@ -32,7 +32,7 @@ export function rejectItem(reason: RejectionReason, message: string): Resolution
 export function resolveItem(item: PushItem, context: PushContext): Resolution {
   const { entity, recordId } = item;
   const stored = context.findRecord({ entity, id: recordId });
-  const parsed = COMPILED_SCHEMAS[entity].safeParse({
+  const input = {
     // An older app omits the fields that it does not know, which keep their stored values.
     ...stored?.record,
     ...item.payload,
@@ -43,7 +43,8 @@ export function resolveItem(item: PushItem, context: PushContext): Resolution {
     updatedAt: correctClockSkew(item.updatedAt, context),
     version: stored?.record.version ?? 0,
     deleted: item.op === 'delete' || item.payload.deleted === true,
-  });
+  };
+  const parsed = COMPILED_SCHEMAS[entity].safeParse(input);
   if (!parsed.success) {
     return rejectItem('invalid', describeIssues(parsed.error));
   }
@@ -54,7 +55,9 @@ export function resolveItem(item: PushItem, context: PushContext): Resolution {
       `${missing.field}: the company has no ${missing.entity} ${missing.id}`,
     );
   }
-  const incoming = { entity, record: parsed.data, installationId: context.installationId };
+  // Keeping the payload's own objects lets later steps compare and serialize them by identity.
+  const record = isEqual(input, parsed.data) ? input : parsed.data;
+  const incoming = { entity, record, installationId: context.installationId };
   return stored
     ? resolveEdit(stored, incoming, { baseVersion: item.baseVersion, member: context.member })
     : { result: { outcome: 'applied' }, write: incoming };
@@ -89,6 +92,10 @@ function resolveEdit(
     write: hasSameContent(stored.record, record) ? undefined : { ...winner, record },
     overwrittenRecord: decision === 'incoming_wins' ? stored.record : undefined,
   };
+}
+
+function isEqual<TValue>(input: unknown, value: TValue): input is TValue {
+  return dequal(value, input);
 }
 
 function hasSameContent(record: PushRecord, other: PushRecord): boolean {

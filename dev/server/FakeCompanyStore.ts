@@ -47,12 +47,8 @@ export class FakeCompanyStore {
       hashPayload: (payload) => JSON.stringify(payload),
       allocateVersion: () => ++this.counter.version,
     });
-    for (const write of plan.writes) {
-      this.pushedRecords.set(getRecordKey({ entity: write.entity, id: write.record.id }), write);
-    }
-    for (const entry of plan.logEntries) {
-      this.itemLog.set(entry.itemId, entry);
-    }
+    plan.writes.forEach((write, recordKey) => this.pushedRecords.set(recordKey, write));
+    plan.logEntries.forEach((entry, itemId) => this.itemLog.set(itemId, entry));
     return plan.results;
   }
 

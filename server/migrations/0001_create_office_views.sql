@@ -1,6 +1,13 @@
--- A typical reading set is 3 to 5 kB. By default PostgreSQL compresses any row above 2 kB, which
--- takes longer than the rest of the insert.
-ALTER TABLE reading_sets SET (toast_tuple_target = 8160);
+-- lz4 shrinks a typical reading set to under half its size. The default method, pglz, is several times slower.
+DO $$
+BEGIN
+  ALTER TABLE reading_sets
+    ALTER readings SET STORAGE MAIN, ALTER readings SET COMPRESSION lz4,
+    ALTER evaluation SET STORAGE MAIN, ALTER evaluation SET COMPRESSION lz4;
+EXCEPTION WHEN feature_not_supported THEN
+  RAISE NOTICE 'This PostgreSQL build has no lz4, so reading_sets uses pglz';
+END
+$$;
 --> statement-breakpoint
 
 -- Every reading of every set that is not deleted. is_current marks the latest revision of its slot.

@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { ItemLogEntry } from '../../../common/sync/pushContext';
+import type { MemberKey } from '../companies/membership';
 import { buildBulkInsert } from '../database/bulkInsert';
 import type { CompanyLock } from './companyLock';
 import { pushedItems } from './tables';
@@ -23,19 +24,13 @@ export async function findLogEntries(
   return new Map(entries.map((entry) => [entry.itemId, entry]));
 }
 
-export async function saveLogEntries(
-  { transaction, companyId }: CompanyLock,
-  entries: ItemLogEntry[],
-  userId: string,
-): Promise<void> {
-  await transaction.execute(
-    buildBulkInsert(pushedItems, [
-      { column: pushedItems.companyId, values: entries.map(() => companyId) },
-      { column: pushedItems.userId, values: entries.map(() => userId) },
-      { column: pushedItems.itemId, values: entries.map(({ itemId }) => itemId) },
-      { column: pushedItems.payloadHash, values: entries.map(({ payloadHash }) => payloadHash) },
-      { column: pushedItems.result, values: entries.map(({ result }) => result) },
-      { column: pushedItems.losingPayload, values: entries.map(({ losingPayload }) => losingPayload) },
-    ]),
-  );
+export function buildLogInsert(entries: ItemLogEntry[], { companyId, userId }: MemberKey): SQL {
+  return buildBulkInsert(pushedItems, [
+    { column: pushedItems.companyId, values: entries.map(() => companyId) },
+    { column: pushedItems.userId, values: entries.map(() => userId) },
+    { column: pushedItems.itemId, values: entries.map(({ itemId }) => itemId) },
+    { column: pushedItems.payloadHash, values: entries.map(({ payloadHash }) => payloadHash) },
+    { column: pushedItems.result, values: entries.map(({ result }) => result) },
+    { column: pushedItems.losingPayload, values: entries.map(({ losingPayload }) => losingPayload) },
+  ]);
 }

@@ -14,11 +14,13 @@ type ChangeRow = { entity: string; version: string; recordJson: string };
 function buildPageQuery(companyId: string, sinceVersion: number): SQL {
   const tableQueries = Object.entries(SYNCED_TABLES).map(([entity, syncedTable]) => {
     const { table } = syncedTable;
+    // With the limit in a subquery, the planner always reads the index in order. With a constant and outdated
+    // statistics, as after a large push, it sorts all remaining rows for every page.
     return sql`(
       select ${entity}::text as entity, ${table.version}, ${buildRecordJson(syncedTable)}::text as "recordJson"
       from ${table}
       where ${table.companyId} = ${companyId} and ${table.version} > ${sinceVersion}
-      order by version limit ${PULL_PAGE_SIZE}
+      order by version limit (select ${PULL_PAGE_SIZE}::integer)
     )`;
   });
   return sql`${sql.join(tableQueries, sql` union all `)} order by version limit ${PULL_PAGE_SIZE}`;

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { pushEntitySchema } from '../../../common/records/entities';
 import type { StoredRecord } from '../../../common/sync/pushContext';
 import { getRecordKey, type RecordReference } from '../../../common/sync/references';
@@ -33,22 +33,15 @@ export async function findRecords(
   return new Map(rows.map((row) => [getRecordKey({ entity: row.entity, id: row.record.id }), row]));
 }
 
-/** Inserts or updates `writes` with one statement per entity, parents before children. */
-export async function saveRecords(lock: CompanyLock, writes: StoredRecord[], userId: string): Promise<void> {
-  for (const entity of pushEntitySchema.options) {
+/** One statement for each entity in `writes`. `userId` is recorded as the member who deleted a record. */
+export function buildRecordUpserts(writes: StoredRecord[], userId: string): SQL[] {
+  return pushEntitySchema.options.flatMap((entity) => {
     const entityWrites = writes.filter((write) => write.entity === entity);
-    if (entityWrites.length > 0) {
-      await upsertRows(lock, SYNCED_TABLES[entity], entityWrites, userId);
-    }
-  }
+    return entityWrites.length > 0 ? [buildUpsert(SYNCED_TABLES[entity], entityWrites, userId)] : [];
+  });
 }
 
-async function upsertRows(
-  { transaction }: CompanyLock,
-  { table, fields }: SyncedTable,
-  writes: StoredRecord[],
-  userId: string,
-): Promise<void> {
+function buildUpsert({ table, fields }: SyncedTable, writes: StoredRecord[], userId: string): SQL {
   const records: Record<string, unknown>[] = writes.map(({ record }) => record);
   const replacedValues = [
     ...fields.map(({ name, column }) => ({ column, values: records.map((record) => record[name]) })),
@@ -62,8 +55,8 @@ async function upsertRows(
     .map(({ column }) => sql.identifier(column.name))
     .map((columnName) => sql`${columnName} = excluded.${columnName}`);
 
-  await transaction.execute(sql`
+  return sql`
     ${buildBulkInsert(table, [...replacedValues, deletedBy])}
     on conflict (id, company_id) do update
-    set ${sql.join(assignments, sql`, `)}, deleted_by = coalesce(${table.deletedBy}, excluded.deleted_by)`);
+    set ${sql.join(assignments, sql`, `)}, deleted_by = coalesce(${table.deletedBy}, excluded.deleted_by)`;
 }

@@ -1,0 +1,34 @@
+import { sql } from 'drizzle-orm';
+import type { Database } from '../../../server/src/database/database';
+import { withCompanyLock, type CompanyLock } from '../../../server/src/sync/companyLock';
+import { waitUntil } from './waitUntil';
+
+/**
+ * Holds the company's lock, starts `request` and waits until it is blocked on that lock. Then runs
+ * `whileBlocked`, commits, and returns the result of `request`.
+ */
+export async function interruptRequest<TResult>(
+  database: Database,
+  options: {
+    companyId: string;
+    request: () => Promise<TResult>;
+    whileBlocked: (lock: CompanyLock) => Promise<unknown>;
+  },
+) {
+  const { settlement } = await withCompanyLock(database, options.companyId, async (lock) => {
+    const settlement = Promise.allSettled([options.request()]);
+    await waitUntil(async () => {
+      const { rowCount } = await database.execute(
+        sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
+      );
+      return rowCount;
+    });
+    await options.whileBlocked(lock);
+    return { settlement };
+  });
+  const [result] = await settlement;
+  if (result.status === 'rejected') {
+    throw result.reason;
+  }
+  return result.value;
+}
