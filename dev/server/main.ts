@@ -11,7 +11,7 @@ const devConfigSchema = z.object({
   // Anyone who reaches the dev API can read its sign-in codes, so it is on loopback unless this says otherwise.
   DEV_API_HOST: z.string().default('localhost'),
   DEV_API_PORT: z.coerce.number().int().default(DEFAULT_API_PORT),
-  DEV_PREVIEW_PORT: z.coerce.number().int().default(8081),
+  PREVIEW_PORT: z.coerce.number().int().default(8081),
 });
 
 function printEmail({ to, subject, text, signInCode }: ReceivedEmail): void {
@@ -24,7 +24,7 @@ async function main(): Promise<void> {
     databaseName: config.DEV_DATABASE_NAME,
     host: config.DEV_API_HOST,
     port: config.DEV_API_PORT,
-    previewPort: config.DEV_PREVIEW_PORT,
+    previewPort: config.PREVIEW_PORT,
     onEmail: printEmail,
   });
   closeOnSignal(server.close);

@@ -37,6 +37,7 @@ export function buildServer(dependencies: ServerDependencies): FastifyInstance {
     trustProxy: config.TRUSTED_PROXIES,
     bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    return503OnClosing: false,
     frameworkErrors: handleError,
   });
   server.setValidatorCompiler(validatorCompiler);

@@ -9,6 +9,11 @@ export async function startServer(server: FastifyInstance, dependencies: ServerD
   await migrateDatabase(config.DATABASE_URL, logger);
 
   const worker = await startWorker(dependencies);
+  server.addHook('preClose', (done) => {
+    // Otherwise the connection of each running request stays open for 72 s after its response.
+    server.server.keepAliveTimeout = 1;
+    done();
+  });
   server.addHook('onClose', async () => {
     await worker.stop();
     await database.$client.end();
