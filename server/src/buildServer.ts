@@ -10,9 +10,11 @@ import { healthRoutes } from './health/routes';
 import { handleError, handleNotFound } from './http/errorHandler';
 import { registerOpenApi } from './http/openApi';
 import type { RoutesPlugin } from './http/routesPlugin';
-import { photoRoutes } from './photos/routes';
 import { fontRoutes } from './pages/routes';
+import { photoRoutes } from './photos/routes';
 import { registerRequestRateLimit } from './rateLimits/requestRateLimit';
+import { reportPageRoutes } from './reports/pageRoutes';
+import { reportRoutes } from './reports/routes';
 import { syncRoutes } from './sync/routes';
 
 const FEATURE_ROUTES: RoutesPlugin[] = [
@@ -21,6 +23,8 @@ const FEATURE_ROUTES: RoutesPlugin[] = [
   syncRoutes,
   geoRoutes,
   photoRoutes,
+  reportRoutes,
+  reportPageRoutes,
   fontRoutes,
 ];
 

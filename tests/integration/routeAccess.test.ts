@@ -10,6 +10,7 @@ import {
 } from '../support/server/createProtocolClient';
 import { buildUploadRequest, uploadTestPhoto } from '../support/server/photoRequests';
 import { readCompanyRows } from '../support/server/readCompanyRows';
+import { arrangeReportRequest, sendTestReport } from '../support/server/reportRequests';
 import { setUpTestServer } from '../support/server/setUpTestServer';
 import type { InjectOptions } from 'fastify';
 
@@ -36,6 +37,10 @@ async function arrangePhotoRequest(owner: VerifyResponse) {
   const site = await savePrivateSite(owner);
   const photo = await uploadTestPhoto(server, owner.token, { siteId: site.id });
   return { url: `/photos/${photo.id}` };
+}
+
+async function getPrivateReportPath(owner: VerifyResponse) {
+  return `/reports/${(await sendTestReport(server, owner.token, { text: PRIVATE_TEXT })).id}`;
 }
 
 const ROUTE_CASES: Record<string, RouteCase> = {
@@ -75,6 +80,23 @@ const ROUTE_CASES: Record<string, RouteCase> = {
   },
   'GET /photos/:id': { access: 'member', outsiderStatus: 404, arrangeRequest: arrangePhotoRequest },
   'DELETE /photos/:id': { access: 'active_seat', outsiderStatus: 404, arrangeRequest: arrangePhotoRequest },
+  'POST /reports': {
+    access: 'active_seat',
+    outsiderStatus: 404,
+    arrangeRequest: async (owner) => ({ body: await arrangeReportRequest(server, owner.token) }),
+  },
+  'GET /reports/:id/snapshot': {
+    access: 'member',
+    outsiderStatus: 404,
+    arrangeRequest: async (owner) => ({ url: `${await getPrivateReportPath(owner)}/snapshot` }),
+  },
+  'POST /reports/:id/revoke': {
+    access: 'member',
+    outsiderStatus: 404,
+    arrangeRequest: async (owner) => ({ url: `${await getPrivateReportPath(owner)}/revoke` }),
+  },
+  'GET /r/:token': { access: 'public' },
+  'GET /r/:token/photos/:index': { access: 'public' },
 };
 
 it('lists every route of the server with its access level', async () => {

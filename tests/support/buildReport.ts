@@ -2,7 +2,14 @@ import type { ReportComposition } from '../../common/reports/composition';
 import type { ReportContent } from '../../common/reports/snapshot';
 
 export function buildComposition(overrides: Partial<ReportComposition> = {}): ReportComposition {
-  return { readingSetIds: [], photoIds: [], message: '', recommendation: '', comparesSets: null, ...overrides };
+  return {
+    readingSetIds: [],
+    photoIds: [],
+    message: '',
+    recommendation: '',
+    comparesSets: null,
+    ...overrides,
+  };
 }
 
 /** Content that has one of each part, with `text` in every text field. */
@@ -15,7 +22,14 @@ export function buildUniformContent(text = 'Text'): ReportContent {
     title: text,
     subject: text,
     details: [entry],
-    headings: { message: text, systems: text, findings: text, recommendations: text, photos: text, tables: text },
+    headings: {
+      message: text,
+      systems: text,
+      findings: text,
+      recommendations: text,
+      photos: text,
+      tables: text,
+    },
     message: text,
     systems: [entry],
     findings: [

@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 import { addCompanyCommands } from './companyCommands';
 import { addJobCommands } from './jobCommands';
+import { addLogoCommands } from './logoCommands';
 import { addMemberCommands } from './memberCommands';
 import type { RunAction } from './runAction';
 import { startNewEpoch } from '../sync/epoch';
@@ -11,6 +12,7 @@ export function createAdminProgram(runAction: RunAction): Command {
     .showHelpAfterError();
 
   addCompanyCommands(program, runAction);
+  addLogoCommands(program, runAction);
   addMemberCommands(program, runAction);
   addJobCommands(program, runAction);
 

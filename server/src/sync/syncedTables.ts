@@ -6,10 +6,12 @@ import { jobSchema } from '../../../common/records/job';
 import { memberSchema } from '../../../common/records/member';
 import { photoSchema } from '../../../common/records/photo';
 import { readingSetSchema } from '../../../common/records/readingSet';
+import { reportSchema } from '../../../common/records/report';
 import { siteSchema } from '../../../common/records/site';
 import { companies, members } from '../companies/tables';
 import { photos } from '../photos/tables';
 import { equipment, jobs, readingSets, sites } from '../records/tables';
+import { reports } from '../reports/tables';
 import type { RecordColumns } from './recordColumns';
 
 export interface SyncedTable {
@@ -35,4 +37,5 @@ export const SYNCED_TABLES = {
   job: defineSyncedTable(jobSchema, jobs),
   reading_set: defineSyncedTable(readingSetSchema, readingSets),
   photo: defineSyncedTable(photoSchema, photos),
-} satisfies Partial<Record<Entity, SyncedTable>>;
+  report: defineSyncedTable(reportSchema, reports),
+} satisfies Record<Entity, SyncedTable>;

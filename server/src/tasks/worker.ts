@@ -3,11 +3,12 @@ import { sendSignInCodeTask } from '../auth/sendSignInCodeTask';
 import { createPool } from '../database/database';
 import { unwrapQueryError } from '../database/errors';
 import type { ServerDependencies } from '../dependencies';
+import { sendReportEmailTask } from '../reports/sendReportEmailTask';
 import { deleteExpiredRowsTask } from './deleteExpiredRowsTask';
 import type { Task } from './task';
 import { createWorkerLogger } from './workerLogger';
 
-const TASKS: Task<unknown>[] = [sendSignInCodeTask, deleteExpiredRowsTask];
+const TASKS: Task<unknown>[] = [sendSignInCodeTask, sendReportEmailTask, deleteExpiredRowsTask];
 
 const CRONTAB = `0 * * * * ${deleteExpiredRowsTask.name} ?max=${deleteExpiredRowsTask.maxAttempts}`;
 const TASK_CONCURRENCY = 3;
