@@ -1,8 +1,14 @@
 /** Usage: npm run dev [-- <expo start options>] */
+import { fork } from 'node:child_process';
+import path from 'node:path';
 import { z } from 'zod';
 import { spawnExpo } from '../scripts/spawnExpo';
 
 const previewPort = z.string().default('8081').parse(process.env.PREVIEW_PORT);
+
+// The API is its own process, so Metro keeps serving the offline app if the API cannot start.
+const api = fork(path.join(__dirname, 'server/main.ts'));
+process.on('exit', () => api.kill());
 
 const metro = spawnExpo(['start', 'dev', '--dev-client', '--port', previewPort, ...process.argv.slice(2)]);
 metro.on('exit', (exitCode) => process.exit(exitCode));

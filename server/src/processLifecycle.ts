@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { describeError } from './database/errors';
 
 export function reportFatalError(error: unknown): void {
@@ -5,9 +6,9 @@ export function reportFatalError(error: unknown): void {
   process.exitCode = 1;
 }
 
-/** Calls `close` on SIGINT or SIGTERM. A second signal of the same kind ends the process at once. */
+/** Calls `close` once, on SIGINT or SIGTERM. A second signal of the same kind ends the process at once. */
 export function closeOnSignal(close: () => Promise<unknown>): void {
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => void close().catch(reportFatalError));
-  }
+  Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')])
+    .then(close)
+    .catch(reportFatalError);
 }
