@@ -49,11 +49,23 @@ function ChosenFaultForm({ readingSet }: { readingSet: ReadingSet }): ReactEleme
       title={t('result.chosenFault.title')}
       subtitle={t('result.chosenFault.subtitle')}
       footer={
-        <SaveFooter
-          label={t('result.chosenFault.save')}
-          hasFailed={save.isError}
-          onPress={() => void submit()}
-        />
+        <>
+          {selectedFault === 'other' && (
+            <FormTextField
+              control={control}
+              name="chosenFaultText"
+              label={t('result.chosenFault.otherLabel')}
+              errorMessage={t('result.chosenFault.otherError')}
+              maxLength={MAX_NAME_LENGTH}
+              autoFocus
+            />
+          )}
+          <SaveFooter
+            label={t('result.chosenFault.save')}
+            hasFailed={save.isError}
+            onPress={() => void submit()}
+          />
+        </>
       }
     >
       <ListGroup>
@@ -66,16 +78,6 @@ function ChosenFaultForm({ readingSet }: { readingSet: ReadingSet }): ReactEleme
           />
         ))}
       </ListGroup>
-      {selectedFault === 'other' && (
-        <FormTextField
-          control={control}
-          name="chosenFaultText"
-          label={t('result.chosenFault.otherLabel')}
-          errorMessage={t('result.chosenFault.otherError')}
-          maxLength={MAX_NAME_LENGTH}
-          autoFocus
-        />
-      )}
       {selectedFault !== null && (
         <Button variant="text" label={t('result.chosenFault.clear')} onPress={() => selectFault(null)} />
       )}

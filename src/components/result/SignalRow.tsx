@@ -27,7 +27,7 @@ export function SignalRow({ signalName, evaluation }: SignalRowProps): ReactElem
   return (
     <Column gap="xs" accessible>
       <Row wrap>
-        <Row wrap align="baseline" style={styles.labels}>
+        <Row wrap gap="xs" align="baseline" style={styles.labels}>
           <Text>{t(`terms.${signalName}`)}</Text>
           <TargetCaption signalName={signalName} evaluation={evaluation} />
         </Row>
@@ -76,5 +76,5 @@ function GradeBadge({ grade, targetK }: GradedSignal): ReactElement {
 
 const styles = StyleSheet.create({
   // With large text the value and its badge wrap below the labels instead of squeezing them.
-  labels: { flexGrow: 1, flexBasis: 80, rowGap: 0, columnGap: 6 },
+  labels: { flexGrow: 1, flexBasis: 80 },
 });

@@ -20,7 +20,7 @@ const SIGNAL_ORDER: Record<Metering, GradedSignalName[]> = {
 export function VerdictCard({ readingSet }: { readingSet: ReadingSet }): ReactElement {
   const { t } = useTranslation();
   const formatter = useUnitFormatter();
-  const { evaluation, metering } = readingSet;
+  const { evaluation, metering, isSteadyState } = readingSet;
 
   return (
     <Card>
@@ -29,6 +29,9 @@ export function VerdictCard({ readingSet }: { readingSet: ReadingSet }): ReactEl
       {SIGNAL_ORDER[metering].map((signalName) => (
         <SignalRow key={signalName} signalName={signalName} evaluation={evaluation} />
       ))}
+      {evaluation.grade.chargeGraded && isSteadyState === false && (
+        <StatusLine icon="timer-sand" color="warning" text={t('result.provisionalGrade')} />
+      )}
       {evaluation.grade.chargeGraded && <StatusLine text={t('result.steadyStateReminder')} />}
       <EditReadingsButton readingSet={readingSet} />
     </Card>

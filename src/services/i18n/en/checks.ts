@@ -125,7 +125,7 @@ export const checks = {
   standing_pressure: {
     name: 'Standing pressure test',
     method:
-      'Stop the compressor and run the condenser fan until the coil is at air temperature. Read saturation.',
+      'Stop the compressor and run the condenser fan until the coil is at air temperature. Look up the bubble point for that pressure.',
     yes: 'Standing saturation is more than {{limit}} above the air',
     no: 'Standing saturation is within {{limit}} of the air',
   },
@@ -175,7 +175,7 @@ export const checks = {
   verify_target_and_airflow: { name: 'Confirm the target and the airflow' },
   repair_leak_and_recharge: { name: 'Nitrogen test, repair, evacuate and weigh in' },
   verify_coils_and_fans: { name: 'Confirm clean coils and running fans' },
-  recover_in_steps: { name: 'Recover in small weighed steps and measure again' },
+  recover_in_steps: { name: 'With other causes ruled out, recover in small weighed steps' },
   clean_coil_and_correct_ducts: { name: 'Clean the coil and correct the ducts' },
   wash_outdoor_coil: { name: 'Wash the outdoor coil' },
   repair_outdoor_airflow: { name: 'Replace the fan motor, or split and clean a multi-row coil' },

@@ -99,6 +99,7 @@ export const result = {
     ratio: '{{ratio}} : 1',
   },
   steadyStateReminder: 'A grade assumes 15 minutes of steady running with every fan on.',
+  provisionalGrade: 'Provisional: saved while the probe readings were still moving.',
   faults: {
     title: 'Likely faults · you decide',
     rank: 'Rank {{rank}}',
