@@ -49,5 +49,5 @@ export async function gradeReadings(values) {
   await pressButton('Start readings');
   await enterReadings(values);
   await pressButton('Grade');
-  await screen.findByRole('heading', { name: 'Result' });
+  await screen.findByRole('button', { name: 'Readings and record' });
 }
