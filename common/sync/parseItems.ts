@@ -1,7 +1,7 @@
+import { z } from 'zod';
 import { describeIssues } from '../api/describeIssues';
 import { pushItemSchema, type PushItem, type PushRequest } from './push';
 import { listReferences, type RecordReference } from './references';
-import { z } from 'zod';
 
 /** An item with an `errorMessage` is rejected as invalid. */
 export type ParsedItem = { itemId: string; payload: unknown } & (

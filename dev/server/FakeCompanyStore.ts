@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { CurrentMember } from '../../common/api/auth';
 import type { Entity, RecordByEntity } from '../../common/records/entities';
 import type { RecordContent, RecordFields } from '../../common/records/recordFields';
@@ -8,7 +9,6 @@ import { planPush } from '../../common/sync/planPush';
 import type { PushRequest, PushResult } from '../../common/sync/push';
 import type { ItemLogEntry, StoredRecord } from '../../common/sync/pushContext';
 import { getRecordKey } from '../../common/sync/references';
-import { randomUUID } from 'node:crypto';
 
 interface StoredChange {
   entity: Entity;

@@ -1,13 +1,16 @@
 import { userInfo } from 'node:os';
 import { Client, escapeIdentifier, type QueryResult } from 'pg';
+import { z } from 'zod';
+import { parseConfig } from '../../server/src/config';
 import { createConnectionError } from '../../server/src/database/errors';
 
-const DEFAULT_SERVER_URL = 'postgres://localhost:5432';
+const localConfigSchema = z.object({ DATABASE_URL: z.url().default('postgres://localhost:5432') });
+
 const CONNECTION_TIMEOUT_MS = 10_000;
 
 /** The URL of `databaseName` on the PostgreSQL server at DATABASE_URL or, without it, the local one. */
 export function getDatabaseUrl(databaseName: string): string {
-  const url = new URL(process.env.DATABASE_URL || DEFAULT_SERVER_URL);
+  const url = new URL(parseConfig(localConfigSchema, process.env).DATABASE_URL);
   url.username ||= userInfo().username;
   url.pathname = databaseName;
   return url.href;

@@ -1,5 +1,5 @@
-import { createProtocolClient } from '../../../tests/support/server/createProtocolClient';
 import { buildSite } from '../../../tests/support/buildCompanyRecords';
+import { createProtocolClient } from '../../../tests/support/server/createProtocolClient';
 import { setUpTestServer } from '../../../tests/support/server/setUpTestServer';
 import { createAdminProgram } from './createAdminProgram';
 

@@ -1,8 +1,8 @@
+import { MAX_READING_COUNT } from '../../../common/records/readingSet';
 import { buildSite } from '../../support/buildCompanyRecords';
 import { buildReading, buildReadingSet } from '../../support/buildReadingSet';
 import { buildPushItem } from '../../support/server/createProtocolClient';
 import { SYNC_BACKENDS } from '../../support/server/syncBackends';
-import { MAX_READING_COUNT } from '../../../common/records/readingSet';
 
 const DAY_MINUTES = 24 * 60;
 

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { VerifyResponse } from '../../../common/api/auth';
 import type { Member } from '../../../common/records/member';
 import { FakeSyncServer } from '../../../dev/server/FakeSyncServer';
@@ -5,7 +6,6 @@ import { removeMember } from '../../../server/src/companies/members';
 import { startNewEpoch } from '../../../server/src/sync/epoch';
 import { createProtocolClient } from './createProtocolClient';
 import { setUpTestServer } from './setUpTestServer';
-import { randomUUID } from 'node:crypto';
 
 type Phone = ReturnType<typeof createProtocolClient> & VerifyResponse;
 
