@@ -1,0 +1,11 @@
+import { getSyncBlocker, type SyncStatus } from '../services/sync/syncStatus';
+import { useCrew } from './useCrew';
+import { useOptionalStore } from './useOptionalStore';
+
+/** null for the signed-out account. */
+export function useSyncStatus(): SyncStatus | null {
+  const crew = useCrew();
+  const syncState = useOptionalStore(crew?.sync.state);
+
+  return crew && syncState && { ...syncState, blocker: getSyncBlocker(crew, syncState) };
+}

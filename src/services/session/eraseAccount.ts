@@ -1,0 +1,65 @@
+import type { CurrentMember } from '../../../common/api/auth';
+import type { ReadingSet } from '../../../common/records/readingSet';
+import { LOCAL_USER_ID } from '../../../common/records/recordFields';
+import type { DeviceAdapters } from '../device/deviceAdapters';
+import { putRecords, selectRecords } from '../storage/recordTables';
+import { countPendingUploads } from '../sync/uploadQueue';
+import { getDatabaseFileName, type AccountServices } from './accountServices';
+import type { Installation } from './installation';
+import { createUploadQueues } from './uploadQueues';
+
+const UNSYNCED_RECORD_IDS = 'SELECT record_id FROM outbox UNION SELECT record_id FROM sync_issues';
+
+interface EraseOptions {
+  account: AccountServices;
+  member: CurrentMember;
+  localAccount: AccountServices;
+  installation: Installation;
+}
+
+function removeCompanyFields(readingSet: ReadingSet): ReadingSet {
+  return { ...readingSet, companyId: null, createdBy: LOCAL_USER_ID, siteId: null, equipmentId: null };
+}
+
+/** Each set keeps its id, so repeating an interrupted erasure makes no duplicate. Returns the set count. */
+async function keepNeverSyncedSets(account: AccountServices, localAccount: AccountServices): Promise<number> {
+  const readingSets = await selectRecords(
+    account.database,
+    'reading_set',
+    `WHERE id IN (${UNSYNCED_RECORD_IDS}) AND deleted = 0 AND record ->> 'version' = 0 AND record ->> 'createdBy' = ?`,
+    [account.userId],
+  );
+  await localAccount.database.runTransaction(async (transaction) => {
+    for (const readingSet of readingSets) {
+      await putRecords(transaction, 'reading_set', [removeCompanyFields(readingSet)]);
+    }
+  });
+  localAccount.invalidateEntities(['reading_set']);
+  return readingSets.length;
+}
+
+/** Closes `account` and removes the company's data from the phone. It is safe to repeat after an interruption. */
+export async function eraseAccount(
+  adapters: DeviceAdapters,
+  { account, member, localAccount, installation }: EraseOptions,
+): Promise<void> {
+  const { accountId } = account;
+  const uploadQueues = createUploadQueues(account, adapters);
+  try {
+    const keptSetCount = await keepNeverSyncedSets(account, localAccount);
+    const unsyncedRecords = await account.database.getAll(UNSYNCED_RECORD_IDS);
+    const discardedChangeCount = unsyncedRecords.length - keptSetCount + (await countPendingUploads(uploadQueues));
+    // An interrupted erasure may have counted records that are now gone.
+    if (installation.getState().erasureNotice?.accountId !== accountId) {
+      const { companyName } = member;
+      await installation.update({ erasureNotice: { accountId, companyName, keptSetCount, discardedChangeCount } });
+    }
+    for (const queue of uploadQueues) {
+      await queue.eraseFiles?.();
+    }
+  } finally {
+    await account.close();
+  }
+  await adapters.databaseFiles.remove(getDatabaseFileName(accountId));
+  await installation.removeMember(member);
+}

@@ -1,0 +1,10 @@
+import type { DeviceAdapters } from '../device/deviceAdapters';
+import type { UploadQueue } from '../sync/uploadQueue';
+import type { AccountServices } from './accountServices';
+
+/** In the order in which they send. */
+const QUEUE_FACTORIES: ((account: AccountServices, adapters: DeviceAdapters) => UploadQueue)[] = [];
+
+export function createUploadQueues(account: AccountServices, adapters: DeviceAdapters): UploadQueue[] {
+  return QUEUE_FACTORIES.map((createQueue) => createQueue(account, adapters));
+}

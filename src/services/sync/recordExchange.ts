@@ -1,0 +1,35 @@
+import { MAX_PUSH_ITEM_COUNT } from '../../../common/sync/limits';
+import { getApiFailure } from '../api/apiFailure';
+import { pullChanges } from './pullChanges';
+import { pushOutbox } from './pushOutbox';
+import { requeueRecords } from './requeueRecords';
+import type { SyncContext } from './syncContext';
+
+/** About 60 kB, which a connection that timed out on a full batch can still upload. */
+const SLOW_CONNECTION_ITEM_COUNT = 20;
+
+/** Returns a function that pushes and then pulls. Its calls must not overlap. */
+export function createRecordExchange(context: SyncContext, userId: string): () => Promise<void> {
+  const { database, createId } = context;
+  let hasTimedOut = false;
+
+  async function pushAndPull(): Promise<void> {
+    await pushOutbox(context, hasTimedOut ? SLOW_CONNECTION_ITEM_COUNT : MAX_PUSH_ITEM_COUNT);
+    hasTimedOut = false;
+    await pullChanges(context);
+  }
+
+  return async function exchangeRecords() {
+    try {
+      await pushAndPull();
+    } catch (error) {
+      const code = getApiFailure(error)?.code;
+      hasTimedOut ||= code === 'timeout';
+      if (code !== 'epoch_changed') {
+        throw error;
+      }
+      await database.runTransaction((transaction) => requeueRecords(transaction, { userId, createId }));
+      await pushAndPull();
+    }
+  };
+}
