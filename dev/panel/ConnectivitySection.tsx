@@ -11,7 +11,7 @@ export function ConnectivitySection({ network }: { network: FakeNetwork }): Reac
   return (
     <Section title="Network">
       <ListGroup>
-        <SwitchRow title="Coverage" value={isConnected} onChange={network.setConnected} />
+        <SwitchRow title="Coverage" isOn={isConnected} onChange={network.setConnected} />
       </ListGroup>
     </Section>
   );

@@ -21,15 +21,28 @@ export interface AccountServices extends AccountIdentity {
   records: RecordStore;
   /** A query is refetched when a record changes whose entity is an element of its key. */
   queryClient: QueryClient;
+  invalidateEntities: (entities: Entity[]) => void;
+  /** Invalidates `entities` and triggers a sync. `records` calls it; call it after adding to an UploadQueue. */
+  notifySaved: (entities: Entity[]) => void;
+  subscribeToSaves: (listener: () => void) => () => void;
   close: () => Promise<void>;
+}
+
+export function getAccountId({ userId, companyId }: AccountIdentity): string {
+  return companyId === null ? userId : `${companyId}_${userId}`;
+}
+
+export function getDatabaseFileName(accountId: string): string {
+  return `${accountId}.db`;
 }
 
 export async function createAccountServices(
   { databaseFiles, createId }: Pick<DeviceAdapters, 'databaseFiles' | 'createId'>,
   { userId, companyId }: AccountIdentity,
 ): Promise<AccountServices> {
-  const accountId = companyId === null ? userId : `${companyId}_${userId}`;
-  const database = await openDatabase(databaseFiles, `${accountId}.db`);
+  const accountId = getAccountId({ userId, companyId });
+  const database = await openDatabase(databaseFiles, getDatabaseFileName(accountId));
+  const saveListeners = new Set<() => void>();
   // The default network mode would pause SQLite queries while the phone is offline.
   const queryClient = new QueryClient({
     defaultOptions: {
@@ -44,13 +57,24 @@ export async function createAccountServices(
     });
   }
 
+  function notifySaved(entities: Entity[]): void {
+    invalidateEntities(entities);
+    saveListeners.forEach((listener) => listener());
+  }
+
   return {
     accountId,
     userId,
     companyId,
     database,
     queryClient,
-    records: createRecordStore({ database, userId, companyId, createId, onCommit: invalidateEntities }),
+    records: createRecordStore({ database, userId, companyId, createId, onCommit: notifySaved }),
+    invalidateEntities,
+    notifySaved,
+    subscribeToSaves(listener) {
+      saveListeners.add(listener);
+      return () => void saveListeners.delete(listener);
+    },
     async close() {
       queryClient.clear();
       await database.close();
