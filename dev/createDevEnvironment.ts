@@ -2,11 +2,13 @@ import { Platform } from 'react-native';
 import type { DeviceAdapters } from '../src/services/device/deviceAdapters';
 import { createDeviceServices, type DeviceServices } from '../src/services/deviceServices';
 import { createBrowserAdapters } from './device/createBrowserAdapters';
+import { createFakeNetwork, type FakeNetwork } from './device/fakeNetwork';
 import { createProbeSimulation, type ProbeSimulation } from './probes/probeSimulation';
 
 /** The app's services, and the stand-ins that the dev panel controls. */
 export interface DevEnvironment {
   services: DeviceServices;
+  network: FakeNetwork;
   /** Only the browser preview uses it. A phone reads real probes. */
   probeSimulation: ProbeSimulation;
 }
@@ -23,5 +25,6 @@ async function createPlatformAdapters(probeSimulation: ProbeSimulation): Promise
 export async function createDevEnvironment(): Promise<DevEnvironment> {
   const probeSimulation = createProbeSimulation();
   const adapters = await createPlatformAdapters(probeSimulation);
-  return { probeSimulation, services: createDeviceServices(adapters) };
+  const network = createFakeNetwork(adapters.fetch, adapters.connectivity);
+  return { network, probeSimulation, services: createDeviceServices({ ...adapters, ...network.adapters }) };
 }

@@ -8,7 +8,10 @@ const MAX_POLL_COUNT = 50;
 
 /** Newest first. It bypasses the dev panel's connectivity switch. */
 export function listEmails(apiUrl: string, signal = new AbortController().signal): Promise<ReceivedEmail[]> {
-  return createApiClient({ apiUrl, fetch, signal }).requestJson(`GET ${DEV_EMAILS_PATH}`, devEmailsResponseSchema);
+  return createApiClient({ apiUrl, fetch, signal }).requestJson(
+    `GET ${DEV_EMAILS_PATH}`,
+    devEmailsResponseSchema,
+  );
 }
 
 async function findLatestCode(apiUrl: string, email: string): Promise<string | null | undefined> {
@@ -16,7 +19,10 @@ async function findLatestCode(apiUrl: string, email: string): Promise<string | n
 }
 
 /** Runs the real sign-in, and reads the emailed code from the SMTP sink. */
-export async function signInWithEmailedCode({ apiUrl, publicApi, sessionStore }: DeviceServices, email: string): Promise<void> {
+export async function signInWithEmailedCode(
+  { apiUrl, publicApi, sessionStore }: DeviceServices,
+  email: string,
+): Promise<void> {
   const previousCode = await findLatestCode(apiUrl, email);
   await requestSignInCode(publicApi, { email });
   for (let pollCount = 0; pollCount < MAX_POLL_COUNT; pollCount += 1) {

@@ -1,10 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
+import { parseApiUrl } from '../../src/services/api/apiUrl';
 import { appLifecycle } from '../../src/services/device/appLifecycle';
 import type { BluetoothTransport } from '../../src/services/device/bluetoothTransport';
-import { databaseFiles } from '../../src/services/device/databaseFiles';
+import { createConnectivity } from '../../src/services/device/connectivity';
 import type { DeviceAdapters } from '../../src/services/device/deviceAdapters';
 import { getRegion } from '../../src/services/device/region';
+import { browserDatabaseFiles } from './browserDatabaseFiles';
 import { browserShareSheet } from './browserShareSheet';
 import { fakeGeolocation } from './fakeGeolocation';
 
@@ -12,18 +14,24 @@ function doNothing(): void {}
 
 /** The real adapters that work in a browser, and stand-ins for the others. */
 export function createBrowserAdapters(bluetooth: BluetoothTransport): DeviceAdapters {
+  const apiUrl = parseApiUrl(process.env.EXPO_PUBLIC_API_URL);
+
   return {
+    apiUrl,
     appLifecycle,
     backButton: { intercept: () => doNothing },
     bluetooth,
+    connectivity: createConnectivity(apiUrl),
     createId: randomUUID,
-    databaseFiles,
+    databaseFiles: browserDatabaseFiles,
     dialogs: { confirm: ({ title, message }) => Promise.resolve(window.confirm(`${title}\n\n${message}`)) },
     display: { hideSplashScreen: doNothing, acquireWakeLock: doNothing, releaseWakeLock: doNothing },
+    fetch,
     geolocation: fakeGeolocation,
     haptics: { playKeyPress: doNothing, playError: doNothing },
     keyValueStorage: AsyncStorage,
     region: getRegion(),
+    secureStorage: AsyncStorage,
     shareSheet: browserShareSheet,
     systemLinks: {
       openAppSettings: () =>

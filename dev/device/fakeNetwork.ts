@@ -27,7 +27,9 @@ export function createFakeNetwork(fetch: Fetch, connectivity?: Connectivity): Fa
     adapters: {
       connectivity: { subscribe },
       fetch: (url, init) =>
-        state.getState().isConnected ? fetch(url, init) : Promise.reject(new TypeError('Network request failed')),
+        state.getState().isConnected
+          ? fetch(url, init)
+          : Promise.reject(new TypeError('Network request failed')),
     },
   };
 }

@@ -2,8 +2,11 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { Text } from '../../src/components/ui/Text';
 import type { DevEnvironment } from '../createDevEnvironment';
+import { ConnectivitySection } from './ConnectivitySection';
+import { EmailsSection } from './EmailsSection';
 import { ProbesSection } from './ProbesSection';
 import { SampleValuesSection } from './SampleValuesSection';
+import { TestLoginsSection } from './TestLoginsSection';
 
 export function DevPanel({ environment }: { environment: DevEnvironment }): ReactElement {
   return (
@@ -11,6 +14,9 @@ export function DevPanel({ environment }: { environment: DevEnvironment }): Reac
       <Text size="title" weight="bold">
         Development controls
       </Text>
+      <ConnectivitySection network={environment.network} />
+      <TestLoginsSection services={environment.services} />
+      <EmailsSection apiUrl={environment.services.apiUrl} />
       <SampleValuesSection measurementStore={environment.services.measurementStore} />
       {Platform.OS === 'web' && <ProbesSection {...environment.probeSimulation} />}
     </>

@@ -25,7 +25,11 @@ export function EmailsSection({ apiUrl }: { apiUrl: string }): ReactElement {
     <Section title="Sign-in codes and other emails">
       <ListGroup>
         {emails.slice(0, SHOWN_EMAIL_COUNT).map(({ to, subject, signInCode, receivedAt }) => (
-          <ListRow key={`${to} ${receivedAt}`} title={signInCode ?? subject} description={`${to} · ${formatTime(receivedAt)}`} />
+          <ListRow
+            key={`${to} ${receivedAt}`}
+            title={signInCode ?? subject}
+            description={`${to} · ${formatTime(receivedAt)}`}
+          />
         ))}
         {emails.length === 0 && <ListRow title={isError ? `No API at ${apiUrl}` : 'None sent yet'} />}
       </ListGroup>

@@ -22,6 +22,8 @@ export type StackParamList = {
   Compare: { readingSetId: string };
   Notes: { readingSetId: string };
   Settings: undefined;
+  SignIn: undefined;
+  SignInCode: { email: string };
   Work: undefined;
   SiteForm: { siteId: string } | undefined;
 };

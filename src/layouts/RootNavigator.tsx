@@ -2,6 +2,7 @@ import { PortalProvider } from '@gorhom/portal';
 import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTheme, type Theme } from '../contexts/ThemeContext';
+import { useAutomaticSync } from '../hooks/useAutomaticSync';
 import { TabNavigator } from './TabNavigator';
 
 function createNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
@@ -15,6 +16,7 @@ function createNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
 
 export function RootNavigator(): ReactElement {
   const theme = useTheme();
+  useAutomaticSync();
 
   return (
     <NavigationContainer theme={createNavigationTheme(theme)}>

@@ -1,5 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { SignInCodeScreen } from '../components/account/SignInCodeScreen';
+import { SignInScreen } from '../components/account/SignInScreen';
 import { CompareScreen } from '../components/history/CompareScreen';
 import { HistoryScreen } from '../components/history/HistoryScreen';
 import { NotesScreen } from '../components/history/NotesScreen';
@@ -40,6 +42,8 @@ export function TabStack({ initialRouteName }: { initialRouteName: keyof StackPa
         <Stack.Screen name="Compare" component={CompareScreen} />
         <Stack.Screen name="Notes" component={NotesScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
         <Stack.Screen name="Work" component={WorkScreen} />
         <Stack.Screen name="SiteForm" component={SiteFormScreen} />
       </Stack.Group>

@@ -1,4 +1,5 @@
 import type { i18n as I18n } from 'i18next';
+import type { ApiClient } from './api/apiClient';
 import type { DeviceAdapters } from './device/deviceAdapters';
 import { createI18n } from './i18n/createI18n';
 import { createMeasurementStore, type MeasurementStore } from './measurement/measurementStore';
@@ -10,6 +11,8 @@ import { createSettingsStore, type SettingsStore } from './settings/settingsStor
 export interface DeviceServices extends DeviceAdapters, ProbeServices {
   i18n: I18n;
   measurementStore: MeasurementStore;
+  /** For the routes that need no token. A signed-in member's client is in CrewServices. */
+  publicApi: ApiClient;
   sessionStore: SessionStore;
   settingsStore: SettingsStore;
   /** Reads the stored state that the first screen needs. It makes no network call. */
@@ -25,11 +28,19 @@ export function createDeviceServices(adapters: DeviceAdapters): DeviceServices {
   const probeServices = createProbeServices(adapters, measurementStore, i18n.t);
   const sessionStore = createSessionStore(adapters);
 
+  // The draft's values outlive a change of account. Its site and equipment belong to one company.
+  sessionStore.state.subscribe(({ session }, previousState) => {
+    if (previousState.session && previousState.session.account !== session?.account) {
+      measurementStore.updateSetup({ siteId: null, equipmentId: null });
+    }
+  });
+
   return {
     ...adapters,
     ...probeServices,
     i18n,
     measurementStore,
+    publicApi: sessionStore.publicApi,
     sessionStore,
     settingsStore,
     async load() {

@@ -23,17 +23,21 @@ export function createEventSource() {
 export function createTestAdapters(overrides = {}) {
   const backPresses = createEventSource();
   return {
+    apiUrl: 'http://api.invalid',
     appLifecycle: createEventSource(),
     backButton: { intercept: backPresses.subscribe, press: backPresses.emit },
     bluetooth: createFakeBluetoothTransport(),
+    connectivity: createEventSource(),
     createId: randomUUID,
     databaseFiles: createNodeDatabaseFiles(createTemporaryDirectory()),
     dialogs: { confirm: jest.fn().mockResolvedValue(true) },
     display: { hideSplashScreen: jest.fn(), acquireWakeLock: jest.fn(), releaseWakeLock: jest.fn() },
+    fetch: jest.fn().mockRejectedValue(new TypeError('Network request failed')),
     geolocation: fakeGeolocation,
     haptics: { playKeyPress: jest.fn(), playError: jest.fn() },
     keyValueStorage: createFakeKeyValueStorage(),
     region: { unitSystem: 'imperial', decimalSeparator: '.' },
+    secureStorage: createFakeKeyValueStorage(),
     shareSheet: { shareCsv: jest.fn().mockResolvedValue(undefined) },
     systemLinks: {
       openAppSettings: jest.fn().mockResolvedValue(undefined),

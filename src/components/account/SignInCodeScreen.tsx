@@ -3,7 +3,11 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES, verifyRequestSchema } from '../../../common/api/auth';
+import {
+  SIGN_IN_CODE_LENGTH,
+  SIGN_IN_CODE_LIFETIME_MINUTES,
+  verifyRequestSchema,
+} from '../../../common/api/auth';
 import { FONT_SIZES } from '../../../common/theme';
 import type { RouteProps } from '../../hooks/useAppNavigation';
 import { useRequestSignInCode, useSignIn } from '../../hooks/useSignIn';
@@ -40,7 +44,13 @@ export function SignInCodeScreen({ route }: RouteProps<'SignInCode'>): ReactElem
   return (
     <Screen
       title={t('account.code.title')}
-      footer={<Button label={t('account.code.submit')} isBusy={signIn.isPending} onPress={() => void submitForm()} />}
+      footer={
+        <Button
+          label={t('account.code.submit')}
+          isBusy={signIn.isPending}
+          onPress={() => void submitForm()}
+        />
+      }
     >
       <Column gap="md">
         <Text color="textSecondary">{t('account.code.introduction', { email, ...CODE_RULES })}</Text>
@@ -61,7 +71,12 @@ export function SignInCodeScreen({ route }: RouteProps<'SignInCode'>): ReactElem
           {t('account.code.hint')}
         </Text>
       </Column>
-      <Button variant="text" label={t('account.code.resend')} isBusy={requestCode.isPending} onPress={resendCode} />
+      <Button
+        variant="text"
+        label={t('account.code.resend')}
+        isBusy={requestCode.isPending}
+        onPress={resendCode}
+      />
     </Screen>
   );
 }

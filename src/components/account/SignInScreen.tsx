@@ -30,7 +30,13 @@ export function SignInScreen(): ReactElement {
   return (
     <Screen
       title={t('account.email.title')}
-      footer={<Button label={t('account.email.submit')} isBusy={requestCode.isPending} onPress={() => void submitForm()} />}
+      footer={
+        <Button
+          label={t('account.email.submit')}
+          isBusy={requestCode.isPending}
+          onPress={() => void submitForm()}
+        />
+      }
     >
       <Column gap="md">
         <Text color="textSecondary">{t('account.email.introduction')}</Text>

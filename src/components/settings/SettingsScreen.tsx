@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccountSection } from '../account/AccountSection';
 import { Screen } from '../ui/Screen';
 import { AboutSection } from './AboutSection';
 import { UnitSettings } from './UnitSettings';
@@ -9,6 +10,7 @@ export function SettingsScreen(): ReactElement {
 
   return (
     <Screen title={t('settings.title')}>
+      <AccountSection />
       <UnitSettings />
       <AboutSection />
     </Screen>

@@ -21,7 +21,9 @@ export function SyncPausedBanner(): ReactElement | null {
     );
   }
   if (crew && !crew.member.seatActive) {
-    return <Banner tone="warning" title={t('sync.seatInactive.title')} message={t('sync.seatInactive.message')} />;
+    return (
+      <Banner tone="warning" title={t('sync.seatInactive.title')} message={t('sync.seatInactive.message')} />
+    );
   }
   return null;
 }

@@ -9,7 +9,10 @@ import type { SyncStatus } from '../../services/sync/syncStatus';
 import { Badge, type BadgeProps } from '../ui/Badge';
 import { Touchable } from '../ui/Touchable';
 
-function getBadgeProps(t: TFunction, { blocker, pendingCount, issueCount, lastSyncedAt }: SyncStatus): BadgeProps {
+function getBadgeProps(
+  t: TFunction,
+  { blocker, pendingCount, issueCount, lastSyncedAt }: SyncStatus,
+): BadgeProps {
   if (pendingCount > 0) {
     const icon = blocker ? 'cloud-off-outline' : 'cloud-upload-outline';
     return { label: t('sync.badge.pending', { count: pendingCount }), tone: 'warning', icon };
@@ -18,7 +21,9 @@ function getBadgeProps(t: TFunction, { blocker, pendingCount, issueCount, lastSy
     return { label: t('sync.badge.issues', { count: issueCount }), tone: 'danger', icon: 'alert-circle' };
   }
   if (blocker) {
-    const label = t(blocker === 'offline' || blocker === 'failed' ? `sync.badge.${blocker}` : 'sync.badge.paused');
+    const label = t(
+      blocker === 'offline' || blocker === 'failed' ? `sync.badge.${blocker}` : 'sync.badge.paused',
+    );
     return { label, tone: 'neutral', icon: 'cloud-off-outline' };
   }
   return lastSyncedAt
@@ -37,7 +42,11 @@ export function SyncStatusBadge(): ReactElement | null {
   const badgeProps = getBadgeProps(t, status);
 
   return (
-    <Touchable aria-label={badgeProps.label} onPress={() => navigation.navigate('SettingsTab')} style={styles.target}>
+    <Touchable
+      aria-label={badgeProps.label}
+      onPress={() => navigation.navigate('SettingsTab')}
+      style={styles.target}
+    >
       <Badge {...badgeProps} />
     </Touchable>
   );

@@ -28,7 +28,11 @@ export interface RequestOptions {
 export interface ApiClient {
   requestJson: <TData>(route: Route, schema: z.ZodType<TData>, options?: RequestOptions) => Promise<TData>;
   /** `contentType` is the expected type of the response. */
-  requestBytes: (route: Route, contentType: string, options?: RequestOptions) => Promise<Uint8Array<ArrayBuffer>>;
+  requestBytes: (
+    route: Route,
+    contentType: string,
+    options?: RequestOptions,
+  ) => Promise<Uint8Array<ArrayBuffer>>;
 }
 
 interface ApiClientOptions {
@@ -86,7 +90,12 @@ export function createApiClient({ apiUrl, fetch, signal, token, onFailure }: Api
       ...(token && { authorization: `Bearer ${token}` }),
       ...(body && { 'content-type': body.contentType }),
     };
-    return fetch(`${apiUrl}${path}${search}`, { method, headers, body: body?.content, signal: requestSignal });
+    return fetch(`${apiUrl}${path}${search}`, {
+      method,
+      headers,
+      body: body?.content,
+      signal: requestSignal,
+    });
   }
 
   async function runRequest<TData>(
@@ -97,7 +106,11 @@ export function createApiClient({ apiUrl, fetch, signal, token, onFailure }: Api
     // Expo's AbortSignal.timeout leaves its timer running after the response.
     const timeout = new AbortController();
     const timer = setTimeout(() => timeout.abort(), options.timeoutMs ?? DEFAULT_TIMEOUT_MS);
-    const requestSignal = AbortSignal.any([signal, timeout.signal, ...(options.signal ? [options.signal] : [])]);
+    const requestSignal = AbortSignal.any([
+      signal,
+      timeout.signal,
+      ...(options.signal ? [options.signal] : []),
+    ]);
     try {
       const response = await sendRequest(route, options, requestSignal);
       if (!response.ok) {
@@ -117,7 +130,8 @@ export function createApiClient({ apiUrl, fetch, signal, token, onFailure }: Api
   }
 
   return {
-    requestJson: (route, schema, options = {}) => runRequest(route, options, (response) => readJson(response, schema)),
+    requestJson: (route, schema, options = {}) =>
+      runRequest(route, options, (response) => readJson(response, schema)),
     requestBytes: (route, contentType, options = {}) =>
       runRequest(route, options, (response) => readBytes(response, contentType)),
   };

@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
+import { parseApiUrl } from '../api/apiUrl';
 import { appLifecycle } from './appLifecycle';
 import { backButton } from './backButton';
 import { createBlePlxTransport } from './blePlxTransport';
+import { createConnectivity } from './connectivity';
 import { databaseFiles } from './databaseFiles';
 import type { DeviceAdapters } from './deviceAdapters';
 import { dialogs } from './dialogs';
@@ -10,22 +12,29 @@ import { display } from './display';
 import { geolocation } from './geolocation';
 import { haptics } from './haptics';
 import { getRegion } from './region';
+import { secureStorage } from './secureStorage';
 import { shareSheet } from './shareSheet';
 import { systemLinks } from './systemLinks';
 
 export function createNativeAdapters(): DeviceAdapters {
+  const apiUrl = parseApiUrl(process.env.EXPO_PUBLIC_API_URL);
+
   return {
+    apiUrl,
     appLifecycle,
     backButton,
     bluetooth: createBlePlxTransport(),
+    connectivity: createConnectivity(apiUrl),
     createId: randomUUID,
     databaseFiles,
     dialogs,
     display,
+    fetch,
     geolocation,
     haptics,
     keyValueStorage: AsyncStorage,
     region: getRegion(),
+    secureStorage,
     shareSheet,
     systemLinks,
   };

@@ -1,29 +1,37 @@
+import type { Fetch } from '../api/apiClient';
 import type { DatabaseFiles } from '../storage/database';
 import type { KeyValueStorage } from '../storage/storedValue';
 import type { AppLifecycle } from './appLifecycle';
 import type { BackButton } from './backButton';
 import type { BluetoothTransport } from './bluetoothTransport';
+import type { Connectivity } from './connectivity';
 import type { Dialogs } from './dialogs';
 import type { Display } from './display';
 import type { Geolocation } from './geolocation';
 import type { Haptics } from './haptics';
 import type { Region } from './region';
+import type { SecureStorage } from './secureStorage';
 import type { ShareSheet } from './shareSheet';
 import type { SystemLinks } from './systemLinks';
 
 /** Everything that the app needs from the phone. An entry point supplies the implementations. */
 export interface DeviceAdapters {
+  /** Without a trailing slash. */
+  apiUrl: string;
   appLifecycle: AppLifecycle;
   backButton: BackButton;
   bluetooth: BluetoothTransport;
+  connectivity: Connectivity;
   createId: () => string;
   databaseFiles: DatabaseFiles;
   dialogs: Dialogs;
   display: Display;
+  fetch: Fetch;
   geolocation: Geolocation;
   haptics: Haptics;
   keyValueStorage: KeyValueStorage;
   region: Region;
+  secureStorage: SecureStorage;
   shareSheet: ShareSheet;
   systemLinks: SystemLinks;
 }

@@ -45,7 +45,12 @@ export function createCrewServices(
   const { database, userId, subscribeToSaves } = account;
   const abortController = new AbortController();
   const membership = createStore<Membership>(() => ({ member, isSignInRequired: token === undefined }));
-  const api = createApiClient({ ...adapters, token, signal: abortController.signal, onFailure: handleFailure });
+  const api = createApiClient({
+    ...adapters,
+    token,
+    signal: abortController.signal,
+    onFailure: handleFailure,
+  });
   let stopScheduler: (() => void) | undefined;
 
   function updateMember(changes: Partial<CurrentMember>): void {

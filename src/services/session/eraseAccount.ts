@@ -48,11 +48,14 @@ export async function eraseAccount(
   try {
     const keptSetCount = await keepNeverSyncedSets(account, localAccount);
     const unsyncedRecords = await account.database.getAll(UNSYNCED_RECORD_IDS);
-    const discardedChangeCount = unsyncedRecords.length - keptSetCount + (await countPendingUploads(uploadQueues));
+    const discardedChangeCount =
+      unsyncedRecords.length - keptSetCount + (await countPendingUploads(uploadQueues));
     // An interrupted erasure may have counted records that are now gone.
     if (installation.getState().erasureNotice?.accountId !== accountId) {
       const { companyName } = member;
-      await installation.update({ erasureNotice: { accountId, companyName, keptSetCount, discardedChangeCount } });
+      await installation.update({
+        erasureNotice: { accountId, companyName, keptSetCount, discardedChangeCount },
+      });
     }
     for (const queue of uploadQueues) {
       await queue.eraseFiles?.();

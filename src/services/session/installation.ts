@@ -38,7 +38,12 @@ export async function loadInstallation(
 ): Promise<Installation> {
   const storedState = createStoredValue(keyValueStorage, 'installation', installationStateSchema);
   const loadedState = await storedState.read();
-  let state = loadedState ?? { installationId: createId(), members: [], signedInUserId: null, erasureNotice: null };
+  let state = loadedState ?? {
+    installationId: createId(),
+    members: [],
+    signedInUserId: null,
+    erasureNotice: null,
+  };
 
   function update(changes: Partial<InstallationState>): Promise<void> {
     state = { ...state, ...changes };

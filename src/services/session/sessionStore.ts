@@ -45,7 +45,8 @@ export function createSessionStore(adapters: DeviceAdapters): SessionStore {
   const state = createStore<SessionState>(() => ({ session: null, erasureNotice: null }));
   const tokenStore = createTokenStore(adapters.secureStorage);
   const abortController = new AbortController();
-  const createApi = (token?: string): ApiClient => createApiClient({ ...adapters, token, signal: abortController.signal });
+  const createApi = (token?: string): ApiClient =>
+    createApiClient({ ...adapters, token, signal: abortController.signal });
   const publicApi = createApi();
   /** Serializes the changes of account. */
   const mutex = new Mutex();
@@ -60,7 +61,9 @@ export function createSessionStore(adapters: DeviceAdapters): SessionStore {
   }
 
   async function openAccount(member: CurrentMember): Promise<AccountServices> {
-    return crew?.account.accountId === getAccountId(member) ? crew.account : createAccountServices(adapters, member);
+    return crew?.account.accountId === getAccountId(member)
+      ? crew.account
+      : createAccountServices(adapters, member);
   }
 
   async function openCrew(member: CurrentMember, token: string | undefined): Promise<CrewServices> {
@@ -71,7 +74,9 @@ export function createSessionStore(adapters: DeviceAdapters): SessionStore {
       installationId: installation.getState().installationId,
       onMembershipEnded: () => void eraseUserData(member.email).catch(console.error),
     });
-    openedCrew.membership.subscribe((current) => void installation.saveMember(current.member).catch(console.error));
+    openedCrew.membership.subscribe(
+      (current) => void installation.saveMember(current.member).catch(console.error),
+    );
     await openedCrew.sync.refreshState();
     return openedCrew;
   }
@@ -125,7 +130,9 @@ export function createSessionStore(adapters: DeviceAdapters): SessionStore {
   function startSession({ member, token }: VerifyResponse): Promise<void> {
     return mutex.runExclusive(async () => {
       // A user has one company at a time, so their membership of any other has ended.
-      await eraseMember(({ userId, companyId }) => userId === member.userId && companyId !== member.companyId);
+      await eraseMember(
+        ({ userId, companyId }) => userId === member.userId && companyId !== member.companyId,
+      );
       await installation.saveMember(member);
       await tokenStore.write(getAccountId(member), token);
       await installation.update({ signedInUserId: member.userId });

@@ -75,9 +75,19 @@ const INITIAL_SCHEMA = `
     op TEXT NOT NULL,
     base_version INTEGER NOT NULL,
     updated_at TEXT NOT NULL,
+    clock TEXT NOT NULL,
     payload TEXT NOT NULL
   );
-  CREATE INDEX outbox_by_record ON outbox (entity, record_id);
+  CREATE INDEX outbox_by_record ON outbox (record_id, entity);
+
+  CREATE TABLE sync_issues (
+    sequence INTEGER PRIMARY KEY,
+    item_id TEXT NOT NULL UNIQUE,
+    record_id TEXT NOT NULL,
+    issue TEXT NOT NULL
+  );
+
+  CREATE TABLE sync_checkpoint (id INTEGER PRIMARY KEY CHECK (id = 1), checkpoint TEXT NOT NULL);
 `;
 
 /** The migration at index n upgrades format version n to n + 1. A released migration never changes. */

@@ -38,7 +38,11 @@ export async function appendOutboxItem(
 }
 
 /** Returns the items after `afterSequence` in insertion order. */
-export function listOutboxItems(executor: SqlExecutor, afterSequence: number, maxCount: number): Promise<OutboxItem[]> {
+export function listOutboxItems(
+  executor: SqlExecutor,
+  afterSequence: number,
+  maxCount: number,
+): Promise<OutboxItem[]> {
   return executor.getAll(
     `SELECT sequence, id, entity, record_id AS recordId, op, base_version AS baseVersion,
        updated_at AS updatedAt, clock, payload AS payloadJson
@@ -63,7 +67,10 @@ export async function countPendingRecords(executor: SqlExecutor): Promise<number
 }
 
 /** Returns the record keys (see getRecordKey) of those `recordIds` that have an Outbox item. */
-export async function findPendingRecordKeys(executor: SqlExecutor, recordIds: string[]): Promise<Set<string>> {
+export async function findPendingRecordKeys(
+  executor: SqlExecutor,
+  recordIds: string[],
+): Promise<Set<string>> {
   const references = await executor.getAll<RecordReference>(
     'SELECT entity, record_id AS id FROM outbox WHERE record_id IN (SELECT value FROM json_each(?))',
     [JSON.stringify(recordIds)],

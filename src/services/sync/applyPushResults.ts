@@ -14,7 +14,9 @@ async function stampRecords(transaction: SqlExecutor, items: AcknowledgedItem[])
   for (const entity of listEntities(items)) {
     const tableName = RECORD_TABLES[entity].name;
     const stamps = items.flatMap((item) =>
-      item.entity === entity && 'serverFields' in item.result ? [[item.recordId, item.result.serverFields] as const] : [],
+      item.entity === entity && 'serverFields' in item.result
+        ? [[item.recordId, item.result.serverFields] as const]
+        : [],
     );
     await transaction.run(
       `UPDATE ${tableName} SET record = json_patch(record, stamp.value)
@@ -25,7 +27,11 @@ async function stampRecords(transaction: SqlExecutor, items: AcknowledgedItem[])
 }
 
 /** The server merges readings but does not grade, so the phone that caused a merge sends the new evaluation. */
-async function storeReturnedRecords(transaction: SqlExecutor, items: AcknowledgedItem[], createId: () => string): Promise<void> {
+async function storeReturnedRecords(
+  transaction: SqlExecutor,
+  items: AcknowledgedItem[],
+  createId: () => string,
+): Promise<void> {
   const entityRecords: EntityRecord[] = [];
   for (const { entity, result } of items) {
     if ('record' in result && result.record) {

@@ -19,7 +19,10 @@ export async function readCheckpoint(executor: SqlExecutor): Promise<Checkpoint>
   return row ? (JSON.parse(row.checkpoint) as Checkpoint) : { ...START_POSITION, lastSyncedAt: null };
 }
 
-export async function updateCheckpoint(transaction: SqlExecutor, changes: Partial<Checkpoint>): Promise<void> {
+export async function updateCheckpoint(
+  transaction: SqlExecutor,
+  changes: Partial<Checkpoint>,
+): Promise<void> {
   const checkpoint = { ...(await readCheckpoint(transaction)), ...changes };
   await transaction.run('INSERT OR REPLACE INTO sync_checkpoint (id, checkpoint) VALUES (1, ?)', [
     JSON.stringify(checkpoint),

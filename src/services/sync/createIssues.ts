@@ -3,7 +3,11 @@ import { listChangedFields } from './listChangedFields';
 import type { AcknowledgedItem } from './sendItems';
 import type { IssueReason, SyncIssue } from './syncIssues';
 
-function createIssue({ id, entity, recordId }: AcknowledgedItem, reason: IssueReason, payload: PushRecord): SyncIssue {
+function createIssue(
+  { id, entity, recordId }: AcknowledgedItem,
+  reason: IssueReason,
+  payload: PushRecord,
+): SyncIssue {
   return { itemId: id, entity, recordId, reason, payload, isReverted: true };
 }
 

@@ -6,5 +6,7 @@ const IGNORED_FIELDS = new Set<string>([...recordFieldsSchema.keyof().options, '
 
 /** Returns the names of the user's fields in which two versions of a record differ. */
 export function listChangedFields(record: Record<string, unknown>, other: Record<string, unknown>): string[] {
-  return Object.keys(record).filter((field) => !IGNORED_FIELDS.has(field) && !dequal(record[field], other[field]));
+  return Object.keys(record).filter(
+    (field) => !IGNORED_FIELDS.has(field) && !dequal(record[field], other[field]),
+  );
 }

@@ -9,7 +9,11 @@ import type { SyncContext } from './syncContext';
 /** In UTF-16 code units, each of which takes at most three bytes in UTF-8. The rest is for the envelope. */
 const MAX_BATCH_LENGTH = MAX_PUSH_BODY_BYTES / 4;
 
-async function readBatch(executor: SqlExecutor, maxItemCount: number, previousItem?: OutboxItem): Promise<OutboxItem[]> {
+async function readBatch(
+  executor: SqlExecutor,
+  maxItemCount: number,
+  previousItem?: OutboxItem,
+): Promise<OutboxItem[]> {
   const items = await listOutboxItems(executor, previousItem?.sequence ?? 0, maxItemCount);
   let batchLength = 0;
   return items.filter(({ payloadJson }, index) => {

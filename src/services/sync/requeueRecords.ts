@@ -11,7 +11,11 @@ interface RequeueOptions {
 }
 
 /** The server makes the sender the author of a record that it lacks, so each user sends only their own sets. */
-async function appendSyncedRecords(transaction: SqlExecutor, entity: PushEntity, { userId, createId }: RequeueOptions): Promise<void> {
+async function appendSyncedRecords(
+  transaction: SqlExecutor,
+  entity: PushEntity,
+  { userId, createId }: RequeueOptions,
+): Promise<void> {
   const tableName = RECORD_TABLES[entity].name;
   const rows = await transaction.getAll<{ id: string }>(
     `SELECT id FROM ${tableName}
@@ -31,7 +35,9 @@ async function appendSyncedRecords(transaction: SqlExecutor, entity: PushEntity,
 
 /** Queues the phone's records after a server restore, parents before children, and resets the cursor. */
 export async function requeueRecords(transaction: SqlExecutor, options: RequeueOptions): Promise<void> {
-  const [row] = await transaction.getAll<{ sequence: number | null }>('SELECT max(sequence) AS sequence FROM outbox');
+  const [row] = await transaction.getAll<{ sequence: number | null }>(
+    'SELECT max(sequence) AS sequence FROM outbox',
+  );
   const lastSequence = row?.sequence ?? 0;
 
   for (const entity of pushEntitySchema.options) {

@@ -44,10 +44,17 @@ async function createRetryRecord(
 }
 
 /** Saves the issue's edit again, as a new Outbox item. */
-export async function retryIssue(transaction: SqlExecutor, issue: SyncIssue, createId: () => string): Promise<void> {
+export async function retryIssue(
+  transaction: SqlExecutor,
+  issue: SyncIssue,
+  createId: () => string,
+): Promise<void> {
   if (await removeIssue(transaction, issue)) {
     const retryRecord = await createRetryRecord(transaction, issue, createId);
-    const record = { ...(await removeDiscardedReferences(transaction, retryRecord)), updatedAt: new Date().toISOString() };
+    const record = {
+      ...(await removeDiscardedReferences(transaction, retryRecord)),
+      updatedAt: new Date().toISOString(),
+    };
     await putRecords(transaction, issue.entity, [record]);
     await appendOutboxItem(transaction, createId(), issue.entity, record);
   }
@@ -67,10 +74,16 @@ export async function discardIssue(transaction: SqlExecutor, issue: SyncIssue): 
 }
 
 /** Removes the rejections that `items` supersede, and requeues the children of the parents that they created. */
-export async function settleIssues(transaction: SqlExecutor, items: AcknowledgedItem[], createId: () => string): Promise<void> {
+export async function settleIssues(
+  transaction: SqlExecutor,
+  items: AcknowledgedItem[],
+  createId: () => string,
+): Promise<void> {
   const itemsByRecordKey = new Map(items.map((item) => [getItemRecordKey(item), item]));
   const hasAppliedParent = ({ payload }: SyncIssue): boolean =>
-    listReferences(payload).some((parent) => itemsByRecordKey.get(getRecordKey(parent))?.result.outcome === 'applied');
+    listReferences(payload).some(
+      (parent) => itemsByRecordKey.get(getRecordKey(parent))?.result.outcome === 'applied',
+    );
 
   for (const issue of await listIssues(transaction)) {
     const item = itemsByRecordKey.get(getItemRecordKey(issue));

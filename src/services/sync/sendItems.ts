@@ -19,8 +19,21 @@ function stringifyWithRawValue(fields: object, name: string, valueJson: string):
   return `${JSON.stringify(fields).slice(0, -1)},"${name}":${valueJson}}`;
 }
 
-function serializeItem({ id, entity, recordId, op, baseVersion, updatedAt, clock, payloadJson }: OutboxItem): string {
-  return stringifyWithRawValue({ id, entity, recordId, op, baseVersion, updatedAt, clock }, 'payload', payloadJson);
+function serializeItem({
+  id,
+  entity,
+  recordId,
+  op,
+  baseVersion,
+  updatedAt,
+  clock,
+  payloadJson,
+}: OutboxItem): string {
+  return stringifyWithRawValue(
+    { id, entity, recordId, op, baseVersion, updatedAt, clock },
+    'payload',
+    payloadJson,
+  );
 }
 
 function attachResults(items: OutboxItem[], results: PushResult[]): AcknowledgedItem[] {
@@ -54,7 +67,10 @@ async function postItems(
 }
 
 function rejectItem(item: OutboxItem, message: string): AcknowledgedItem {
-  return { ...item, result: { itemId: item.id, outcome: 'rejected', reason: 'invalid', message, record: null } };
+  return {
+    ...item,
+    result: { itemId: item.id, outcome: 'rejected', reason: 'invalid', message, record: null },
+  };
 }
 
 /** Pushes `items` in order. A batch over the body limit is halved, and a single item over it is rejected. */

@@ -21,7 +21,10 @@ export function refreshEvaluation(record: EntityRecord['record']): EntityRecord[
 }
 
 /** Runs one statement per entity. */
-export async function putEntityRecords(transaction: SqlExecutor, entityRecords: EntityRecord[]): Promise<void> {
+export async function putEntityRecords(
+  transaction: SqlExecutor,
+  entityRecords: EntityRecord[],
+): Promise<void> {
   for (const entity of listEntities(entityRecords)) {
     const records = entityRecords.filter((item) => item.entity === entity).map(({ record }) => record);
     await putRecords(transaction, entity, records);

@@ -53,6 +53,8 @@ export async function insertIssues(transaction: SqlExecutor, issues: SyncIssue[]
 
 /** Returns false if the issue was already removed. */
 export async function removeIssue(transaction: SqlExecutor, { itemId }: SyncIssue): Promise<boolean> {
-  const rows = await transaction.getAll('DELETE FROM sync_issues WHERE item_id = ? RETURNING item_id', [itemId]);
+  const rows = await transaction.getAll('DELETE FROM sync_issues WHERE item_id = ? RETURNING item_id', [
+    itemId,
+  ]);
   return rows.length > 0;
 }

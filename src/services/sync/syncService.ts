@@ -35,7 +35,12 @@ interface SyncDependencies extends SyncContext {
   requireAccess: () => Promise<void>;
 }
 
-export function createSyncService({ userId, uploadQueues, requireAccess, ...context }: SyncDependencies): SyncService {
+export function createSyncService({
+  userId,
+  uploadQueues,
+  requireAccess,
+  ...context
+}: SyncDependencies): SyncService {
   const { api, database } = context;
   const attempts = new Set<Promise<void>>();
   const state = createStore<SyncState>(() => ({
@@ -50,7 +55,12 @@ export function createSyncService({ userId, uploadQueues, requireAccess, ...cont
   const refreshState = coalesceCalls(async () => {
     const { lastSyncedAt, hasUnreadableRecords } = await readCheckpoint(database);
     const pendingCount = (await countPendingRecords(database)) + (await countPendingUploads(uploadQueues));
-    state.setState({ lastSyncedAt, hasUnreadableRecords, pendingCount, issueCount: await countIssues(database) });
+    state.setState({
+      lastSyncedAt,
+      hasUnreadableRecords,
+      pendingCount,
+      issueCount: await countIssues(database),
+    });
   });
 
   // Records and uploads are serialized separately, so a slow photo never delays a reading.

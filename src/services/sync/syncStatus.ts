@@ -9,7 +9,10 @@ export interface SyncStatus extends SyncState {
   blocker: SyncBlocker | null;
 }
 
-export function getSyncBlocker({ member, isSignInRequired }: Membership, { error }: SyncState): SyncBlocker | null {
+export function getSyncBlocker(
+  { member, isSignInRequired }: Membership,
+  { error }: SyncState,
+): SyncBlocker | null {
   if (isSignInRequired) {
     return 'sign_in_required';
   }

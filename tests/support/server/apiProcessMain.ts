@@ -9,7 +9,8 @@ function createCommands({ database, addMember, takeEmail }: TestServer) {
   return {
     addMember,
     takeEmail,
-    updateMember: (member: MemberKey, changes: Parameters<typeof updateMember>[2]) => updateMember(database, member, changes),
+    updateMember: (member: MemberKey, changes: Parameters<typeof updateMember>[2]) =>
+      updateMember(database, member, changes),
     removeMember: (member: MemberKey) => removeMember(database, member),
     revokeTokens: (member: MemberKey) => revokeMemberSessions(database, member),
     startNewEpoch: () => startNewEpoch(database),

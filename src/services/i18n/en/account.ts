@@ -6,7 +6,8 @@ export const account = {
   },
   email: {
     title: 'Sign in',
-    introduction: 'Use the email address that your company added. We send you a code, so there is no password.',
+    introduction:
+      'Use the email address that your company added. We send you a code, so there is no password.',
     label: 'Work email',
     invalid: 'Enter an address such as name@company.com.',
     submit: 'Email me a code',
@@ -14,7 +15,8 @@ export const account = {
   },
   code: {
     title: 'Check your email',
-    introduction: 'If {{email}} belongs to a crew, a {{length}}-digit code is on its way. It works for {{minutes}} minutes.',
+    introduction:
+      'If {{email}} belongs to a crew, a {{length}}-digit code is on its way. It works for {{minutes}} minutes.',
     label: 'Sign-in code',
     invalid: 'Enter the {{length}} digits from the email.',
     submit: 'Sign in',

@@ -1,3 +1,4 @@
+import { account } from './account';
 import { common } from './common';
 import { diagnosis } from './diagnosis';
 import { history } from './history';
@@ -8,10 +9,12 @@ import { pt } from './pt';
 import { result } from './result';
 import { settings } from './settings';
 import { sites } from './sites';
+import { sync } from './sync';
 import { terms } from './terms';
 import { work } from './work';
 
 export const en = {
+  account,
   common,
   diagnosis,
   history,
@@ -22,6 +25,7 @@ export const en = {
   result,
   settings,
   sites,
+  sync,
   terms,
   work,
 } as const;
