@@ -1,22 +1,17 @@
 import { html, type Html } from '../html/html';
-import type {
-  ReportChart,
-  ReportFinding,
-  ReportRangeBar,
-  ReportTone,
-  ReportVerdict,
-  SourcedValue,
-} from './snapshot';
+import type { Tone } from '../theme';
+import type { ReportChart, ReportFinding, ReportRangeBar, ReportVerdict, SourcedValue } from './snapshot';
 
 /** An "i", a check mark or an "!" inside a circle of 24 units. */
-const ICON_PATHS: Record<ReportTone, string> = {
+const ICON_PATHS: Record<Tone, string> = {
   neutral: 'M12 7v.1M12 11.5V17',
+  primary: 'M12 7v.1M12 11.5V17',
   success: 'm7 12.5 3.5 3.5L17 9',
   warning: 'M12 7v5.5M12 17v.1',
   danger: 'M12 7v5.5M12 17v.1',
 };
 
-function renderIcon(tone: ReportTone): Html {
+function renderIcon(tone: Tone): Html {
   return html`<svg class="icon" viewBox="0 0 24 24" aria-hidden="true">
     <circle cx="12" cy="12" r="11" />
     <path d="${ICON_PATHS[tone]}" />

@@ -9,8 +9,7 @@ const MAX_LIST_LENGTH = 20;
 /** One set, or a before and an after. */
 const MAX_COMPARED_SET_COUNT = 2;
 
-const toneSchema = z.enum(['neutral', 'success', 'warning', 'danger']);
-export type ReportTone = z.infer<typeof toneSchema>;
+const toneSchema = z.enum(['neutral', 'primary', 'success', 'warning', 'danger']);
 
 const percentSchema = z.number().min(0).max(100);
 

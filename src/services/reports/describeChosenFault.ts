@@ -1,0 +1,28 @@
+import type { TFunction } from 'i18next';
+import { locateFault } from '../../../common/measurement/diagnosis';
+import type { ReadingSet } from '../../../common/records/readingSet';
+
+interface FaultDescription {
+  title: string;
+  text: string;
+  recommendation: string;
+}
+
+/** Returns undefined until the technician chooses a fault. The app's ranking is never used in its place. */
+export function describeChosenFault(
+  t: TFunction,
+  { chosenFault, chosenFaultText, systemType }: ReadingSet,
+): FaultDescription | undefined {
+  if (chosenFault === null) {
+    return undefined;
+  }
+  const fault =
+    chosenFault === 'no_fault' || chosenFault === 'other'
+      ? chosenFault
+      : locateFault(chosenFault, systemType);
+  return {
+    title: (fault === 'other' && chosenFaultText) || t(`reportContent.faults.${fault}.title`),
+    text: t(`reportContent.faults.${fault}.text`),
+    recommendation: t(`reportContent.faults.${fault}.recommendation`),
+  };
+}
