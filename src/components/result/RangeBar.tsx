@@ -1,25 +1,23 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 import type { Range } from '../../../common/range';
+import { getRangeBarScale, type RangeBarValue } from '../../../common/rangeBarScale';
 import { useTheme } from '../../contexts/ThemeContext';
 
 const TRACK_HEIGHT = 8;
 const MARKER_SIZE = 18;
 
-interface RangeBarProps {
-  value: number;
-  normalRange: Range;
-}
-
-/** Starts at zero, and leaves room above the normal range and the value. */
-function getScale({ value, normalRange }: RangeBarProps): Range {
-  return { min: Math.min(0, value, normalRange.min), max: Math.max(normalRange.max * 1.45, value * 1.05) };
+interface RangeBarProps extends RangeBarValue {
+  scale?: Range;
 }
 
 /** Decorative: the text above it states the value and the range. */
-export function RangeBar({ value, normalRange }: RangeBarProps): ReactElement {
+export function RangeBar({
+  value,
+  normalRange,
+  scale = getRangeBarScale([{ value, normalRange }]),
+}: RangeBarProps): ReactElement {
   const { colors } = useTheme();
-  const scale = getScale({ value, normalRange });
   const getLength = (start: number, end: number): DimensionValue =>
     `${((end - start) / (scale.max - scale.min)) * 100}%`;
 

@@ -6,6 +6,7 @@ import { keypad } from './keypad';
 import { measure } from './measure';
 import { probes } from './probes';
 import { pt } from './pt';
+import { reportContent } from './reportContent';
 import { result } from './result';
 import { settings } from './settings';
 import { sites } from './sites';
@@ -22,6 +23,7 @@ export const en = {
   measure,
   probes,
   pt,
+  reportContent,
   result,
   settings,
   sites,
