@@ -55,9 +55,7 @@ export function resolveItem(item: PushItem, context: PushContext): Resolution {
       `${missing.field}: the company has no ${missing.entity} ${missing.id}`,
     );
   }
-  // Keeping the payload's own objects lets later steps compare and serialize them by identity.
-  const record = isEqual(input, parsed.data) ? input : parsed.data;
-  const incoming = { entity, record, installationId: context.installationId };
+  const incoming = { entity, record: parsed.data, installationId: context.installationId };
   return stored
     ? resolveEdit(stored, incoming, { baseVersion: item.baseVersion, member: context.member })
     : { result: { outcome: 'applied' }, write: incoming };
@@ -92,10 +90,6 @@ function resolveEdit(
     write: hasSameContent(stored.record, record) ? undefined : { ...winner, record },
     overwrittenRecord: decision === 'incoming_wins' ? stored.record : undefined,
   };
-}
-
-function isEqual<TValue>(input: unknown, value: TValue): input is TValue {
-  return dequal(value, input);
 }
 
 function hasSameContent(record: PushRecord, other: PushRecord): boolean {

@@ -19,8 +19,8 @@ function buildArrayParameter({ column, values }: ColumnValues): SQL {
 
 /** An INSERT with one array parameter per column. Building and planning it cost the same for any row count. */
 export function buildBulkInsert(table: PgTable, columnValues: ColumnValues[]): SQL {
-  const columnNames = columnValues.map(({ column }) => sql.identifier(column.name));
+  const columnNames = columnValues.map(({ column }) => `"${column.name}"`);
   return sql`
-    insert into ${table} (${sql.join(columnNames, sql`, `)})
+    insert into ${table} (${sql.raw(columnNames.join(', '))})
     select * from unnest(${sql.join(columnValues.map(buildArrayParameter), sql`, `)})`;
 }

@@ -51,12 +51,11 @@ function buildUpsert({ table, fields }: SyncedTable, writes: StoredRecord[], use
     column: table.deletedBy,
     values: records.map(({ deleted }) => (deleted ? userId : null)),
   };
-  const assignments = replacedValues
-    .map(({ column }) => sql.identifier(column.name))
-    .map((columnName) => sql`${columnName} = excluded.${columnName}`);
+  const assignments = replacedValues.map(({ column }) => `"${column.name}" = excluded."${column.name}"`);
 
   return sql`
     ${buildBulkInsert(table, [...replacedValues, deletedBy])}
     on conflict (id, company_id) do update
-    set ${sql.join(assignments, sql`, `)}, deleted_by = coalesce(${table.deletedBy}, excluded.deleted_by)`;
+    set ${sql.raw(assignments.join(', '))},
+      deleted_by = coalesce(${table.deletedBy}, excluded.deleted_by)`;
 }

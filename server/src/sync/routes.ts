@@ -12,6 +12,8 @@ export const syncRoutes: RoutesPlugin = (server, { database }, done) => {
     {
       config: { access: 'active_seat' },
       bodyLimit: MAX_PUSH_BODY_BYTES,
+      // Validating the response would let one outdated stored record fail a batch that has committed.
+      serializerCompiler: () => JSON.stringify,
       schema: {
         summary: 'Apply Outbox items and return an outcome for each',
         body: pushRequestSchema,
