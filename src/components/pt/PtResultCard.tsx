@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { ColorName } from '../../../common/theme';
+import { SPACING, type ColorName } from '../../../common/theme';
 import { useUnitFormatter } from '../../hooks/useUnitFormatter';
 import { formatInchesOfMercury } from '../../services/i18n/formatPt';
 import { joinParts } from '../../services/i18n/joinParts';
@@ -51,7 +51,7 @@ export function PtResultCard({
       onPress={onSelect}
       style={styles.card}
     >
-      <Row justify="space-between" gap="xs" wrap>
+      <Row wrap>
         <StatusLine text={title} color={POINT_COLORS[point]} />
         {vacuumText ? <StatusLine text={vacuumText} /> : null}
       </Row>
@@ -66,5 +66,5 @@ export function PtResultCard({
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, gap: 2 },
+  card: { flexGrow: 1, gap: 2, paddingRight: SPACING.xs },
 });

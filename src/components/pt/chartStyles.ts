@@ -3,7 +3,7 @@ import { SPACING } from '../../../common/theme';
 
 /** Aligns the columns of the chart's header and rows. */
 export const chartStyles = StyleSheet.create({
-  row: { minHeight: 42, paddingHorizontal: SPACING.lg, borderBottomWidth: 1 },
+  row: { minHeight: 44, paddingHorizontal: SPACING.lg, borderBottomWidth: 1 },
   temperatureCell: { flex: 1 },
   pressureCell: { flex: 2 },
 });

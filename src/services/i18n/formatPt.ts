@@ -41,13 +41,12 @@ export function formatGaugeAndAbsolute(
 /** "10.2 inHg vacuum · At sea level" */
 export function formatInputCaption(t: TFunction, formatter: UnitFormatter, input: PtInput): string {
   const { quantity, valueSI, elevationM } = input;
-  const isPressure = quantity === 'pressure';
-  const depth = isPressure && valueSI !== null && formatInchesOfMercury(t, formatter, valueSI);
+  const depth = quantity === 'pressure' && valueSI !== null && formatInchesOfMercury(t, formatter, valueSI);
   const elevation = formatter.formatQuantity(elevationM, 'elevation');
 
   return joinParts([
     // Unlike psig, the symbols kPa and bar do not say that they are gauge pressures.
-    isPressure && formatter.units.pressureUnit !== 'psig' && t('pt.gauge'),
+    formatter.units.pressureUnit !== 'psig' && t(`pt.gaugeHints.${quantity}`),
     depth && t('pt.vacuum', { depth }),
     elevationM === 0 ? t('pt.atSeaLevel') : t('pt.atElevation', { elevation }),
   ]);

@@ -4,7 +4,7 @@ export const pt = {
   quantities: { pressure: 'Pressure', temperature: 'Temperature' },
   entryTitles: { pressure: '{{refrigerantId}} pressure', temperature: '{{refrigerantId}} temperature' },
   tapToType: 'Tap to type',
-  gauge: 'Gauge',
+  gaugeHints: { pressure: 'Gauge', temperature: 'Gives gauge pressure' },
   atSeaLevel: 'At sea level',
   atElevation: 'At {{elevation}}',
   inchesOfMercury: '{{value}}\u00a0inHg',
