@@ -1,6 +1,6 @@
 import path from 'node:path';
-import { parseConfig, serverConfigSchema } from '../../server/src/config';
 import { buildServer } from '../../server/src/buildServer';
+import { parseConfig, serverConfigSchema } from '../../server/src/config';
 import { createDependencies } from '../../server/src/dependencies';
 import { startServer } from '../../server/src/startServer';
 import { createLocalEnvironment } from './createLocalEnvironment';

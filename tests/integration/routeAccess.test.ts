@@ -1,3 +1,4 @@
+import type { InjectOptions } from 'fastify';
 import type { VerifyResponse } from '../../common/api/auth';
 import type { RouteAccess } from '../../server/src/auth/access';
 import { buildServer } from '../../server/src/buildServer';
@@ -12,7 +13,6 @@ import { buildUploadRequest, uploadTestPhoto } from '../support/server/photoRequ
 import { readCompanyRows } from '../support/server/readCompanyRows';
 import { arrangeReportRequest, sendTestReport } from '../support/server/reportRequests';
 import { setUpTestServer } from '../support/server/setUpTestServer';
-import type { InjectOptions } from 'fastify';
 
 /** Text in the owner's records that no response to another company may contain. */
 const PRIVATE_TEXT = 'Private to the owner';

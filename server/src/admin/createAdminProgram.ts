@@ -1,10 +1,10 @@
 import { Command } from 'commander';
+import { startNewEpoch } from '../sync/epoch';
 import { addCompanyCommands } from './companyCommands';
 import { addJobCommands } from './jobCommands';
 import { addLogoCommands } from './logoCommands';
 import { addMemberCommands } from './memberCommands';
 import type { RunAction } from './runAction';
-import { startNewEpoch } from '../sync/epoch';
 
 export function createAdminProgram(runAction: RunAction): Command {
   const program = new Command('npm run admin --')
