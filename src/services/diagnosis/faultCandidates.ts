@@ -5,9 +5,14 @@ import type {
   SignalEvidence,
   SignalState,
 } from '../../../common/measurement/diagnosis';
-import { getFaultChecks, type SystemKind } from './faultChecks';
+import { getFaultChecks, isHeating, type SystemKind } from './faultChecks';
 import { FAULT_RULES, type FaultRule } from './faultRules';
 import { scoreSignals, type FaultCandidate } from './faultScore';
+
+export interface RankingOptions {
+  checkAnswers: CheckAnswers;
+  isChargeGraded: boolean;
+}
 
 /**
  * A fault is a candidate when the signals suggest it or an answer supports it. An opposing answer lowers its
@@ -16,11 +21,13 @@ import { scoreSignals, type FaultCandidate } from './faultScore';
 export function findCandidates(
   signalEvidence: readonly SignalEvidence[],
   system: SystemKind,
-  checkAnswers: CheckAnswers,
+  { checkAnswers, isChargeGraded }: RankingOptions,
 ): FaultCandidate[] {
   return FAULT_RULES[system.metering].flatMap((rule) => {
     const candidate = createCandidate(rule, signalEvidence, system, checkAnswers);
-    const isSuggestedBySignals = hasRequiredState(rule, signalEvidence) && scoreSignals(candidate) > 0;
+    const requiredStates = isChargeGraded ? rule.required : (rule.requiredWithoutGrade ?? rule.required);
+    const hasRequiredState = signalEvidence.some(({ code }) => requiredStates.includes(code));
+    const isSuggestedBySignals = hasRequiredState && scoreSignals(candidate) > 0;
     const isObserved = candidate.forEvidence.some((evidence) => 'answer' in evidence);
     return isSuggestedBySignals || isObserved ? candidate : [];
   });
@@ -33,10 +40,12 @@ export function createCandidate(
   checkAnswers: CheckAnswers,
 ): FaultCandidate {
   const checks = getFaultChecks(rule.faultCode, system);
+  const { supporting, supportingInHeating = [] } = rule;
+  const supportingStates = isHeating(system) ? [...supporting, ...supportingInHeating] : supporting;
   return {
     faultCode: rule.faultCode,
     forEvidence: [
-      ...selectSignals(rule.supporting, signalEvidence),
+      ...selectSignals(supportingStates, signalEvidence),
       ...selectAnswers(checks, checkAnswers, 'yes'),
     ],
     againstEvidence: [
@@ -45,14 +54,6 @@ export function createCandidate(
     ],
     checks,
   };
-}
-
-function hasRequiredState(rule: FaultRule, signalEvidence: readonly SignalEvidence[]): boolean {
-  const isSubcoolingScored = signalEvidence.some(({ code }) => code.startsWith('subcooling'));
-  const requiredStates = isSubcoolingScored
-    ? rule.required
-    : (rule.requiredWithoutSubcooling ?? rule.required);
-  return signalEvidence.some(({ code }) => requiredStates.includes(code));
 }
 
 /** Keeps the order of `states`, which lists the most telling evidence first. */

@@ -68,7 +68,7 @@ const CONFIRMING_TESTS: Record<LocatedFault, AnswerableCheckCode> = {
 };
 
 const isCooling = ({ systemType }: SystemKind): boolean => getOperatingMode(systemType) === 'cooling';
-const isHeating = ({ systemType }: SystemKind): boolean => getOperatingMode(systemType) === 'heating';
+export const isHeating = ({ systemType }: SystemKind): boolean => getOperatingMode(systemType) === 'heating';
 const isHeatPump = ({ systemType }: SystemKind): boolean => systemType.startsWith('heat_pump');
 const hasTxv = ({ metering }: SystemKind): boolean => metering === 'txv';
 

@@ -5,9 +5,11 @@ export interface FaultRule {
   faultCode: FaultCode;
   /** The readings suggest the fault only when one of these states is present. */
   required: readonly SignalState[];
-  /** Replaces `required` while subcooling is not scored, so that partial readings do not hide the fault. */
-  requiredWithoutSubcooling?: readonly SignalState[];
+  /** Replaces `required` while the charge is not graded, so that partial readings do not hide the fault. */
+  requiredWithoutGrade?: readonly SignalState[];
   supporting: readonly SignalState[];
+  /** Extends `supporting` in heating, where no approach band tells low condenser airflow from overcharge. */
+  supportingInHeating?: readonly SignalState[];
   opposing: readonly SignalState[];
 }
 
@@ -24,14 +26,14 @@ export const FAULT_RULES: Record<Metering, readonly FaultRule[]> = {
     {
       faultCode: 'undercharge',
       required: ['subcooling_low'],
-      requiredWithoutSubcooling: ['superheat_high'],
+      requiredWithoutGrade: ['superheat_high'],
       supporting: ['subcooling_low', 'superheat_high', 'evaporator_td_high', 'condenser_td_low'],
       opposing: ['subcooling_high', 'superheat_low', 'evaporator_td_low', 'condenser_td_high'],
     },
     {
       faultCode: 'overcharge',
       required: ['subcooling_high'],
-      requiredWithoutSubcooling: ['condenser_td_high'],
+      requiredWithoutGrade: ['condenser_td_high'],
       supporting: ['subcooling_high', 'condenser_td_high', 'approach_low'],
       opposing: [
         'subcooling_low',
@@ -51,6 +53,7 @@ export const FAULT_RULES: Record<Metering, readonly FaultRule[]> = {
       faultCode: 'low_condenser_airflow',
       required: ['condenser_td_high', 'approach_high'],
       supporting: ['condenser_td_high', 'approach_high', 'evaporator_td_low'],
+      supportingInHeating: ['subcooling_high'],
       opposing: ['condenser_td_low', 'approach_low'],
     },
     {
@@ -83,12 +86,14 @@ export const FAULT_RULES: Record<Metering, readonly FaultRule[]> = {
     {
       faultCode: 'undercharge',
       required: ['superheat_high'],
+      requiredWithoutGrade: ['superheat_high', 'evaporator_td_high'],
       supporting: ['superheat_high', 'subcooling_low', 'evaporator_td_high', 'condenser_td_low'],
       opposing: ['superheat_low', 'subcooling_high', 'evaporator_td_low', 'condenser_td_high'],
     },
     {
       faultCode: 'overcharge',
       required: ['superheat_low'],
+      requiredWithoutGrade: ['condenser_td_high'],
       supporting: [
         'superheat_low',
         'subcooling_high',
@@ -114,6 +119,7 @@ export const FAULT_RULES: Record<Metering, readonly FaultRule[]> = {
       faultCode: 'low_condenser_airflow',
       required: ['condenser_td_high', 'approach_high'],
       supporting: ['condenser_td_high', 'approach_high', 'evaporator_td_low', 'superheat_low'],
+      supportingInHeating: ['subcooling_high'],
       opposing: ['condenser_td_low', 'approach_low'],
     },
     {

@@ -43,6 +43,11 @@ describe.each(['R-410A', 'R-22', 'R-407C'])('fault signatures with %s', (refrige
     ['low indoor airflow', [7, 5.6, 10, 30], ['low_condenser_airflow', 'non_condensables']],
     ['undercharge', [18, 1, 19, 8], ['undercharge']],
     ['overcharge', [7, 12, 10, 22], ['overcharge']],
+    [
+      'high head pressure with high subcooling',
+      [7, 12, 10, 30],
+      ['overcharge', 'low_condenser_airflow', 'non_condensables'],
+    ],
     ['restriction', [18, 8, 19, 8], ['liquid_line_restriction']],
     ['valve leakage', [7, 2, 2, 8], ['valve_leakage']],
   ])('TXV in heating, %s', (_signature, signals, expectedFaults) => {
@@ -98,6 +103,15 @@ it('reports no fault for healthy readings', () => {
 });
 
 describe('partial readings', () => {
+  it.each([
+    ['overcharge', { condenserTdK: 18, subcoolingK: 13 }],
+    ['undercharge', { evaporatorTdK: 25, superheatK: 13 }],
+  ])('keeps %s among the causes on a fixed orifice without a target', (faultCode, signals) => {
+    expect(getFaultCodes({ metering: 'fixed_orifice', omittedSlots: ['return_rh'], ...signals })).toContain(
+      faultCode,
+    );
+  });
+
   it('names the missing readings beside "no fault"', () => {
     expect(evaluateSignals({ omittedSlots: ['outdoor_dry_bulb'] })).toMatchObject({
       diagnosisStatus: 'no_fault',

@@ -12,7 +12,7 @@ import type { OperatingPoint } from '../grading/calculateSignals';
 import { classifyLevel } from '../grading/precision';
 import { findMissingSlots, SUBCOOLING_SLOTS, SUPERHEAT_SLOTS } from '../grading/slotValues';
 import { chooseDecidingMeasurement } from './decidingMeasurement';
-import { findCandidates } from './faultCandidates';
+import { findCandidates, type RankingOptions } from './faultCandidates';
 import type { SystemKind } from './faultChecks';
 import { scoreAnswers, scoreSignals, type FaultCandidate } from './faultScore';
 import type { NormalBands, ScoredSignal } from './normalBands';
@@ -44,15 +44,15 @@ const DIAGNOSIS_SLOTS: readonly Slot[] = [
   'outdoor_dry_bulb',
 ];
 
-export function rankFaults(point: OperatingPoint, bands: NormalBands, checkAnswers: CheckAnswers): Diagnosis {
+export function rankFaults(point: OperatingPoint, bands: NormalBands, options: RankingOptions): Diagnosis {
   const { setup, mode, values } = point;
   const signalEvidence = classifySignals(point.signals, bands);
-  const faultRanks = rankCandidates(findCandidates(signalEvidence, setup, checkAnswers), setup);
+  const faultRanks = rankCandidates(findCandidates(signalEvidence, setup, options), setup);
   const needsHumidity = setup.metering === 'fixed_orifice' && mode === 'cooling';
   return {
     diagnosisStatus: getDiagnosisStatus(faultRanks, signalEvidence),
     faultRanks,
-    ambiguity: findAmbiguity(faultRanks, setup, checkAnswers),
+    ambiguity: findAmbiguity(faultRanks, setup, options.checkAnswers),
     missingDiagnosisSlots: findMissingSlots(
       values,
       needsHumidity ? [...DIAGNOSIS_SLOTS, 'return_rh'] : DIAGNOSIS_SLOTS,

@@ -25,7 +25,10 @@ export function evaluateReadingSet(input: EvaluationInput): Evaluation {
   const grading = exclusionReason ? createNotGraded(exclusionReason) : gradeCharge(point, target);
   const diagnosis = exclusionReason
     ? NOT_RANKED
-    : rankFaults(point, getNormalBands(point, target, input.unitBaseline), input.checkAnswers);
+    : rankFaults(point, getNormalBands(point, target, input.unitBaseline), {
+        checkAnswers: input.checkAnswers,
+        isChargeGraded: grading.grade.chargeGraded,
+      });
 
   return {
     engineVersion: ENGINE_VERSION,
