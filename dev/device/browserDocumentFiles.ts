@@ -1,4 +1,3 @@
-import { fromByteArray } from 'base64-js';
 import type { Bytes, DocumentFiles } from '../../src/services/device/documentFiles';
 
 /** Keeps each directory in the browser's Cache Storage, which survives a reload. */
@@ -19,11 +18,9 @@ export const browserDocumentFiles: DocumentFiles = {
     return {
       write: async (fileName, bytes) => (await openCache()).put(`/${fileName}`, new Response(bytes)),
       readBytes,
-      readBase64: async (fileName) => fromByteArray(await readBytes(fileName)),
-      async findUri(fileName) {
-        const response = await findResponse(fileName);
-        return response ? URL.createObjectURL(await response.blob()) : null;
-      },
+      readBase64: async (fileName) => btoa(Array.from(await readBytes(fileName), (byte) => String.fromCharCode(byte)).join('')),
+      getUri: async (fileName) => URL.createObjectURL(new Blob([await readBytes(fileName)])),
+      has: async (fileName) => (await findResponse(fileName)) !== undefined,
       async listFileNames() {
         const requests = await (await openCache()).keys();
         return requests.map(({ url }) => new URL(url).pathname.slice(1));

@@ -8,8 +8,8 @@ export interface FileDirectory {
   write: (fileName: string, bytes: Bytes) => Promise<void>;
   readBytes: (fileName: string) => Promise<Bytes>;
   readBase64: (fileName: string) => Promise<string>;
-  /** Resolves to null if the file does not exist. */
-  findUri: (fileName: string) => Promise<string | null>;
+  getUri: (fileName: string) => Promise<string>;
+  has: (fileName: string) => Promise<boolean>;
   listFileNames: () => Promise<string[]>;
   /** Does nothing if the file does not exist. */
   remove: (fileName: string) => Promise<void>;
@@ -47,7 +47,8 @@ export const documentFiles: DocumentFiles = {
         }),
       readBytes: (fileName) => getFile(fileName).bytes(),
       readBase64: (fileName) => getFile(fileName).base64(),
-      findUri: (fileName) => runAsPromise(() => (getFile(fileName).exists ? getFile(fileName).uri : null)),
+      getUri: (fileName) => runAsPromise(() => getFile(fileName).uri),
+      has: (fileName) => runAsPromise(() => getFile(fileName).exists),
       listFileNames: () => runAsPromise(() => (directory.exists ? directory.list().map(({ name }) => name) : [])),
       remove: (fileName) => runAsPromise(() => deleteIfPresent(getFile(fileName))),
       removeAll: () => runAsPromise(() => deleteIfPresent(directory)),

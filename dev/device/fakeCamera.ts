@@ -1,19 +1,21 @@
-import { useEffect, useImperativeHandle, useState, type ReactElement } from 'react';
-import { Image, StyleSheet } from 'react-native';
+import { useEffect, useImperativeHandle, useState, type ReactNode } from 'react';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Camera, CameraPreviewProps } from '../../src/services/device/camera';
 import { CONDENSER_IMAGE, NAMEPLATE_IMAGE } from './sampleImages';
 
 export interface FakeCamera extends Camera {
-  isPermissionGranted: boolean;
+  permission: StoreApi<{ isGranted: boolean }>;
   /** Holds a QR code in front of the open preview. */
   showQrCode: (text: string) => void;
 }
 
 /** Shows a drawn condenser and its nameplate, alternating after each picture. */
-export function createFakeCamera(): FakeCamera {
+export function createFakeCamera(renderImage: (uri: string) => ReactNode): FakeCamera {
+  const permission = createStore(() => ({ isGranted: true }));
+  const hasPermission = (): Promise<boolean> => Promise.resolve(permission.getState().isGranted);
   const qrCodeListeners = new Set<CameraPreviewProps['onQrCode']>();
 
-  function FakeCameraPreview({ ref, onReady, onQrCode }: CameraPreviewProps): ReactElement {
+  function FakeCameraPreview({ ref, onReady, onQrCode }: CameraPreviewProps): ReactNode {
     const [image, setImage] = useState(CONDENSER_IMAGE);
 
     useImperativeHandle(ref, () => ({
@@ -28,15 +30,14 @@ export function createFakeCamera(): FakeCamera {
       return () => void qrCodeListeners.delete(onQrCode);
     }, [onQrCode]);
 
-    return <Image testID="camera-preview" source={{ uri: image.uri }} style={StyleSheet.absoluteFill} />;
+    return renderImage(image.uri);
   }
 
-  const camera: FakeCamera = {
-    isPermissionGranted: true,
-    hasPermission: () => Promise.resolve(camera.isPermissionGranted),
-    requestPermission: () => camera.hasPermission(),
+  return {
+    permission,
+    hasPermission,
+    requestPermission: hasPermission,
     showQrCode: (text) => qrCodeListeners.forEach((listener) => listener?.(text)),
     Preview: FakeCameraPreview,
   };
-  return camera;
 }
