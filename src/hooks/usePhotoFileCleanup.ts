@@ -1,8 +1,10 @@
 import { useEffect } from 'react';
-import type { AccountServices } from '../services/session/accountServices';
+import { useAccount } from '../contexts/AccountContext';
 
-/** Removes the unreferenced photo files of `account` in an effect, so that the first screen does not wait. */
-export function usePhotoFileCleanup({ photos }: AccountServices): void {
+/** Removes the account's unreferenced photo files in an effect, so that the first screen does not wait. */
+export function usePhotoFileCleanup(): void {
+  const { photos } = useAccount();
+
   // A failure loses nothing, and the next launch repeats the cleanup.
   useEffect(() => void Promise.allSettled([photos.removeUnreferencedFiles()]), [photos]);
 }
