@@ -18,7 +18,8 @@ export const browserDocumentFiles: DocumentFiles = {
     return {
       write: async (fileName, bytes) => (await openCache()).put(`/${fileName}`, new Response(bytes)),
       readBytes,
-      readBase64: async (fileName) => btoa(Array.from(await readBytes(fileName), (byte) => String.fromCharCode(byte)).join('')),
+      readBase64: async (fileName) =>
+        btoa(Array.from(await readBytes(fileName), (byte) => String.fromCharCode(byte)).join('')),
       getUri: async (fileName) => URL.createObjectURL(new Blob([await readBytes(fileName)])),
       has: async (fileName) => (await findResponse(fileName)) !== undefined,
       async listFileNames() {

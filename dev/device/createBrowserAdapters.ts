@@ -3,17 +3,22 @@ import { randomUUID } from 'expo-crypto';
 import { parseApiUrl } from '../../src/services/api/apiUrl';
 import { appLifecycle } from '../../src/services/device/appLifecycle';
 import type { BluetoothTransport } from '../../src/services/device/bluetoothTransport';
+import { calculateSha256 } from '../../src/services/device/calculateSha256';
+import type { Camera } from '../../src/services/device/camera';
 import { createConnectivity } from '../../src/services/device/connectivity';
 import type { DeviceAdapters } from '../../src/services/device/deviceAdapters';
+import { photoLibrary } from '../../src/services/device/photoLibrary';
 import { getRegion } from '../../src/services/device/region';
 import { browserDatabaseFiles } from './browserDatabaseFiles';
+import { browserDocumentFiles } from './browserDocumentFiles';
+import { browserImageResizer } from './browserImageResizer';
 import { browserShareSheet } from './browserShareSheet';
 import { fakeGeolocation } from './fakeGeolocation';
 
 function doNothing(): void {}
 
 /** The real adapters that work in a browser, and stand-ins for the others. */
-export function createBrowserAdapters(bluetooth: BluetoothTransport): DeviceAdapters {
+export function createBrowserAdapters(bluetooth: BluetoothTransport, camera: Camera): DeviceAdapters {
   const apiUrl = parseApiUrl(process.env.EXPO_PUBLIC_API_URL);
 
   return {
@@ -21,15 +26,20 @@ export function createBrowserAdapters(bluetooth: BluetoothTransport): DeviceAdap
     appLifecycle,
     backButton: { intercept: () => doNothing },
     bluetooth,
+    calculateSha256,
+    camera,
     connectivity: createConnectivity(apiUrl),
     createId: randomUUID,
     databaseFiles: browserDatabaseFiles,
     dialogs: { confirm: ({ title, message }) => Promise.resolve(window.confirm(`${title}\n\n${message}`)) },
     display: { hideSplashScreen: doNothing, acquireWakeLock: doNothing, releaseWakeLock: doNothing },
+    documentFiles: browserDocumentFiles,
     fetch,
     geolocation: fakeGeolocation,
     haptics: { playKeyPress: doNothing, playError: doNothing },
+    imageResizer: browserImageResizer,
     keyValueStorage: AsyncStorage,
+    photoLibrary,
     region: getRegion(),
     secureStorage: AsyncStorage,
     shareSheet: browserShareSheet,

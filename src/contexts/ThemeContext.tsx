@@ -15,7 +15,14 @@ const [ThemeValueProvider, useTheme] = createRequiredContext<Theme>('ThemeContex
 
 export { useTheme };
 
-export function ThemeProvider({ children }: { children: ReactNode }): ReactElement {
-  const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+interface ThemeProviderProps {
+  /** Overrides the system's setting. */
+  colorScheme?: 'dark';
+  children: ReactNode;
+}
+
+export function ThemeProvider({ colorScheme, children }: ThemeProviderProps): ReactElement {
+  const systemColorScheme = useColorScheme();
+  const theme = (colorScheme ?? systemColorScheme) === 'dark' ? DARK_THEME : LIGHT_THEME;
   return <ThemeValueProvider value={theme}>{children}</ThemeValueProvider>;
 }

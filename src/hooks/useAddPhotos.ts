@@ -35,7 +35,8 @@ export function useAddPhotos(parent: PhotoParent, onFinish: () => void): PhotoAd
   }
 
   const { mutate, data, isPending, isError } = useExclusiveMutation(
-    async (getImages: () => Promise<SourceImage[]>) => addPhotos({ photos, imageResizer }, parent, await getImages()),
+    async (getImages: () => Promise<SourceImage[]>) =>
+      addPhotos({ photos, imageResizer }, parent, await getImages()),
     handleOutcomes,
   );
 

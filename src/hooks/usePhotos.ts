@@ -11,7 +11,10 @@ export function usePhotos(filter: PhotoFilter): UseQueryResult<ListedPhoto[]> {
   const { database } = useAccount();
 
   // A site's photos change when a reading set is attached to it.
-  return useQuery({ queryKey: ['photo', 'reading_set', filter], queryFn: () => listPhotos(database, filter) });
+  return useQuery({
+    queryKey: ['photo', 'reading_set', filter],
+    queryFn: () => listPhotos(database, filter),
+  });
 }
 
 export function usePhotoSource(): PhotoSource {

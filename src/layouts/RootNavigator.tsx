@@ -3,6 +3,7 @@ import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from
 import type { ReactElement } from 'react';
 import { useTheme, type Theme } from '../contexts/ThemeContext';
 import { useAutomaticSync } from '../hooks/useAutomaticSync';
+import { usePhotoFileCleanup } from '../hooks/usePhotoFileCleanup';
 import { TabNavigator } from './TabNavigator';
 
 function createNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
@@ -17,6 +18,7 @@ function createNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
 export function RootNavigator(): ReactElement {
   const theme = useTheme();
   useAutomaticSync();
+  usePhotoFileCleanup();
 
   return (
     <NavigationContainer theme={createNavigationTheme(theme)}>

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createNodePhotoAdapters } from '../../dev/device/createNodePhotoAdapters';
 import { fakeGeolocation } from '../../dev/device/fakeGeolocation';
 import { createFakeKeyValueStorage } from '../../dev/device/fakeKeyValueStorage';
 import { createNodeDatabaseFiles } from '../../dev/device/nodeDatabaseFiles';
@@ -43,6 +44,7 @@ export function createTestAdapters(overrides = {}) {
       openAppSettings: jest.fn().mockResolvedValue(undefined),
       openUrl: jest.fn().mockResolvedValue(true),
     },
+    ...createNodePhotoAdapters(),
     ...overrides,
   };
 }

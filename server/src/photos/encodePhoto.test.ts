@@ -42,7 +42,10 @@ it.each([
   ['SVG', () => Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>')],
   ['PNG', () => buildImage().png().toBuffer()],
   ['a JPEG signature without an image', () => Buffer.from([0xff, 0xd8, 0xff, 0, 1, 2])],
-  ['a truncated JPEG', async () => (await buildImage({ width: 900, height: 900 }).toBuffer()).subarray(0, 2000)],
+  [
+    'a truncated JPEG',
+    async () => (await buildImage({ width: 900, height: 900 }).toBuffer()).subarray(0, 2000),
+  ],
 ])('refuses %s', async (_name, createUpload) => {
   await expect(encodePhoto(await createUpload())).rejects.toMatchObject({ code: 'unsupported_media_type' });
 });

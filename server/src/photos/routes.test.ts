@@ -25,7 +25,9 @@ const uploadSitePhoto = (upload?: Buffer) => uploadTestPhoto(server, token, { si
 
 /** Returns the response body, which is a record or an error. */
 async function postPhoto(query, upload?: Buffer) {
-  return (await server.request('POST /photos', { ...(await buildUploadRequest(query, upload)), token })).json();
+  return (
+    await server.request('POST /photos', { ...(await buildUploadRequest(query, upload)), token })
+  ).json();
 }
 
 describe('POST /photos', () => {
@@ -38,7 +40,10 @@ describe('POST /photos', () => {
   it('records who took the photo and when', async () => {
     const takenAt = '2027-01-04T09:41:00.000Z';
 
-    expect(await postPhoto({ siteId: site.id, takenAt })).toMatchObject({ createdBy: member.userId, takenAt });
+    expect(await postPhoto({ siteId: site.id, takenAt })).toMatchObject({
+      createdBy: member.userId,
+      takenAt,
+    });
   });
 
   it('attaches a photo to a reading set that has no site', async () => {

@@ -1,13 +1,13 @@
 import { createHash } from 'node:crypto';
 import type { CurrentMember } from '../../../common/api/auth';
 import { photoVariantSchema, type PhotoUploadQuery } from '../../../common/api/photos';
+import type { Photo } from '../../../common/records/photo';
 import { withActiveSeatLock } from '../auth/withActiveSeatLock';
 import type { Queryable } from '../database/database';
 import type { ServerDependencies } from '../dependencies';
 import { ApiError } from '../http/ApiError';
 import { readingSets, sites } from '../records/tables';
 import { createInsertFields } from '../sync/companyLock';
-import type { Photo } from '../../../common/records/photo';
 import { encodePhoto } from './encodePhoto';
 import { createMediaKey, getVariantKey } from './photoMedia';
 import { addUsedBytes, findPhoto, getUsedByteCount, matchRecord } from './photoQueries';

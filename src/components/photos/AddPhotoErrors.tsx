@@ -16,7 +16,9 @@ export function AddPhotoErrors({ addition }: { addition: PhotoAddition }): React
   const { isError, lastOutcomes } = addition;
 
   if (isError) {
-    return <Banner tone="danger" title={t('photos.addFailed.title')} message={t('photos.addFailed.message')} />;
+    return (
+      <Banner tone="danger" title={t('photos.addFailed.title')} message={t('photos.addFailed.message')} />
+    );
   }
   return IMAGE_REFUSALS.filter((refusal) => lastOutcomes.includes(refusal)).map((refusal) => (
     <Banner

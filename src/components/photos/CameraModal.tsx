@@ -34,7 +34,11 @@ export function CameraModal({ parent, onClose }: CameraModalProps): ReactElement
       <AddPhotoErrors addition={addition} />
       <Row justify="center" aria-live="polite">
         {addedCount > 0 && (
-          <StatusLine icon="check-circle" color="success" text={t('photos.camera.addedCount', { count: addedCount })} />
+          <StatusLine
+            icon="check-circle"
+            color="success"
+            text={t('photos.camera.addedCount', { count: addedCount })}
+          />
         )}
         {addedCount === 0 && hasCamera && <StatusLine text={t('photos.camera.hint')} />}
       </Row>
@@ -60,7 +64,12 @@ export function CameraModal({ parent, onClose }: CameraModalProps): ReactElement
   );
 
   return (
-    <DarkModal title={t('photos.add')} closeLabel={t('common.done')} onClose={addition.finish} footer={footer}>
+    <DarkModal
+      title={t('photos.add')}
+      closeLabel={t('common.done')}
+      onClose={addition.finish}
+      footer={footer}
+    >
       <Viewfinder ref={cameraRef} cameraStatus={cameraStatus} isTorchOn={isTorchOn} />
     </DarkModal>
   );

@@ -23,7 +23,9 @@ export function DeletePhotoButton({ photo, onDeleted }: DeletePhotoButtonProps):
     <DeleteButton
       label={t('photos.viewer.delete')}
       confirmationTitle={t('photos.viewer.deleteTitle')}
-      confirmationMessage={t(isUploaded ? 'photos.viewer.deleteSharedMessage' : 'photos.viewer.deleteLocalMessage')}
+      confirmationMessage={t(
+        isUploaded ? 'photos.viewer.deleteSharedMessage' : 'photos.viewer.deleteLocalMessage',
+      )}
       deleteRecord={() => photos.remove(photo.id)}
       onDeleted={onDeleted}
     />

@@ -33,6 +33,12 @@ export function ShutterButton({ isBusy, isDisabled, onPress }: ShutterButtonProp
 }
 
 const styles = StyleSheet.create({
-  ring: { width: DIAMETER, height: DIAMETER, padding: SPACING.xs, borderRadius: DIAMETER / 2, borderWidth: 4 },
+  ring: {
+    width: DIAMETER,
+    height: DIAMETER,
+    padding: SPACING.xs,
+    borderRadius: DIAMETER / 2,
+    borderWidth: 4,
+  },
   disc: { flex: 1, justifyContent: 'center', borderRadius: DIAMETER / 2 },
 });

@@ -11,6 +11,8 @@ interface DeleteButtonProps {
   confirmationTitle: string;
   confirmationMessage: string;
   deleteRecord: () => Promise<unknown>;
+  /** Replaces going back. */
+  onDeleted?: () => void;
 }
 
 /** Deletes the record that its screen shows, after confirmation, and goes back. */
@@ -19,11 +21,12 @@ export function DeleteButton({
   confirmationTitle,
   confirmationMessage,
   deleteRecord,
+  onDeleted,
 }: DeleteButtonProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const confirm = useConfirm();
-  const deletion = useExclusiveMutation(deleteRecord, () => navigation.goBack());
+  const deletion = useExclusiveMutation(deleteRecord, onDeleted ?? (() => navigation.goBack()));
   const confirmation = {
     title: confirmationTitle,
     message: confirmationMessage,

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccountSection } from '../account/AccountSection';
+import { FailedPhotosSection } from '../photos/FailedPhotosSection';
 import { Screen } from '../ui/Screen';
 import { AboutSection } from './AboutSection';
 import { UnitSettings } from './UnitSettings';
@@ -11,6 +12,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen title={t('settings.title')}>
       <AccountSection />
+      <FailedPhotosSection />
       <UnitSettings />
       <AboutSection />
     </Screen>

@@ -4,13 +4,18 @@ import { parseApiUrl } from '../api/apiUrl';
 import { appLifecycle } from './appLifecycle';
 import { backButton } from './backButton';
 import { createBlePlxTransport } from './blePlxTransport';
+import { calculateSha256 } from './calculateSha256';
+import { camera } from './camera';
 import { createConnectivity } from './connectivity';
 import { databaseFiles } from './databaseFiles';
 import type { DeviceAdapters } from './deviceAdapters';
 import { dialogs } from './dialogs';
 import { display } from './display';
+import { documentFiles } from './documentFiles';
 import { geolocation } from './geolocation';
 import { haptics } from './haptics';
+import { imageResizer } from './imageResizer';
+import { photoLibrary } from './photoLibrary';
 import { getRegion } from './region';
 import { secureStorage } from './secureStorage';
 import { shareSheet } from './shareSheet';
@@ -24,15 +29,20 @@ export function createNativeAdapters(): DeviceAdapters {
     appLifecycle,
     backButton,
     bluetooth: createBlePlxTransport(),
+    calculateSha256,
+    camera,
     connectivity: createConnectivity(apiUrl),
     createId: randomUUID,
     databaseFiles,
     dialogs,
     display,
+    documentFiles,
     fetch,
     geolocation,
     haptics,
+    imageResizer,
     keyValueStorage: AsyncStorage,
+    photoLibrary,
     region: getRegion(),
     secureStorage,
     shareSheet,

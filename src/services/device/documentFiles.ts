@@ -49,7 +49,8 @@ export const documentFiles: DocumentFiles = {
       readBase64: (fileName) => getFile(fileName).base64(),
       getUri: (fileName) => runAsPromise(() => getFile(fileName).uri),
       has: (fileName) => runAsPromise(() => getFile(fileName).exists),
-      listFileNames: () => runAsPromise(() => (directory.exists ? directory.list().map(({ name }) => name) : [])),
+      listFileNames: () =>
+        runAsPromise(() => (directory.exists ? directory.list().map(({ name }) => name) : [])),
       remove: (fileName) => runAsPromise(() => deleteIfPresent(getFile(fileName))),
       removeAll: () => runAsPromise(() => deleteIfPresent(directory)),
     };

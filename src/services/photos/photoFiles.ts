@@ -51,7 +51,11 @@ async function ensurePhotoFile(
 }
 
 /** Returns the URI of a local file. Rejects with an ApiRequestError if a download is needed and fails. */
-export async function loadPhotoUri(source: PhotoSource, photoId: string, variant: PhotoVariant): Promise<string> {
+export async function loadPhotoUri(
+  source: PhotoSource,
+  photoId: string,
+  variant: PhotoVariant,
+): Promise<string> {
   return source.files.getUri(await ensurePhotoFile(source, photoId, variant));
 }
 

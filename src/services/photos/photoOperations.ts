@@ -15,7 +15,10 @@ export const HAS_PARENT = `(
   EXISTS (SELECT 1 FROM reading_sets WHERE reading_sets.id = photos.set_id AND reading_sets.deleted = 0))`;
 
 export async function putOperation(transaction: SqlExecutor, { photoId, op }: PhotoOperation): Promise<void> {
-  await transaction.run('INSERT OR REPLACE INTO photo_operations (photo_id, op) VALUES (?, ?)', [photoId, op]);
+  await transaction.run('INSERT OR REPLACE INTO photo_operations (photo_id, op) VALUES (?, ?)', [
+    photoId,
+    op,
+  ]);
 }
 
 /** Returns the oldest operation that can be sent. An upload waits for the first sync of its site or set. */

@@ -2,6 +2,7 @@ import { QueryClient } from '@tanstack/react-query';
 import type { Entity } from '../../../common/records/entities';
 import { LOCAL_USER_ID } from '../../../common/records/recordFields';
 import type { DeviceAdapters } from '../device/deviceAdapters';
+import { createPhotoStore, type PhotoStore } from '../photos/photoStore';
 import type { Database } from '../storage/database';
 import { openDatabase } from '../storage/openDatabase';
 import { createRecordStore, type RecordStore } from '../storage/recordStore';
@@ -14,11 +15,12 @@ export interface AccountIdentity {
 
 export const LOCAL_IDENTITY: AccountIdentity = { userId: LOCAL_USER_ID, companyId: null };
 
-/** The services that hold one account's data. Each account has its own database file. */
+/** The services that hold one account's data. Each account has its own database file and photo directory. */
 export interface AccountServices extends AccountIdentity {
   accountId: string;
   database: Database;
   records: RecordStore;
+  photos: PhotoStore;
   /** A query is refetched when a record changes whose entity is an element of its key. */
   queryClient: QueryClient;
   invalidateEntities: (entities: Entity[]) => void;
@@ -37,7 +39,11 @@ export function getDatabaseFileName(accountId: string): string {
 }
 
 export async function createAccountServices(
-  { databaseFiles, createId }: Pick<DeviceAdapters, 'databaseFiles' | 'createId'>,
+  {
+    databaseFiles,
+    documentFiles,
+    createId,
+  }: Pick<DeviceAdapters, 'databaseFiles' | 'documentFiles' | 'createId'>,
   { userId, companyId }: AccountIdentity,
 ): Promise<AccountServices> {
   const accountId = getAccountId({ userId, companyId });
@@ -69,6 +75,14 @@ export async function createAccountServices(
     database,
     queryClient,
     records: createRecordStore({ database, userId, companyId, createId, onCommit: notifySaved }),
+    photos: createPhotoStore({
+      database,
+      userId,
+      companyId,
+      createId,
+      files: documentFiles.openDirectory(`photos_${accountId}`),
+      onCommit: () => notifySaved(['photo']),
+    }),
     invalidateEntities,
     notifySaved,
     subscribeToSaves(listener) {

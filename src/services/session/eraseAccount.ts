@@ -2,6 +2,7 @@ import type { CurrentMember } from '../../../common/api/auth';
 import type { ReadingSet } from '../../../common/records/readingSet';
 import { LOCAL_USER_ID } from '../../../common/records/recordFields';
 import type { DeviceAdapters } from '../device/deviceAdapters';
+import { copySetPhotos } from '../photos/copySetPhotos';
 import { putRecords, selectRecords } from '../storage/recordTables';
 import { countPendingUploads } from '../sync/uploadQueue';
 import { getDatabaseFileName, type AccountServices } from './accountServices';
@@ -21,8 +22,11 @@ function removeCompanyFields(readingSet: ReadingSet): ReadingSet {
   return { ...readingSet, companyId: null, createdBy: LOCAL_USER_ID, siteId: null, equipmentId: null };
 }
 
-/** Each set keeps its id, so repeating an interrupted erasure makes no duplicate. Returns the set count. */
-async function keepNeverSyncedSets(account: AccountServices, localAccount: AccountServices): Promise<number> {
+/** Each set keeps its id, so repeating an interrupted erasure makes no duplicate. */
+async function keepNeverSyncedSets(
+  account: AccountServices,
+  localAccount: AccountServices,
+): Promise<{ keptSetCount: number; keptPhotoCount: number }> {
   const readingSets = await selectRecords(
     account.database,
     'reading_set',
@@ -35,7 +39,11 @@ async function keepNeverSyncedSets(account: AccountServices, localAccount: Accou
     }
   });
   localAccount.invalidateEntities(['reading_set']);
-  return readingSets.length;
+  let keptPhotoCount = 0;
+  for (const { id: setId } of readingSets) {
+    keptPhotoCount += await copySetPhotos({ account, setId }, { account: localAccount, setId });
+  }
+  return { keptSetCount: readingSets.length, keptPhotoCount };
 }
 
 /** Closes `account` and removes the company's data from the phone. It is safe to repeat after an interruption. */
@@ -46,10 +54,10 @@ export async function eraseAccount(
   const { accountId } = account;
   const uploadQueues = createUploadQueues(account, adapters);
   try {
-    const keptSetCount = await keepNeverSyncedSets(account, localAccount);
+    const { keptSetCount, keptPhotoCount } = await keepNeverSyncedSets(account, localAccount);
     const unsyncedRecords = await account.database.getAll(UNSYNCED_RECORD_IDS);
     const discardedChangeCount =
-      unsyncedRecords.length - keptSetCount + (await countPendingUploads(uploadQueues));
+      unsyncedRecords.length - keptSetCount + (await countPendingUploads(uploadQueues)) - keptPhotoCount;
     // An interrupted erasure may have counted records that are now gone.
     if (installation.getState().erasureNotice?.accountId !== accountId) {
       const { companyName } = member;

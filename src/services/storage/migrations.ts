@@ -54,6 +54,13 @@ const INITIAL_SCHEMA = `
   CREATE INDEX photos_by_site ON photos (site_id);
   CREATE INDEX photos_by_set ON photos (set_id);
 
+  CREATE TABLE photo_operations (
+    sequence INTEGER PRIMARY KEY,
+    photo_id TEXT NOT NULL UNIQUE,
+    op TEXT NOT NULL,
+    failure TEXT
+  );
+
   CREATE TABLE reports (
     id TEXT PRIMARY KEY,
     deleted INTEGER NOT NULL,

@@ -1,4 +1,5 @@
 import { pushEntitySchema, type PushEntity } from '../../../common/records/entities';
+import { requeuePhotos } from '../photos/photoOperations';
 import type { SqlExecutor } from '../storage/database';
 import { RECORD_TABLES } from '../storage/recordTables';
 import { resetCursor } from './checkpoint';
@@ -50,5 +51,6 @@ export async function requeueRecords(transaction: SqlExecutor, options: RequeueO
     );
   }
   await transaction.run('DELETE FROM outbox WHERE sequence <= ?', [lastSequence]);
+  await requeuePhotos(transaction, options.userId);
   await resetCursor(transaction);
 }

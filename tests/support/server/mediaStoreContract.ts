@@ -36,13 +36,16 @@ export function testMediaStoreContract(openStore: () => MediaStore) {
     expect(contents.some((bytes) => storedBytes?.equals(bytes))).toBe(true);
   });
 
-  describe.each(['../image.jpg', '/image.jpg', 'a/../image.jpg', 'a\\image.jpg', ''])('the key "%s"', (key) => {
-    it('cannot be written', async () => {
-      await expect(openStore().write(key, Buffer.from('x'))).rejects.toThrow('key must match');
-    });
+  describe.each(['../image.jpg', '/image.jpg', 'a/../image.jpg', 'a\\image.jpg', ''])(
+    'the key "%s"',
+    (key) => {
+      it('cannot be written', async () => {
+        await expect(openStore().write(key, Buffer.from('x'))).rejects.toThrow('key must match');
+      });
 
-    it('cannot be read', async () => {
-      await expect(openStore().read(key)).rejects.toThrow('key must match');
-    });
-  });
+      it('cannot be read', async () => {
+        await expect(openStore().read(key)).rejects.toThrow('key must match');
+      });
+    },
+  );
 }

@@ -4,6 +4,7 @@ import { diagnosis } from './diagnosis';
 import { history } from './history';
 import { keypad } from './keypad';
 import { measure } from './measure';
+import { photos } from './photos';
 import { probes } from './probes';
 import { pt } from './pt';
 import { reportContent } from './reportContent';
@@ -21,6 +22,7 @@ export const en = {
   history,
   keypad,
   measure,
+  photos,
   probes,
   pt,
   reportContent,
