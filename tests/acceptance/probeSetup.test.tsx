@@ -78,6 +78,20 @@ describe('the Probes screen', () => {
   });
 });
 
+it('keeps the value of a forgotten probe and disconnects it', async () => {
+  const { bluetooth } = await startReadingsWith([pressureProbe]);
+  await openProbesScreen();
+
+  await pressButton('Edit Blue 549i');
+  await pressButton('Forget this probe');
+  await screen.findByRole('heading', { name: 'Probes' });
+  await pressButton('Back');
+  await advanceTime(1500);
+
+  expect(getTile('Suction pressure')).toHaveTextContent(/815kPa.*Held/);
+  expect(bluetooth.isConnected(pressureProbe)).toBe(false);
+});
+
 describe('the keypad', () => {
   beforeEach(() => startReadingsWith([pressureProbe, clamp]));
 
@@ -117,7 +131,7 @@ describe.each([
   });
 
   it('offers manual entry', async () => {
-    await pressButton('Type values instead');
+    await pressButton('Type values');
 
     expect(getTile('Suction pressure')).toHaveTextContent(/Tap to add/);
   });

@@ -11,7 +11,7 @@ import { useProbes } from '../../hooks/useProbes';
 import { selectAssignedChannelId } from '../../services/measurement/probeSelectors';
 import { selectSample } from '../../services/measurement/selectors';
 import type { SlotAddress } from '../../services/measurement/slotAddress';
-import { listCompatibleChannels } from '../../services/probes/probeStore';
+import { listCompatibleChannels, type ProbeChannel } from '../../services/probes/probeStore';
 import { Chip } from '../ui/Chip';
 import { ProbeChip } from './ProbeChip';
 
@@ -28,10 +28,12 @@ export function ProbeChips({ onDone, ...address }: ProbeChipsProps): ReactElemen
   const probes = useProbes((state) => state.probes);
   const assignedChannelId = useMeasurement((state) => selectAssignedChannelId(state, address));
   const hasFreshSample = useMeasurement((state) => selectSample(state, address)?.isStale === false);
+  const channels = listCompatibleChannels(probes, address.slot);
+  const isAssigned = ({ channelId }: ProbeChannel): boolean => channelId === assignedChannelId;
 
-  function selectChannel(channelId: string): void {
-    if (channelId !== assignedChannelId) {
-      probeFeed.assignChannel(address, channelId);
+  function selectChannel(channel: ProbeChannel): void {
+    if (!isAssigned(channel)) {
+      probeFeed.assignChannel(address, channel.channelId);
     }
     onDone();
   }
@@ -46,6 +48,17 @@ export function ProbeChips({ onDone, ...address }: ProbeChipsProps): ReactElemen
     navigation.navigate('Probes', { coilIndex: address.coilIndex });
   }
 
+  function renderChip(channel: ProbeChannel): ReactElement {
+    return (
+      <ProbeChip
+        key={channel.channelId}
+        probeChannel={channel}
+        isSelected={isAssigned(channel)}
+        onPress={() => selectChannel(channel)}
+      />
+    );
+  }
+
   return (
     <ScrollView
       horizontal
@@ -53,17 +66,11 @@ export function ProbeChips({ onDone, ...address }: ProbeChipsProps): ReactElemen
       style={styles.scrollView}
       contentContainerStyle={styles.chips}
     >
-      {listCompatibleChannels(probes, address.slot).map((probeChannel) => (
-        <ProbeChip
-          key={probeChannel.channelId}
-          probeChannel={probeChannel}
-          isSelected={probeChannel.channelId === assignedChannelId}
-          onPress={() => selectChannel(probeChannel.channelId)}
-        />
-      ))}
+      {channels.filter(isAssigned).map(renderChip)}
       {assignedChannelId !== undefined && hasFreshSample && (
         <Chip icon="pause" label={t('probes.holdValue')} onPress={holdValue} />
       )}
+      {channels.filter((channel) => !isAssigned(channel)).map(renderChip)}
       <Chip label={t('probes.find')} onPress={findProbes} />
     </ScrollView>
   );

@@ -33,7 +33,7 @@ export function ProbeSource({ channelId, sample }: ProbeSourceProps): ReactEleme
     );
   }
   if (!sample.validated) {
-    return <StatusLine text={formatProvenance(t, sample)} />;
+    return <StatusLine text={t('probes.unvalidatedSource', { name })} />;
   }
   // The mark stands for the word "validated", which a screen reader still needs.
   return (

@@ -7,7 +7,7 @@ import { createSharedScanner } from './sharedScanner';
 import { createUpdateRecorder, getSignalStrength } from './updateRecorder';
 
 /** Twelve fully instrumented coils need about 50. Further nearby devices are ignored. */
-export const MAX_PROBE_COUNT = 200;
+const MAX_PROBE_COUNT = 200;
 
 /** Which probes have a link. `nearby` includes unknown ones, whose values the slot suggestions compare. */
 export type LinkScope = 'none' | 'known' | 'nearby';

@@ -4,6 +4,7 @@ export const probes = {
   find: 'Find probes',
   holdValue: 'Hold value',
   held: 'Held {{time}}',
+  unvalidatedSource: '{{name}} · not\u00a0validated',
   noReading: 'No reading',
   notAssigned: 'Not assigned',
   suggestedSlot: 'Suggested: {{slot}}',
@@ -51,7 +52,7 @@ export const probes = {
   battery: { percent: 'Battery {{percent}} %', volts: 'Battery {{volts}} V' },
   steadyState: { settling: 'Settling', settled: 'Settled for {{count}} min' },
   bluetooth: {
-    typeValues: 'Type values instead',
+    typeValues: 'Type values',
     off: { title: 'Bluetooth is off', message: 'Turn Bluetooth on to read your probes.' },
     denied: {
       title: 'Bluetooth is not allowed',
