@@ -4,6 +4,7 @@ import type { Slot } from '../../../common/measurement/slots';
 import type { SystemSetup } from '../../../common/measurement/systemSetup';
 import { useServices } from '../../contexts/ServicesContext';
 import { useMeasurement } from '../../hooks/useMeasurement';
+import { selectAssignedChannelId } from '../../services/measurement/probeSelectors';
 import { selectHumiditySlot, selectSample } from '../../services/measurement/selectors';
 import {
   getNextSlot,
@@ -25,7 +26,12 @@ interface SlotEntrySheetProps extends SlotAddress {
 export function SlotEntrySheet({ setup, coilIndex, slot, onSlotChange }: SlotEntrySheetProps): ReactElement {
   const { t } = useTranslation();
   const { measurementStore } = useServices();
-  const sample = useMeasurement((state) => selectSample(state, { coilIndex, slot }));
+  // A probe's changing value is on its chip. In the field, a screen reader would announce every sample.
+  const sample = useMeasurement((state) =>
+    selectAssignedChannelId(state, { coilIndex, slot })
+      ? undefined
+      : selectSample(state, { coilIndex, slot }),
+  );
   const nextSlot = getNextSlot(slot, useMeasurement(selectHumiditySlot));
 
   return (

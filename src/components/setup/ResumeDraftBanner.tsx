@@ -10,26 +10,36 @@ import { Banner } from '../ui/Banner';
 
 export function ResumeDraftBanner(): ReactElement | null {
   const { t } = useTranslation();
-  const draft = useMeasurement((state) => state.draft);
   const nowMs = useNowMs(AGE_REFRESH_INTERVAL_MS);
+  // Selecting the draft itself would re-render this banner on every probe sample.
+  const summary = useMeasurement(({ draft }) =>
+    draft && isResumable(draft, nowMs)
+      ? {
+          setup: draft.setup,
+          isIdle: isDraftIdle(draft, nowMs),
+          isUnsaved: hasUnsavedValues(draft),
+          age: formatAge(t, draft.updatedAt, nowMs),
+        }
+      : null,
+  );
   const { openDraft, discardDraft } = useDraftActions();
 
-  if (!draft || !isResumable(draft, nowMs)) {
+  if (!summary) {
     return null;
   }
   return (
     <Banner
-      tone={isDraftIdle(draft, nowMs) ? 'warning' : 'primary'}
+      tone={summary.isIdle ? 'warning' : 'primary'}
       icon="progress-clock"
-      title={t(hasUnsavedValues(draft) ? 'measure.resume.unsavedTitle' : 'measure.resume.savedTitle')}
+      title={t(summary.isUnsaved ? 'measure.resume.unsavedTitle' : 'measure.resume.savedTitle')}
       message={joinParts([
-        draft.setup.label,
-        draft.setup.refrigerantId,
-        t('measure.resume.lastChange', { age: formatAge(t, draft.updatedAt, nowMs) }),
+        summary.setup.label,
+        summary.setup.refrigerantId,
+        t('measure.resume.lastChange', { age: summary.age }),
       ])}
       actions={[
         { label: t('measure.resume.action'), onPress: openDraft },
-        { label: t(hasUnsavedValues(draft) ? 'common.discard' : 'common.done'), onPress: discardDraft },
+        { label: t(summary.isUnsaved ? 'common.discard' : 'common.done'), onPress: discardDraft },
       ]}
     />
   );
