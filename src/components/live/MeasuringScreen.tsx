@@ -1,0 +1,41 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useMeasurement } from '../../hooks/useMeasurement';
+import { useProbeLinks } from '../../hooks/useProbeLinks';
+import { useWakeLock } from '../../hooks/useWakeLock';
+import { formatSetup } from '../../services/i18n/formatReadingSet';
+import type { MeasurementSetup } from '../../services/measurement/measurementDraft';
+import { BluetoothBanner } from '../probes/BluetoothBanner';
+import { IconButton } from '../ui/IconButton';
+import { Screen } from '../ui/Screen';
+
+interface MeasuringScreenProps {
+  title: string;
+  footer: ReactNode;
+  children: (setup: MeasurementSetup) => ReactNode;
+}
+
+/** The frame of a screen that shows the draft's values. It keeps the probes linked and the display on. */
+export function MeasuringScreen({ title, footer, children }: MeasuringScreenProps): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const setup = useMeasurement((state) => state.draft?.setup);
+  useProbeLinks();
+  useWakeLock();
+
+  if (!setup) {
+    return null;
+  }
+  return (
+    <Screen
+      title={title}
+      subtitle={formatSetup(t, setup)}
+      headerActions={<IconButton icon="tune-variant" label={t('measure.setup.edit')} onPress={() => navigation.navigate('DraftSetup')} />}
+      footer={footer}
+    >
+      <BluetoothBanner />
+      {children(setup)}
+    </Screen>
+  );
+}

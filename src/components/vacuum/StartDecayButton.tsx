@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../contexts/ServicesContext';
+import { useEvacuation } from '../../hooks/useEvacuation';
+import { AGE_REFRESH_INTERVAL_MS, useNowMs } from '../../hooks/useNowMs';
+import { useUnitFormatter } from '../../hooks/useUnitFormatter';
+import { isSampleOld } from '../../services/measurement/measurementDraft';
+import { Button } from '../ui/Button';
+import { StatusLine } from '../ui/StatusLine';
+
+export function StartDecayButton(): ReactElement {
+  const { t } = useTranslation();
+  const { vacuumRecorder } = useServices();
+  const { formatQuantity } = useUnitFormatter();
+  const { evacuation, sample } = useEvacuation();
+  const nowMs = useNowMs(AGE_REFRESH_INTERVAL_MS);
+  const canStart = sample !== undefined && !sample.isStale && !isSampleOld(sample, nowMs) && sample.valueSI < evacuation.limitMicrons;
+  const limit = formatQuantity(evacuation.limitMicrons, 'vacuum');
+
+  return (
+    <>
+      <StatusLine icon="information-outline" text={canStart ? t('vacuum.isolateFirst') : t('vacuum.needsReading', { limit })} />
+      <Button label={t('vacuum.startTest')} isDisabled={!canStart} onPress={() => canStart && vacuumRecorder.startDecayTest(sample)} />
+    </>
+  );
+}
