@@ -4,7 +4,7 @@ import { FIRST_COIL_INDEX } from '../../services/measurement/measurementDraft';
 import { AIR_SLOTS } from '../../services/measurement/slotAddress';
 import { MeasuringScreen } from '../live/MeasuringScreen';
 import { SlotGrid } from '../live/SlotGrid';
-import { HazardNotice } from '../refrigerants/HazardNotice';
+import { HazardNotice } from '../pt/HazardNotice';
 import { Section } from '../ui/Section';
 import { CoilGrid } from './CoilGrid';
 import { MultiCoilFooter } from './MultiCoilFooter';

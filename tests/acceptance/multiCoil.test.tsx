@@ -1,0 +1,61 @@
+import { screen } from '@testing-library/react-native';
+import { createFakeBluetoothTransport } from '../../dev/probes/fakeBluetoothTransport';
+import { createFakeFieldpieceClamp } from '../../dev/probes/fakeBroadcastProbes';
+import { createFakeTesto } from '../../dev/probes/fakeTesto';
+import { listReadingSets } from '../../src/services/history/listReadingSets';
+import { createTestAdapters, METRIC_REGION } from '../support/createTestAdapters';
+import { advanceTime, getTile, openProbesScreen } from '../support/probeActions';
+import { renderApp } from '../support/renderApp';
+import { enterNumber, pressButton, typeText } from '../support/userActions';
+
+jest.useFakeTimers();
+
+async function startMultiCoil(fakeProbes = []) {
+  const bluetooth = createFakeBluetoothTransport(fakeProbes);
+  const app = await renderApp(createTestAdapters({ bluetooth, region: METRIC_REGION }));
+  await pressButton('Multi-coil');
+  return app;
+}
+
+it('shares an air reading with every coil', async () => {
+  await startMultiCoil();
+
+  await enterNumber('Outdoor air', 35);
+  await pressButton('Coil 2');
+
+  expect(getTile('Outdoor air')).toHaveTextContent(/35°C/);
+});
+
+it('saves only the measured coil, with its index and name', async () => {
+  const { services } = await startMultiCoil();
+  await enterNumber('Outdoor air', 35);
+  await pressButton('Coil 2');
+  await enterNumber('Suction pressure', 900);
+  await typeText('Coil name', 'Circuit B');
+  await pressButton('Back');
+
+  await pressButton('Save 1 coil');
+  await screen.findByRole('heading', { name: 'Coil results' });
+
+  const { database } = services.sessionStore.state.getState().session.account;
+  expect(await listReadingSets(database, {})).toMatchObject([{ coilIndex: 2, coilName: 'Circuit B' }]);
+});
+
+it('keeps the values of a coil when the probes move to the next one', async () => {
+  let liquidLineC = 38;
+  await startMultiCoil([createFakeTesto('549i', () => 2689), createFakeFieldpieceClamp('red', () => liquidLineC)]);
+  await pressButton('Coil 1');
+  await openProbesScreen();
+  await pressButton(/^Use .*suggestion/);
+  await pressButton('Done');
+  await pressButton('Back');
+
+  await pressButton('Coil 2');
+  await pressButton('Move probes to this coil');
+  liquidLineC = 43;
+  await advanceTime(3000);
+  await pressButton('Back');
+
+  expect(getTile('Coil 1')).toHaveTextContent(/SC7\.9K.*Held/);
+  expect(getTile('Coil 2')).toHaveTextContent(/SC2\.9K.*Live/);
+});

@@ -1,0 +1,91 @@
+import { screen } from '@testing-library/react-native';
+import { createFakeBluetoothTransport } from '../../dev/probes/fakeBluetoothTransport';
+import { createFakeElitech } from '../../dev/probes/fakeElitech';
+import { createFakeEvacuation } from '../../dev/probes/fakeEvacuation';
+import { createTestAdapters } from '../support/createTestAdapters';
+import { advanceTime } from '../support/probeActions';
+import { renderApp } from '../support/renderApp';
+import { enterNumber, openTab, pressButton, selectOption } from '../support/userActions';
+
+jest.useFakeTimers();
+
+const MINUTE_MS = 60_000;
+
+/** Moves the clock without running a timer, as a locked phone does. */
+function skipMinutes(minuteCount) {
+  jest.setSystemTime(Date.now() + minuteCount * MINUTE_MS);
+}
+
+async function openGaugeAt(microns) {
+  const app = await renderApp();
+  await pressButton('Vacuum gauge');
+  await enterNumber('Type a reading', microns);
+  return app;
+}
+
+it('compares the reading with an edited target', async () => {
+  await openGaugeAt(400);
+  await screen.findByText('Target of 500 microns reached');
+
+  await enterNumber('Target', 300);
+
+  expect(screen.getByText('Pump down to 300 microns')).toBeOnTheScreen();
+});
+
+it('saves a passed test of typed values to History', async () => {
+  await openGaugeAt(400);
+  await pressButton('Start decay test');
+  skipMinutes(10);
+  await enterNumber('Type a reading', 620);
+
+  await pressButton('Save to History');
+  await screen.findByText(/Saved \d/);
+  await openTab('History');
+
+  expect(await screen.findByRole('button', { name: 'Vacuum decay test' })).toHaveTextContent(/Vacuum held400 to 620 microns in 10 min/);
+});
+
+it('judges the test by the edited limit and duration', async () => {
+  await openGaugeAt(400);
+  await enterNumber('Decay limit', 1500);
+  await pressButton(/^Test duration/);
+  await selectOption('5 min');
+  await pressButton('Start decay test');
+
+  skipMinutes(5);
+  await enterNumber('Type a reading', 1200);
+
+  expect(screen.getByText('Vacuum held')).toBeOnTheScreen();
+});
+
+it('keeps timing the test while the app is not running', async () => {
+  const { restartApp } = await openGaugeAt(400);
+  await pressButton('Start decay test');
+
+  skipMinutes(6.5);
+  await restartApp();
+
+  expect(await screen.findByText(/^Decay test · 3:\d\d left/)).toBeOnTheScreen();
+});
+
+it.each([
+  ['decay_pass', 'Vacuum held'],
+  ['decay_moisture', 'Likely moisture'],
+  ['decay_leak', 'Likely leak'],
+])("ends a Bluetooth gauge's %s curve in %j", async (phase, outcomeTitle) => {
+  const evacuation = createFakeEvacuation();
+  skipMinutes(10);
+  await renderApp(createTestAdapters({ bluetooth: createFakeBluetoothTransport([createFakeElitech(evacuation.readMicrons)]) }));
+  await pressButton('Vacuum gauge');
+  await pressButton(/^Type a reading/);
+  await pressButton('Find probes');
+  await advanceTime(3000);
+  await pressButton(/^Use .*suggestion/);
+  await pressButton('Done');
+
+  evacuation.setPhase(phase);
+  await pressButton('Start decay test');
+  await advanceTime(10.1 * MINUTE_MS);
+
+  expect(screen.getByRole('heading', { name: outcomeTitle })).toBeOnTheScreen();
+});
