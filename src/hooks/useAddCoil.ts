@@ -19,7 +19,9 @@ export function useAddCoil(): CoilAddition {
   function addNextCoil(): void {
     setWasRefused(!coilIndex);
     if (coilIndex) {
-      measurementStore.updateDraft((draft) => addCoil(draft, coilIndex, t('coils.defaultName', { coilIndex })));
+      measurementStore.updateDraft((draft) =>
+        addCoil(draft, coilIndex, t('coils.defaultName', { coilIndex })),
+      );
     } else {
       haptics.playError();
     }

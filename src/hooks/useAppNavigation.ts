@@ -12,6 +12,9 @@ export type StackParamList = {
   MeasureSetup: undefined;
   DraftSetup: undefined;
   LiveReadings: { coilIndex: number };
+  MultiCoil: undefined;
+  CoilResults: { readingSetIds: string[] };
+  Vacuum: undefined;
   Probes: { coilIndex: number };
   ProbeDetail: { probeId: string };
   Result: { readingSetId: string };

@@ -1,17 +1,28 @@
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../contexts/ServicesContext';
 import {
+  createCoil,
   FIRST_COIL_INDEX,
   hasUnsavedValues,
+  type DraftCoil,
+  type DraftKind,
   type MeasurementSetup,
 } from '../services/measurement/measurementDraft';
-import { useAppNavigation } from './useAppNavigation';
+import { useAppNavigation, type StackParamList } from './useAppNavigation';
 import { useConfirm } from './useConfirm';
+
+const INITIAL_COIL_INDEXES = [1, 2];
+
+const DRAFT_ROUTES: Record<DraftKind, { name: keyof StackParamList; params?: object }> = {
+  single_coil: { name: 'LiveReadings', params: { coilIndex: FIRST_COIL_INDEX } },
+  multi_coil: { name: 'MultiCoil' },
+  vacuum: { name: 'Vacuum' },
+};
 
 interface DraftActions {
   /** Opens the draft's screen in the Measure tab. */
   openDraft: () => void;
-  startDraft: (setup: MeasurementSetup, onStarted?: () => void) => void;
+  startDraft: (setup: MeasurementSetup, kind?: DraftKind, onStarted?: () => void) => void;
   discardDraft: () => void;
 }
 
@@ -39,18 +50,25 @@ export function useDraftActions(): DraftActions {
   }
 
   function openDraft(): void {
-    const routes = [
-      { name: 'MeasureSetup' },
-      { name: 'LiveReadings', params: { coilIndex: FIRST_COIL_INDEX } },
-    ];
-    navigation.navigate('MeasureTab', { state: { routes } });
+    const { draft } = measurementStore.state.getState();
+    if (draft) {
+      navigation.navigate('MeasureTab', {
+        state: { routes: [{ name: 'MeasureSetup' }, DRAFT_ROUTES[draft.kind]] },
+      });
+    }
+  }
+
+  function createInitialCoils(): DraftCoil[] {
+    return INITIAL_COIL_INDEXES.map((coilIndex) =>
+      createCoil(coilIndex, t('coils.defaultName', { coilIndex })),
+    );
   }
 
   return {
     openDraft,
-    startDraft: (setup, onStarted) =>
+    startDraft: (setup, kind, onStarted) =>
       confirmDiscard(() => {
-        measurementStore.startDraft(setup);
+        measurementStore.startDraft(setup, kind, kind === 'multi_coil' ? createInitialCoils() : undefined);
         onStarted?.();
         openDraft();
       }),

@@ -2,6 +2,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { SignInCodeScreen } from '../components/account/SignInCodeScreen';
 import { SignInScreen } from '../components/account/SignInScreen';
+import { CoilResultsScreen } from '../components/coils/CoilResultsScreen';
+import { MultiCoilScreen } from '../components/coils/MultiCoilScreen';
+import { VacuumScreen } from '../components/vacuum/VacuumScreen';
 import { CompareScreen } from '../components/history/CompareScreen';
 import { HistoryScreen } from '../components/history/HistoryScreen';
 import { NotesScreen } from '../components/history/NotesScreen';
@@ -32,6 +35,9 @@ export function TabStack({ initialRouteName }: { initialRouteName: keyof StackPa
         <Stack.Screen name="MeasureSetup" component={MeasureSetupScreen} />
         <Stack.Screen name="DraftSetup" component={DraftSetupScreen} />
         <Stack.Screen name="LiveReadings" component={LiveReadingsScreen} />
+        <Stack.Screen name="MultiCoil" component={MultiCoilScreen} />
+        <Stack.Screen name="CoilResults" component={CoilResultsScreen} />
+        <Stack.Screen name="Vacuum" component={VacuumScreen} />
         <Stack.Screen name="Probes" component={ProbesScreen} />
         <Stack.Screen name="ProbeDetail" component={ProbeDetailScreen} />
         <Stack.Screen name="Result" component={ResultScreen} />

@@ -6,6 +6,7 @@ import { createMeasurementStore, type MeasurementStore } from './measurement/mea
 import { createProbeServices, type ProbeServices } from './probes/probeServices';
 import { createSessionStore, type SessionStore } from './session/sessionStore';
 import { createSettingsStore, type SettingsStore } from './settings/settingsStore';
+import { createVacuumRecorder, type VacuumRecorder } from './vacuum/vacuumRecorder';
 
 /** The services that live as long as the app. */
 export interface DeviceServices extends DeviceAdapters, ProbeServices {
@@ -15,6 +16,7 @@ export interface DeviceServices extends DeviceAdapters, ProbeServices {
   publicApi: ApiClient;
   sessionStore: SessionStore;
   settingsStore: SettingsStore;
+  vacuumRecorder: VacuumRecorder;
   /** Reads the stored state that the first screen needs. It makes no network call. */
   load: () => Promise<void>;
   /** Stops all timers and connections, and closes the databases. */
@@ -43,6 +45,7 @@ export function createDeviceServices(adapters: DeviceAdapters): DeviceServices {
     publicApi: sessionStore.publicApi,
     sessionStore,
     settingsStore,
+    vacuumRecorder: createVacuumRecorder(measurementStore),
     async load() {
       await Promise.all([settingsStore.load(), measurementStore.load(), probeServices.probeManager.load()]);
       await sessionStore.load();

@@ -43,7 +43,10 @@ it('saves only the measured coil, with its index and name', async () => {
 
 it('keeps the values of a coil when the probes move to the next one', async () => {
   let liquidLineC = 38;
-  await startMultiCoil([createFakeTesto('549i', () => 2689), createFakeFieldpieceClamp('red', () => liquidLineC)]);
+  await startMultiCoil([
+    createFakeTesto('549i', () => 2689),
+    createFakeFieldpieceClamp('red', () => liquidLineC),
+  ]);
   await pressButton('Coil 1');
   await openProbesScreen();
   await pressButton(/^Use .*suggestion/);

@@ -42,7 +42,9 @@ it('saves a passed test of typed values to History', async () => {
   await screen.findByText(/Saved \d/);
   await openTab('History');
 
-  expect(await screen.findByRole('button', { name: 'Vacuum decay test' })).toHaveTextContent(/Vacuum held400 to 620 microns in 10 min/);
+  expect(await screen.findByRole('button', { name: 'Vacuum decay test' })).toHaveTextContent(
+    /Vacuum held400 to 620 microns in 10 min/,
+  );
 });
 
 it('judges the test by the edited limit and duration', async () => {
@@ -75,7 +77,11 @@ it.each([
 ])("ends a Bluetooth gauge's %s curve in %j", async (phase, outcomeTitle) => {
   const evacuation = createFakeEvacuation();
   skipMinutes(10);
-  await renderApp(createTestAdapters({ bluetooth: createFakeBluetoothTransport([createFakeElitech(evacuation.readMicrons)]) }));
+  await renderApp(
+    createTestAdapters({
+      bluetooth: createFakeBluetoothTransport([createFakeElitech(evacuation.readMicrons)]),
+    }),
+  );
   await pressButton('Vacuum gauge');
   await pressButton(/^Type a reading/);
   await pressButton('Find probes');

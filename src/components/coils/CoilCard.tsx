@@ -28,7 +28,9 @@ export function CoilCard({ setup, coilIndex }: CoilCardProps): ReactElement {
 
   return (
     <Card style={styles.card} onPress={() => navigation.navigate('LiveReadings', { coilIndex })}>
-      <Text size="subtitle" weight="semibold">{coilName}</Text>
+      <Text size="subtitle" weight="semibold">
+        {coilName}
+      </Text>
       <CoilSignal label={t('coils.superheat')} color="suction" valueK={signals.superheatK} />
       <CoilSignal label={t('coils.subcooling')} color="liquid" valueK={signals.subcoolingK} />
       <Row>
@@ -50,8 +52,14 @@ function CoilSignal({ label, color, valueK }: CoilSignalProps): ReactElement {
 
   return (
     <Row align="baseline" justify="space-between">
-      <Text size="caption" weight="semibold" color={color}>{label}</Text>
-      <ValueWithUnit size="value" valueText={valueK === null ? null : formatValue(valueK, 'temperature_difference')} unitSymbol={getUnitSymbol('temperature_difference')} />
+      <Text size="caption" weight="semibold" color={color}>
+        {label}
+      </Text>
+      <ValueWithUnit
+        size="value"
+        valueText={valueK === null ? null : formatValue(valueK, 'temperature_difference')}
+        unitSymbol={getUnitSymbol('temperature_difference')}
+      />
     </Row>
   );
 }

@@ -22,19 +22,34 @@ export function CoilFields({ coilIndex, coilName }: Pick<DraftCoil, 'coilIndex' 
 
   function renameCoil(name: string): void {
     setTypedName(name);
-    measurementStore.updateDraft(({ coils }) => ({ coils: updateCoil(coils, coilIndex, { coilName: name.trim() || defaultName }) }));
+    measurementStore.updateDraft(({ coils }) => ({
+      coils: updateCoil(coils, coilIndex, { coilName: name.trim() || defaultName }),
+    }));
   }
 
   function confirmRemoval(): void {
-    confirm({ title: t('coils.remove.title', { coilName }), message: t('coils.remove.message'), confirmLabel: t('coils.remove.action') }, () => {
-      navigation.goBack();
-      measurementStore.updateDraft((draft) => removeCoil(draft, coilIndex));
-    });
+    confirm(
+      {
+        title: t('coils.remove.title', { coilName }),
+        message: t('coils.remove.message'),
+        confirmLabel: t('coils.remove.action'),
+      },
+      () => {
+        navigation.goBack();
+        measurementStore.updateDraft((draft) => removeCoil(draft, coilIndex));
+      },
+    );
   }
 
   return (
     <>
-      <TextField label={t('coils.name')} placeholder={defaultName} maxLength={MAX_NAME_LENGTH} value={typedName} onChangeText={renameCoil} />
+      <TextField
+        label={t('coils.name')}
+        placeholder={defaultName}
+        maxLength={MAX_NAME_LENGTH}
+        value={typedName}
+        onChangeText={renameCoil}
+      />
       {!isOnlyCoil && <Button variant="danger" label={t('coils.remove.action')} onPress={confirmRemoval} />}
     </>
   );

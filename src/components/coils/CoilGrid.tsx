@@ -14,7 +14,9 @@ export function CoilGrid({ setup }: { setup: SystemSetup }): ReactElement {
   return (
     <Section title={t('coils.coilCount', { count: coilIndexes.length, limit: MAX_COIL_COUNT })}>
       <Grid>
-        {coilIndexes.map((coilIndex) => <CoilCard key={coilIndex} setup={setup} coilIndex={coilIndex} />)}
+        {coilIndexes.map((coilIndex) => (
+          <CoilCard key={coilIndex} setup={setup} coilIndex={coilIndex} />
+        ))}
       </Grid>
     </Section>
   );

@@ -13,7 +13,9 @@ export function CoilResultsScreen({ route }: RouteProps<'CoilResults'>): ReactEl
   return (
     <Screen title={t('coils.results')}>
       <Banner tone="success" message={t('coils.saved')} />
-      {route.params.readingSetIds.map((readingSetId) => <CoilResult key={readingSetId} readingSetId={readingSetId} />)}
+      {route.params.readingSetIds.map((readingSetId) => (
+        <CoilResult key={readingSetId} readingSetId={readingSetId} />
+      ))}
     </Screen>
   );
 }
@@ -24,7 +26,14 @@ function CoilResult({ readingSetId }: { readingSetId: string }): ReactElement {
 
   return (
     <QueryContent query={query}>
-      {(readingSet) => readingSet && <ReadingSetCard readingSet={readingSet} onPress={() => navigation.navigate('Result', { readingSetId })} />}
+      {(readingSet) =>
+        readingSet && (
+          <ReadingSetCard
+            readingSet={readingSet}
+            onPress={() => navigation.navigate('Result', { readingSetId })}
+          />
+        )
+      }
     </QueryContent>
   );
 }

@@ -19,7 +19,12 @@ export function MoveProbesBanner({ coilIndex }: { coilIndex: number }): ReactEle
       tone="primary"
       icon="swap-horizontal"
       message={t('coils.moveProbes.message', { coilName: probedCoil.coilName })}
-      actions={[{ label: t('coils.moveProbes.action'), onPress: () => probeFeed.moveProbes(probedCoil.coilIndex, coilIndex) }]}
+      actions={[
+        {
+          label: t('coils.moveProbes.action'),
+          onPress: () => probeFeed.moveProbes(probedCoil.coilIndex, coilIndex),
+        },
+      ]}
     />
   );
 }

@@ -16,7 +16,9 @@ export function MultiCoilFooter(): ReactElement {
   const navigation = useAppNavigation();
   const { addNextCoil, isRefused } = useAddCoil();
   const coilIndexes = useMeasurement(({ draft }) => (draft ? listMeasuredCoilIndexes(draft) : []));
-  const save = useSaveDraft((readingSets) => navigation.navigate('CoilResults', { readingSetIds: readingSets.map(({ id }) => id) }));
+  const save = useSaveDraft((readingSets) =>
+    navigation.navigate('CoilResults', { readingSetIds: readingSets.map(({ id }) => id) }),
+  );
 
   return (
     <>
@@ -24,7 +26,12 @@ export function MultiCoilFooter(): ReactElement {
       {save.isError && <SaveErrorBanner />}
       <Row align="stretch">
         <Button flex={2} variant="secondary" label={t('coils.add')} onPress={addNextCoil} />
-        <Button flex={3} label={t('coils.save', { count: coilIndexes.length })} isDisabled={coilIndexes.length === 0} onPress={() => save.mutate(coilIndexes)} />
+        <Button
+          flex={3}
+          label={t('coils.save', { count: coilIndexes.length })}
+          isDisabled={coilIndexes.length === 0}
+          onPress={() => save.mutate(coilIndexes)}
+        />
       </Row>
     </>
   );

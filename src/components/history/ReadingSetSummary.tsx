@@ -24,22 +24,31 @@ export function ReadingSetSummary({ title, readingSet, accessory }: ReadingSetSu
   const { t } = useTranslation();
   const formatter = useUnitFormatter();
   const { evaluation, vacuumTest } = readingSet;
-  const summary = vacuumTest ? formatDecaySummary(t, formatter, vacuumTest) : formatSignalSummary(t, formatter, evaluation.signals);
+  const summary = vacuumTest
+    ? formatDecaySummary(t, formatter, vacuumTest)
+    : formatSignalSummary(t, formatter, evaluation.signals);
   const chosenFaultName = formatChosenFault(t, readingSet);
 
   return (
     <>
       <Row align="flex-start">
-        <Text size="subtitle" weight="semibold" style={{ flex: 1 }}>{title}</Text>
+        <Text size="subtitle" weight="semibold" style={{ flex: 1 }}>
+          {title}
+        </Text>
         {vacuumTest ? (
-          <Badge tone={OUTCOME_STYLES[vacuumTest.outcome].tone} label={t(`vacuum.outcomes.${vacuumTest.outcome}.title`)} />
+          <Badge
+            tone={OUTCOME_STYLES[vacuumTest.outcome].tone}
+            label={t(`vacuum.outcomes.${vacuumTest.outcome}.title`)}
+          />
         ) : (
           <ChargeBadge grade={evaluation.grade} />
         )}
         {accessory}
       </Row>
       {summary ? <Text>{summary}</Text> : null}
-      {chosenFaultName ? <StatusLine icon="account-check-outline" color="primary" text={chosenFaultName} /> : null}
+      {chosenFaultName ? (
+        <StatusLine icon="account-check-outline" color="primary" text={chosenFaultName} />
+      ) : null}
     </>
   );
 }

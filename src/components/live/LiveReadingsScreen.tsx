@@ -1,48 +1,37 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation, type RouteProps } from '../../hooks/useAppNavigation';
+import type { RouteProps } from '../../hooks/useAppNavigation';
 import { useMeasurement } from '../../hooks/useMeasurement';
-import { useProbeLinks } from '../../hooks/useProbeLinks';
-import { useWakeLock } from '../../hooks/useWakeLock';
-import { formatSetup } from '../../services/i18n/formatReadingSet';
-import { BluetoothBanner } from '../probes/BluetoothBanner';
+import { selectCoilName } from '../../services/measurement/probeSelectors';
+import { CoilFields } from '../coils/CoilFields';
+import { MoveProbesBanner } from '../coils/MoveProbesBanner';
 import { HazardNotice } from '../pt/HazardNotice';
 import { LiveDryIceWarning } from '../pt/LiveDryIceWarning';
-import { IconButton } from '../ui/IconButton';
-import { Screen } from '../ui/Screen';
 import { LiveReadingsFooter } from './LiveReadingsFooter';
 import { LiveReadout } from './LiveReadout';
+import { MeasuringScreen } from './MeasuringScreen';
 import { SlotGrid } from './SlotGrid';
 
-export function LiveReadingsScreen({ route }: RouteProps<'LiveReadings'>): ReactElement | null {
+export function LiveReadingsScreen({ route }: RouteProps<'LiveReadings'>): ReactElement {
   const { coilIndex } = route.params;
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const setup = useMeasurement((state) => state.draft?.setup);
-  useProbeLinks();
-  useWakeLock();
+  const coilName = useMeasurement((state) => selectCoilName(state, coilIndex));
 
-  if (!setup) {
-    return null;
-  }
   return (
-    <Screen
-      title={t('measure.live.title')}
-      subtitle={formatSetup(t, setup)}
-      headerActions={
-        <IconButton
-          icon="tune-variant"
-          label={t('measure.setup.edit')}
-          onPress={() => navigation.navigate('DraftSetup')}
-        />
-      }
-      footer={<LiveReadingsFooter systemType={setup.systemType} coilIndex={coilIndex} />}
+    <MeasuringScreen
+      title={coilName || t('measure.live.title')}
+      footer={<LiveReadingsFooter coilIndex={coilIndex} />}
     >
-      <BluetoothBanner />
-      <LiveReadout setup={setup} coilIndex={coilIndex} />
-      <HazardNotice setup={setup} />
-      <LiveDryIceWarning setup={setup} coilIndex={coilIndex} />
-      <SlotGrid setup={setup} coilIndex={coilIndex} />
-    </Screen>
+      {(setup) => (
+        <>
+          <MoveProbesBanner coilIndex={coilIndex} />
+          <LiveReadout setup={setup} coilIndex={coilIndex} />
+          <HazardNotice setup={setup} />
+          <LiveDryIceWarning setup={setup} coilIndex={coilIndex} />
+          <SlotGrid setup={setup} coilIndex={coilIndex} />
+          {coilName !== '' && <CoilFields coilIndex={coilIndex} coilName={coilName} />}
+        </>
+      )}
+    </MeasuringScreen>
   );
 }

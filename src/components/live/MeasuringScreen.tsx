@@ -31,7 +31,13 @@ export function MeasuringScreen({ title, footer, children }: MeasuringScreenProp
     <Screen
       title={title}
       subtitle={formatSetup(t, setup)}
-      headerActions={<IconButton icon="tune-variant" label={t('measure.setup.edit')} onPress={() => navigation.navigate('DraftSetup')} />}
+      headerActions={
+        <IconButton
+          icon="tune-variant"
+          label={t('measure.setup.edit')}
+          onPress={() => navigation.navigate('DraftSetup')}
+        />
+      }
       footer={footer}
     >
       <BluetoothBanner />

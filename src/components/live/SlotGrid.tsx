@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import type { Slot } from '../../../common/measurement/slots';
+import { SLOTS, type Slot } from '../../../common/measurement/slots';
 import type { SystemSetup } from '../../../common/measurement/systemSetup';
 import { useMeasurement } from '../../hooks/useMeasurement';
 import { selectHumiditySlot } from '../../services/measurement/selectors';
@@ -11,19 +11,22 @@ import { SlotTile } from './SlotTile';
 interface SlotGridProps {
   setup: SystemSetup;
   coilIndex: number;
+  visibleSlots?: readonly Slot[];
 }
 
 /** The tiles of one coil, and the keypad that a tap on a tile opens. */
-export function SlotGrid({ setup, coilIndex }: SlotGridProps): ReactElement {
+export function SlotGrid({ setup, coilIndex, visibleSlots = SLOTS }: SlotGridProps): ReactElement {
   const [editedSlot, setEditedSlot] = useState<Slot | null>(null);
   const slots: Slot[] = [...getEntryOrder(useMeasurement(selectHumiditySlot)), 'vacuum'];
 
   return (
     <>
       <Grid>
-        {slots.map((slot) => (
-          <SlotTile key={slot} coilIndex={coilIndex} slot={slot} onPress={() => setEditedSlot(slot)} />
-        ))}
+        {slots
+          .filter((slot) => visibleSlots.includes(slot))
+          .map((slot) => (
+            <SlotTile key={slot} coilIndex={coilIndex} slot={slot} onPress={() => setEditedSlot(slot)} />
+          ))}
       </Grid>
       {editedSlot && (
         <SlotEntrySheet setup={setup} coilIndex={coilIndex} slot={editedSlot} onSlotChange={setEditedSlot} />

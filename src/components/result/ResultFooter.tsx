@@ -18,7 +18,7 @@ export function ResultFooter({ readingSet }: { readingSet: ReadingSet }): ReactE
         label={t('history.notes.title')}
         onPress={() => navigation.navigate('Notes', params)}
       />
-      {readingSet.systemType !== 'refrigeration' && (
+      {readingSet.systemType !== 'refrigeration' && !readingSet.vacuumTest && (
         <Button
           flex={5}
           label={t(readingSet.chosenFault ? 'result.chosenFault.change' : 'result.chosenFault.record')}

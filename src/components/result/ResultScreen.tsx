@@ -10,6 +10,7 @@ import { NotesSection } from '../history/NotesSection';
 import { RecordLoader } from '../records/RecordLoader';
 import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
+import { VacuumTestCard } from '../vacuum/VacuumTestCard';
 import { ChosenFaultBanner } from './ChosenFaultBanner';
 import { DerivedValuesSection } from './DerivedValuesSection';
 import { DiagnosisSection } from './DiagnosisSection';
@@ -51,12 +52,18 @@ function Result({ readingSet }: { readingSet: ReadingSet }): ReactElement {
       }
       footer={canEdit && <ResultFooter readingSet={readingSet} />}
     >
-      <VerdictCard readingSet={readingSet} />
-      <TargetPrompt readingSet={readingSet} />
-      <WarningBanners readingSet={readingSet} />
-      <ChosenFaultBanner readingSet={readingSet} />
-      <DiagnosisSection readingSet={readingSet} />
-      <DerivedValuesSection signals={readingSet.evaluation.signals} />
+      {readingSet.vacuumTest ? (
+        <VacuumTestCard vacuumTest={readingSet.vacuumTest} />
+      ) : (
+        <>
+          <VerdictCard readingSet={readingSet} />
+          <TargetPrompt readingSet={readingSet} />
+          <WarningBanners readingSet={readingSet} />
+          <ChosenFaultBanner readingSet={readingSet} />
+          <DiagnosisSection readingSet={readingSet} />
+          <DerivedValuesSection signals={readingSet.evaluation.signals} />
+        </>
+      )}
       {readingSet.notes ? <NotesSection readingSet={readingSet} /> : null}
     </Screen>
   );

@@ -7,6 +7,7 @@ import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
 import { ResumeDraftBanner } from './ResumeDraftBanner';
 import { SystemFields } from './SystemFields';
+import { ToolsSection } from './ToolsSection';
 import { UnitFields } from './UnitFields';
 
 export function MeasureSetupScreen(): ReactElement {
@@ -18,10 +19,13 @@ export function MeasureSetupScreen(): ReactElement {
   return (
     <Screen
       title={t('measure.title')}
-      footer={<Button label={t('measure.start')} onPress={() => startDraft(setup, resetSetup)} />}
+      footer={
+        <Button label={t('measure.start')} onPress={() => startDraft(setup, 'single_coil', resetSetup)} />
+      }
     >
       <ResumeDraftBanner />
       <SystemFields setup={setup} onChange={changeSetup} />
+      <ToolsSection onStart={(kind) => startDraft(setup, kind, resetSetup)} />
       <UnitFields setup={setup} onChange={changeSetup} />
     </Screen>
   );

@@ -16,14 +16,27 @@ interface DecayProgressProps {
   decay: VacuumSeries;
 }
 
-export function DecayProgress({ evacuation: { durationSeconds, limitMicrons }, decay }: DecayProgressProps): ReactElement {
+export function DecayProgress({
+  evacuation: { durationSeconds, limitMicrons },
+  decay,
+}: DecayProgressProps): ReactElement {
   const { t } = useTranslation();
   const { formatQuantity } = useUnitFormatter();
-  const { phase, remainingSeconds } = getDecayProgress(decay, durationSeconds, useNowMs(COUNTDOWN_INTERVAL_MS));
+  const { phase, remainingSeconds } = getDecayProgress(
+    decay,
+    durationSeconds,
+    useNowMs(COUNTDOWN_INTERVAL_MS),
+  );
 
   return (
     <Card>
-      <Text role="heading" size="title" weight="bold" color={phase === 'running' ? 'primary' : 'warning'} isTabular>
+      <Text
+        role="heading"
+        size="title"
+        weight="bold"
+        color={phase === 'running' ? 'primary' : 'warning'}
+        isTabular
+      >
         {t(`vacuum.progress.${phase}.title`, { timeLeft: formatCountdown(remainingSeconds) })}
       </Text>
       <Text>{t(`vacuum.progress.${phase}.message`, { limit: formatQuantity(limitMicrons, 'vacuum') })}</Text>

@@ -3,7 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../contexts/ServicesContext';
 import { useEvacuation } from '../../hooks/useEvacuation';
 import { formatMinutes } from '../../services/i18n/formatVacuum';
-import { DECAY_DURATIONS_SECONDS, INITIAL_EVACUATION, THRESHOLD_LIMITS_MICRONS } from '../../services/vacuum/evacuation';
+import {
+  DECAY_DURATIONS_SECONDS,
+  INITIAL_EVACUATION,
+  THRESHOLD_LIMITS_MICRONS,
+} from '../../services/vacuum/evacuation';
 import { ListGroup } from '../ui/ListGroup';
 import { NumberRow } from '../ui/NumberRow';
 import { OptionRow } from '../ui/OptionRow';

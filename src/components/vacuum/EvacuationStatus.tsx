@@ -24,7 +24,11 @@ export function EvacuationStatus(): ReactElement | null {
     evacuation.trend && (
       <Section title={t('vacuum.trend')}>
         <Card>
-          <VacuumChart points={evacuation.trend.points} referenceMicrons={evacuation.targetMicrons} referenceColor="success" />
+          <VacuumChart
+            points={evacuation.trend.points}
+            referenceMicrons={evacuation.targetMicrons}
+            referenceColor="success"
+          />
         </Card>
       </Section>
     )

@@ -14,13 +14,24 @@ export function StartDecayButton(): ReactElement {
   const { formatQuantity } = useUnitFormatter();
   const { evacuation, sample } = useEvacuation();
   const nowMs = useNowMs(AGE_REFRESH_INTERVAL_MS);
-  const canStart = sample !== undefined && !sample.isStale && !isSampleOld(sample, nowMs) && sample.valueSI < evacuation.limitMicrons;
+  const canStart =
+    sample !== undefined &&
+    !sample.isStale &&
+    !isSampleOld(sample, nowMs) &&
+    sample.valueSI < evacuation.limitMicrons;
   const limit = formatQuantity(evacuation.limitMicrons, 'vacuum');
 
   return (
     <>
-      <StatusLine icon="information-outline" text={canStart ? t('vacuum.isolateFirst') : t('vacuum.needsReading', { limit })} />
-      <Button label={t('vacuum.startTest')} isDisabled={!canStart} onPress={() => canStart && vacuumRecorder.startDecayTest(sample)} />
+      <StatusLine
+        icon="information-outline"
+        text={canStart ? t('vacuum.isolateFirst') : t('vacuum.needsReading', { limit })}
+      />
+      <Button
+        label={t('vacuum.startTest')}
+        isDisabled={!canStart}
+        onPress={() => canStart && vacuumRecorder.startDecayTest(sample)}
+      />
     </>
   );
 }

@@ -19,13 +19,19 @@ function createGridLine(microns: number): ChartGridLine {
 
 export function VacuumChart({ points, referenceMicrons, referenceColor }: VacuumChartProps): ReactElement {
   const { t } = useTranslation();
-  const chartPoints = points.map(({ elapsedSeconds, microns }) => ({ x: elapsedSeconds, y: getLogMicrons(microns) }));
+  const chartPoints = points.map(({ elapsedSeconds, microns }) => ({
+    x: elapsedSeconds,
+    y: getLogMicrons(microns),
+  }));
 
   return (
     <LineChart
       accessibilityLabel={t('vacuum.trend')}
       series={[{ color: 'primary', points: chartPoints }]}
-      gridLines={[...getTickMicrons(points, referenceMicrons).map(createGridLine), { ...createGridLine(referenceMicrons), color: referenceColor }]}
+      gridLines={[
+        ...getTickMicrons(points, referenceMicrons).map(createGridLine),
+        { ...createGridLine(referenceMicrons), color: referenceColor },
+      ]}
       startLabel={t('vacuum.start')}
       endLabel={t('vacuum.elapsed', { time: formatCountdown(points.at(-1)?.elapsedSeconds ?? 0) })}
     />

@@ -25,7 +25,14 @@ export function VacuumFooter(): ReactElement {
   }
 
   function confirmDiscard(): void {
-    confirm({ title: t('vacuum.discardTest.title'), message: t('vacuum.discardTest.message'), confirmLabel: t('common.discard') }, discardTest);
+    confirm(
+      {
+        title: t('vacuum.discardTest.title'),
+        message: t('vacuum.discardTest.message'),
+        confirmLabel: t('common.discard'),
+      },
+      discardTest,
+    );
   }
 
   if (!evacuation.decay) {
@@ -38,7 +45,12 @@ export function VacuumFooter(): ReactElement {
     <>
       {hasFailed && <SaveErrorBanner />}
       <Row align="stretch">
-        <Button flex={2} variant="secondary" label={t('vacuum.newTest')} onPress={isUnsaved ? confirmDiscard : discardTest} />
+        <Button
+          flex={2}
+          variant="secondary"
+          label={t('vacuum.newTest')}
+          onPress={isUnsaved ? confirmDiscard : discardTest}
+        />
         <Button flex={3} label={t('vacuum.save')} onPress={saveCoil} />
       </Row>
     </>

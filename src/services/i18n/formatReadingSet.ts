@@ -17,13 +17,14 @@ export function formatSetup(t: TFunction, { refrigerantId, systemType, metering 
   ]);
 }
 
-/** The label, else the site's name, else the system type; then the coil's name. */
+/** The label, else the site's name, else the kind of measurement; then the coil's name. */
 export function formatReadingSetTitle(
   t: TFunction,
-  { label, coilName, systemType }: ReadingSet,
+  { label, coilName, systemType, vacuumTest }: ReadingSet,
   siteName?: string,
 ): string {
-  return joinParts([label || siteName || t(`terms.systemTypes.${systemType}`), coilName]);
+  const kindName = vacuumTest ? t('vacuum.testTitle') : t(`terms.systemTypes.${systemType}`);
+  return joinParts([label || siteName || kindName, coilName]);
 }
 
 /** "Manual" or "Blue 549i · validated" */
@@ -48,7 +49,7 @@ export function formatElevation(t: TFunction, formatter: UnitFormatter, elevatio
 /** "Superheat 12.0 °F · Subcooling 9.5 °F", with the signals that have a value. */
 export function formatSignalSummary(t: TFunction, formatter: UnitFormatter, signals: Signals): string {
   const formatSignal = (label: string, valueK: number | null): string | null =>
-    valueK === null ? null : `${label} ${formatter.formatQuantity(valueK, 'temperature_difference')}`;
+    valueK === null ? null : `${label}\u00a0${formatter.formatQuantity(valueK, 'temperature_difference')}`;
   return joinParts([
     formatSignal(t('terms.superheat'), signals.superheatK),
     formatSignal(t('terms.subcooling'), signals.subcoolingK),

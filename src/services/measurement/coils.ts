@@ -17,7 +17,11 @@ export function findFreeCoilIndex({ coils }: MeasurementDraft): number | undefin
   return COIL_INDEXES.find((coilIndex) => coils.every((coil) => coil.coilIndex !== coilIndex));
 }
 
-export function addCoil({ coils }: MeasurementDraft, coilIndex: number, coilName: string): Partial<MeasurementDraft> {
+export function addCoil(
+  { coils }: MeasurementDraft,
+  coilIndex: number,
+  coilName: string,
+): Partial<MeasurementDraft> {
   return { coils: [...coils, createCoil(coilIndex, coilName)].sort((a, b) => a.coilIndex - b.coilIndex) };
 }
 
@@ -33,7 +37,9 @@ export function removeCoil(draft: MeasurementDraft, coilIndex: number): Partial<
 
 /** The coils that have a value besides the shared air readings. */
 export function listMeasuredCoilIndexes({ coils, samples }: MeasurementDraft): number[] {
-  return coils.map(({ coilIndex }) => coilIndex).filter((coilIndex) => getOwnSlotKeys(coilIndex).some((slotKey) => slotKey in samples));
+  return coils
+    .map(({ coilIndex }) => coilIndex)
+    .filter((coilIndex) => getOwnSlotKeys(coilIndex).some((slotKey) => slotKey in samples));
 }
 
 /** The pressure probes and clamps on one coil. */

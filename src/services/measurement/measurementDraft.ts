@@ -6,6 +6,7 @@ import { readingSetSchema } from '../../../common/records/readingSet';
 import { idSchema, timestampSchema } from '../../../common/records/recordFields';
 import { steadyStateSchema } from '../probes/steadyState';
 import type { RememberedSetup } from '../settings/settingsStore';
+import { evacuationSchema, INITIAL_EVACUATION } from '../vacuum/evacuation';
 
 export const DRAFT_IDLE_TIMEOUT_MS = 30 * 60_000;
 const OLD_SAMPLE_AGE_MS = 10 * 60_000;
@@ -25,8 +26,12 @@ export type DraftCoil = z.infer<typeof draftCoilSchema>;
 const probeAssignmentSchema = z.object({ coilIndex: z.int(), slot: slotSchema, channelId: z.string() });
 export type ProbeAssignment = z.infer<typeof probeAssignmentSchema>;
 
+const draftKindSchema = z.enum(['single_coil', 'multi_coil', 'vacuum']);
+export type DraftKind = z.infer<typeof draftKindSchema>;
+
 /** The measurement in progress. It is stored on every change and outlives the process. */
 export const measurementDraftSchema = z.object({
+  kind: draftKindSchema,
   setup: measurementSetupSchema,
   coils: z.array(draftCoilSchema),
   /** Keyed by getSlotKey. */
@@ -37,6 +42,7 @@ export const measurementDraftSchema = z.object({
   usedChannelIds: z.array(z.string()),
   /** Keyed by coil index. */
   steadyStates: z.record(z.string(), steadyStateSchema.nullable()),
+  evacuation: evacuationSchema,
   updatedAt: timestampSchema,
 });
 export type MeasurementDraft = z.infer<typeof measurementDraftSchema>;
@@ -54,14 +60,24 @@ export function createSetup(rememberedSetup: RememberedSetup): MeasurementSetup 
   };
 }
 
-export function createDraft(setup: MeasurementSetup): MeasurementDraft {
+export function createCoil(coilIndex: number, coilName: string): DraftCoil {
+  return { coilIndex, coilName, savedReadingSetId: null, hasUnsavedValues: false };
+}
+
+export function createDraft(
+  setup: MeasurementSetup,
+  kind: DraftKind = 'single_coil',
+  coils = [createCoil(FIRST_COIL_INDEX, '')],
+): MeasurementDraft {
   return {
+    kind,
     setup,
-    coils: [{ coilIndex: FIRST_COIL_INDEX, coilName: '', savedReadingSetId: null, hasUnsavedValues: false }],
+    coils,
     samples: {},
     assignments: {},
     usedChannelIds: [],
     steadyStates: {},
+    evacuation: INITIAL_EVACUATION,
     updatedAt: new Date().toISOString(),
   };
 }

@@ -10,6 +10,8 @@ import {
   isDraftIdle,
   measurementDraftSchema,
   updateCoil,
+  type DraftCoil,
+  type DraftKind,
   type MeasurementDraft,
   type MeasurementSetup,
 } from './measurementDraft';
@@ -26,7 +28,7 @@ export interface MeasurementStore {
   load: () => Promise<void>;
   /** Returns, once, the restored draft if it has unsaved values and is not idle. */
   takeInterruptedDraft: () => MeasurementDraft | null;
-  startDraft: (setup: MeasurementSetup) => void;
+  startDraft: (setup: MeasurementSetup, kind?: DraftKind, coils?: DraftCoil[]) => void;
   discardDraft: () => void;
   /** Applies `getChanges` and stores the draft. Does nothing without a draft. */
   updateDraft: (getChanges: (draft: MeasurementDraft) => Partial<MeasurementDraft>) => void;
@@ -60,7 +62,8 @@ export function createMeasurementStore(storage: KeyValueStorage): MeasurementSto
 
   function setDraft(draft: MeasurementDraft | null): void {
     state.setState({ draft });
-    storedDraft.write(draft).catch(console.error);
+    // A subscriber may have changed the draft again.
+    storedDraft.write(state.getState().draft).catch(console.error);
   }
 
   const updateDraft: MeasurementStore['updateDraft'] = (getChanges) => {
@@ -106,7 +109,7 @@ export function createMeasurementStore(storage: KeyValueStorage): MeasurementSto
     state,
     load,
     takeInterruptedDraft,
-    startDraft: (setup) => setDraft(createDraft(setup)),
+    startDraft: (setup, kind, coils) => setDraft(createDraft(setup, kind, coils)),
     discardDraft: () => setDraft(null),
     updateDraft,
     updateLiveValues,

@@ -4,6 +4,7 @@ import type { ProbeManager } from '../probes/probeManager';
 import { findProbeChannel, getChannelSample } from '../probes/probeStore';
 import { createSteadyStateDetector, type SteadyStateDetector } from '../probes/steadyState';
 import { clearSlot, findAssignment, isOnOtherCoil, omitKeys } from './assignments';
+import { listCoilAssignments } from './coils';
 import { findAutomaticAddress } from './assignmentSuggestions';
 import { calculateLiveSignals, REFRIGERANT_SLOTS } from './liveSignals';
 import { updateCoil, type MeasurementDraft } from './measurementDraft';
@@ -17,6 +18,8 @@ export interface ProbeFeed {
   unassignChannel: (channelId: string) => void;
   /** Detaches the probes of `addresses`. Each slot keeps its last value and capture time. */
   holdValues: (addresses: readonly SlotAddress[]) => void;
+  /** Moves the pressure probes and clamps of one coil to the same slots of another. */
+  moveProbes: (fromCoilIndex: number, toCoilIndex: number) => void;
   /** Holds the probe's values, disconnects it and removes it from the known probes. */
   forgetProbe: (probeId: string) => Promise<void>;
 }
@@ -116,6 +119,12 @@ export function createProbeFeed(probeManager: ProbeManager, measurementStore: Me
       if (assignment) {
         measurementStore.updateDraft((draft) => clearSlot(draft, assignment));
         probeManager.setLastSlot(channelId, null).catch(console.error);
+      }
+    },
+    moveProbes(fromCoilIndex, toCoilIndex) {
+      const draft = getDraft();
+      for (const { slot, channelId } of draft ? listCoilAssignments(draft, fromCoilIndex) : []) {
+        assignChannel({ coilIndex: toCoilIndex, slot }, channelId);
       }
     },
     forgetProbe(probeId) {

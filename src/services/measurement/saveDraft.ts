@@ -6,6 +6,7 @@ import { evaluateReadingSet } from '../grading/evaluateReadingSet';
 import { getSlotValues } from '../grading/slotValues';
 import type { RecordStore } from '../storage/recordStore';
 import { findRecord } from '../storage/recordTables';
+import { getCompletedTest, INITIAL_EVACUATION } from '../vacuum/evacuation';
 import { createCoilInput } from './createCoilInput';
 import { measurementSetupSchema, type DraftCoil, type MeasurementSetup } from './measurementDraft';
 import type { MeasurementState, MeasurementStore } from './measurementStore';
@@ -57,7 +58,11 @@ function createContent(
   state: MeasurementState,
   createId: () => string,
 ): ReadingSetContent {
-  const samples = selectCoilSamples(state, coilIndex);
+  const evacuation = state.draft?.evacuation ?? INITIAL_EVACUATION;
+  // The only reading of a decay test is its end value, whatever the probes have sent since.
+  const samples = evacuation.decay
+    ? { vacuum: evacuation.decay.lastSample }
+    : selectCoilSamples(state, coilIndex);
   const input = createCoilInput(setup, samples, selectIsSteadyState(state, coilIndex), createId);
   return {
     ...setup,
@@ -68,7 +73,7 @@ function createContent(
     chosenFault: null,
     chosenFaultText: '',
     isHealthy: false,
-    vacuumTest: null,
+    vacuumTest: getCompletedTest(evacuation),
     evaluation: evaluateReadingSet(input),
   };
 }

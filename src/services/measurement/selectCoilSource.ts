@@ -3,13 +3,16 @@ import type { MeasurementState } from './measurementStore';
 import { selectAssignedChannelId, selectIsSteadyState } from './probeSelectors';
 import { selectSample } from './selectors';
 
-export type CoilSourceState = { kind: 'empty' | 'manual' | 'stale' | 'transient' | 'steady' } | { kind: 'held'; capturedAt: string };
+export type CoilSourceState =
+  { kind: 'empty' | 'manual' | 'stale' | 'transient' | 'steady' } | { kind: 'held'; capturedAt: string };
 
 /** Summarizes where a coil's superheat and subcooling come from. The least current input decides. */
 export function selectCoilSource(state: MeasurementState, coilIndex: number): CoilSourceState {
   const inputs = REFRIGERANT_SLOTS.flatMap((slot) => {
     const sample = selectSample(state, { coilIndex, slot });
-    return sample ? { ...sample, isLive: selectAssignedChannelId(state, { coilIndex, slot }) !== undefined } : [];
+    return sample
+      ? { ...sample, isLive: selectAssignedChannelId(state, { coilIndex, slot }) !== undefined }
+      : [];
   });
   const heldInput = inputs.find(({ source, isLive }) => source === 'probe' && !isLive);
 

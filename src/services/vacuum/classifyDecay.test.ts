@@ -4,7 +4,10 @@ const CRITERIA = { limitMicrons: 1000, durationSeconds: 600 };
 
 /** `micronsByMinute` maps elapsed minutes to microns. */
 function createPoints(micronsByMinute) {
-  return Object.entries(micronsByMinute).map(([minute, microns]) => ({ elapsedSeconds: minute * 60, microns }));
+  return Object.entries(micronsByMinute).map(([minute, microns]) => ({
+    elapsedSeconds: minute * 60,
+    microns,
+  }));
 }
 
 const classify = (micronsByMinute) => classifyDecay(createPoints(micronsByMinute), CRITERIA);

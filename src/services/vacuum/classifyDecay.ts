@@ -12,7 +12,10 @@ type DecayCriteria = Pick<VacuumTest, 'limitMicrons' | 'durationSeconds'>;
  * Water evaporates until it reaches its vapour pressure, so its rise levels off. A leak rises steadily.
  * Returns null until there is a point after the duration and, above the limit, one that divides the rise.
  */
-export function classifyDecay(points: readonly DecayPoint[], { limitMicrons, durationSeconds }: DecayCriteria): VacuumTest['outcome'] | null {
+export function classifyDecay(
+  points: readonly DecayPoint[],
+  { limitMicrons, durationSeconds }: DecayCriteria,
+): VacuumTest['outcome'] | null {
   const [start] = points;
   const end = points.at(-1);
   if (!start || !end || end.elapsedSeconds < durationSeconds) {
@@ -25,7 +28,9 @@ export function classifyDecay(points: readonly DecayPoint[], { limitMicrons, dur
   if (!middle) {
     return null;
   }
-  return getRate(middle, end) < PLATEAU_RATE_RATIO * getRate(start, middle) ? 'likely_moisture' : 'likely_leak';
+  return getRate(middle, end) < PLATEAU_RATE_RATIO * getRate(start, middle)
+    ? 'likely_moisture'
+    : 'likely_leak';
 }
 
 /** The elapsed time from which one more point gives an outcome. */

@@ -3,21 +3,34 @@ import { MAX_DECAY_POINT_COUNT } from '../../../common/measurement/vacuumTest';
 import { getCompletedTest, INITIAL_EVACUATION, recordSample } from './evacuation';
 import { startSeries } from './vacuumSeries';
 
-const createTypedSample = (seconds, microns) => createManualSample(microns, new Date(seconds * 1000).toISOString());
+const createTypedSample = (seconds, microns) =>
+  createManualSample(microns, new Date(seconds * 1000).toISOString());
 const createProbeSample = (seconds, microns) => ({ ...createTypedSample(seconds, microns), source: 'probe' });
 
 function runDecayTest([startSample, ...samples]) {
-  return samples.reduce(recordSample, { ...INITIAL_EVACUATION, decay: startSeries(startSample, startSample.capturedAt) });
+  return samples.reduce(recordSample, {
+    ...INITIAL_EVACUATION,
+    decay: startSeries(startSample, startSample.capturedAt),
+  });
 }
 
 it('keeps a passed test when the vacuum is broken afterwards', () => {
-  const evacuation = runDecayTest([createProbeSample(0, 400), createProbeSample(600, 450), createProbeSample(601, 20_000)]);
+  const evacuation = runDecayTest([
+    createProbeSample(0, 400),
+    createProbeSample(600, 450),
+    createProbeSample(601, 20_000),
+  ]);
 
   expect(getCompletedTest(evacuation).outcome).toBe('pass');
 });
 
 it('replaces a mistyped end value that is corrected at once', () => {
-  const evacuation = runDecayTest([createTypedSample(0, 400), createTypedSample(300, 430), createTypedSample(600, 4500), createTypedSample(605, 450)]);
+  const evacuation = runDecayTest([
+    createTypedSample(0, 400),
+    createTypedSample(300, 430),
+    createTypedSample(600, 4500),
+    createTypedSample(605, 450),
+  ]);
 
   expect(getCompletedTest(evacuation).points.map(({ microns }) => microns)).toEqual([400, 430, 450]);
 });

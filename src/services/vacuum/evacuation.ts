@@ -9,7 +9,11 @@ import { appendSample, isCorrection, startSeries } from './vacuumSeries';
 export const THRESHOLD_LIMITS_MICRONS: Range = { min: 50, max: 10_000 };
 export const DECAY_DURATIONS_SECONDS = [1, 2, 5, 10, 15, 20, 30, 60].map((minutes) => minutes * 60);
 
-const vacuumSeriesSchema = z.object({ startedAt: timestampSchema, points: z.array(decayPointSchema), lastSample: sampleSchema });
+const vacuumSeriesSchema = z.object({
+  startedAt: timestampSchema,
+  points: z.array(decayPointSchema),
+  lastSample: sampleSchema,
+});
 export type VacuumSeries = z.infer<typeof vacuumSeriesSchema>;
 
 /** The state of the vacuum gauge screen. It is part of the measurement draft. */
@@ -18,15 +22,33 @@ export const evacuationSchema = vacuumTestSchema
   .extend({ trend: vacuumSeriesSchema.nullable(), decay: vacuumSeriesSchema.nullable() });
 export type Evacuation = z.infer<typeof evacuationSchema>;
 
-export const INITIAL_EVACUATION: Evacuation = { targetMicrons: 500, limitMicrons: 1000, durationSeconds: 600, trend: null, decay: null };
+export const INITIAL_EVACUATION: Evacuation = {
+  targetMicrons: 500,
+  limitMicrons: 1000,
+  durationSeconds: 600,
+  trend: null,
+  decay: null,
+};
 
 /** Returns null while no decay test has an outcome. */
-export function getCompletedTest({ decay, targetMicrons, limitMicrons, durationSeconds }: Evacuation): VacuumTest | null {
+export function getCompletedTest({
+  decay,
+  targetMicrons,
+  limitMicrons,
+  durationSeconds,
+}: Evacuation): VacuumTest | null {
   const outcome = decay && classifyDecay(decay.points, { limitMicrons, durationSeconds });
   if (!outcome) {
     return null;
   }
-  return { startedAt: decay.startedAt, points: decay.points, targetMicrons, limitMicrons, durationSeconds, outcome };
+  return {
+    startedAt: decay.startedAt,
+    points: decay.points,
+    targetMicrons,
+    limitMicrons,
+    durationSeconds,
+    outcome,
+  };
 }
 
 /** Adds `sample` to the trend and to a running decay test. A completed test accepts only a correction. */

@@ -8,7 +8,11 @@ export interface DecayProgressState {
   remainingSeconds: number;
 }
 
-export function getDecayProgress(decay: VacuumSeries, durationSeconds: number, nowMs: number): DecayProgressState {
+export function getDecayProgress(
+  decay: VacuumSeries,
+  durationSeconds: number,
+  nowMs: number,
+): DecayProgressState {
   const dueSeconds = getDueSeconds(decay.points, durationSeconds);
   const remainingSeconds = dueSeconds - getElapsedSeconds(decay, nowMs);
   if (remainingSeconds <= 0) {

@@ -11,9 +11,13 @@ export function getLogMicrons(microns: number): number {
 
 /** The powers of ten that enclose `points` and `referenceMicrons`, without one that would cover its label. */
 export function getTickMicrons(points: readonly DecayPoint[], referenceMicrons: number): number[] {
-  const { min, max } = getExtent([referenceMicrons, ...points.map(({ microns }) => microns)].map(getLogMicrons));
+  const { min, max } = getExtent(
+    [referenceMicrons, ...points.map(({ microns }) => microns)].map(getLogMicrons),
+  );
   const decadeCount = Math.ceil(max) - Math.floor(min);
   return Array.from({ length: decadeCount + 1 }, (_, index) => Math.floor(min) + index)
-    .filter((exponent) => Math.abs(exponent - getLogMicrons(referenceMicrons)) > MIN_LABEL_SPACING * decadeCount)
+    .filter(
+      (exponent) => Math.abs(exponent - getLogMicrons(referenceMicrons)) > MIN_LABEL_SPACING * decadeCount,
+    )
     .map((exponent) => 10 ** exponent);
 }

@@ -14,7 +14,11 @@ export interface VacuumRecorder {
 }
 
 /** Records each typed or probe value of a vacuum draft in its trend and decay test. */
-export function createVacuumRecorder({ state, updateDraft, updateLiveValues }: MeasurementStore): VacuumRecorder {
+export function createVacuumRecorder({
+  state,
+  updateDraft,
+  updateLiveValues,
+}: MeasurementStore): VacuumRecorder {
   state.subscribe((currentState, previousState) => {
     const sample = selectSample(currentState, VACUUM_ADDRESS);
     const isNewSample = previousState.draft && sample !== selectSample(previousState, VACUUM_ADDRESS);
@@ -25,7 +29,8 @@ export function createVacuumRecorder({ state, updateDraft, updateLiveValues }: M
   });
 
   return {
-    updateEvacuation: (changes) => updateDraft(({ evacuation }) => ({ evacuation: { ...evacuation, ...changes } })),
+    updateEvacuation: (changes) =>
+      updateDraft(({ evacuation }) => ({ evacuation: { ...evacuation, ...changes } })),
     startDecayTest: (startSample) =>
       updateDraft(({ evacuation, coils }) => ({
         evacuation: { ...evacuation, decay: startSeries(startSample, new Date().toISOString()) },

@@ -20,14 +20,25 @@ export function isCorrection({ lastSample }: VacuumSeries, sample: Sample): bool
 }
 
 export function appendSample(series: VacuumSeries, sample: Sample): VacuumSeries {
-  const earlierPoints = series.points.length > 1 && isCorrection(series, sample) ? series.points.slice(0, -1) : series.points;
-  const points = [...earlierPoints, { elapsedSeconds: getElapsedSeconds(series, Date.parse(sample.capturedAt)), microns: sample.valueSI }];
-  return { ...series, lastSample: sample, points: points.length > MAX_DECAY_POINT_COUNT ? removeDensestPoint(points) : points };
+  const earlierPoints =
+    series.points.length > 1 && isCorrection(series, sample) ? series.points.slice(0, -1) : series.points;
+  const points = [
+    ...earlierPoints,
+    { elapsedSeconds: getElapsedSeconds(series, Date.parse(sample.capturedAt)), microns: sample.valueSI },
+  ];
+  return {
+    ...series,
+    lastSample: sample,
+    points: points.length > MAX_DECAY_POINT_COUNT ? removeDensestPoint(points) : points,
+  };
 }
 
 /** Removes the interior point whose neighbours are closest in time, which keeps the rest evenly spaced. */
 function removeDensestPoint(points: DecayPoint[]): DecayPoint[] {
-  const gapsSeconds = points.map((_, index) => (points[index + 1]?.elapsedSeconds ?? Infinity) - (points[index - 1]?.elapsedSeconds ?? -Infinity));
+  const gapsSeconds = points.map(
+    (_, index) =>
+      (points[index + 1]?.elapsedSeconds ?? Infinity) - (points[index - 1]?.elapsedSeconds ?? -Infinity),
+  );
   const densestIndex = gapsSeconds.indexOf(Math.min(...gapsSeconds));
   return points.filter((_, index) => index !== densestIndex);
 }

@@ -11,10 +11,15 @@ export const coils = {
   tapToMeasure: 'Tap to measure',
   sources: { transient: 'Live · settling', steady: 'Live · settled' },
   moveProbes: {
-    message: 'Your probes are on {{coilName}}. Tap this before you unhook them: {{coilName}} keeps its values and their time.',
+    message:
+      'Your probes are on {{coilName}}. Tap this before you unhook them: {{coilName}} keeps its values and their time.',
     action: 'Move probes to this coil',
   },
-  remove: { action: 'Remove this coil', title: 'Remove {{coilName}}?', message: 'Its values that are not saved will be lost.' },
+  remove: {
+    action: 'Remove this coil',
+    title: 'Remove {{coilName}}?',
+    message: 'Its values that are not saved will be lost.',
+  },
   save_zero: 'Save coils',
   save_one: 'Save {{count}} coil',
   save_other: 'Save {{count}} coils',

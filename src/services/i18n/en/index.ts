@@ -1,4 +1,5 @@
 import { account } from './account';
+import { coils } from './coils';
 import { common } from './common';
 import { diagnosis } from './diagnosis';
 import { history } from './history';
@@ -13,10 +14,12 @@ import { settings } from './settings';
 import { sites } from './sites';
 import { sync } from './sync';
 import { terms } from './terms';
+import { vacuum } from './vacuum';
 import { work } from './work';
 
 export const en = {
   account,
+  coils,
   common,
   diagnosis,
   history,
@@ -31,5 +34,6 @@ export const en = {
   sites,
   sync,
   terms,
+  vacuum,
   work,
 } as const;

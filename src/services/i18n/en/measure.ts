@@ -1,6 +1,7 @@
 export const measure = {
   title: 'Measure',
   start: 'Start readings',
+  tools: 'Tools',
   setup: {
     title: 'System setup',
     edit: 'Edit setup',

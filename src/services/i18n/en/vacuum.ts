@@ -22,7 +22,8 @@ export const vacuum = {
   progress: {
     running: {
       title: 'Decay test · {{timeLeft}} left',
-      message: 'It passes below {{limit}}. You can lock the phone. If you type the readings, add one halfway too.',
+      message:
+        'It passes below {{limit}}. You can lock the phone. If you type the readings, add one halfway too.',
     },
     extended: {
       title: 'Above the limit · {{timeLeft}} more',
@@ -34,7 +35,8 @@ export const vacuum = {
     pass: { title: 'Vacuum held', advice: 'The system is dry and tight by this test.' },
     likely_moisture: {
       title: 'Likely moisture',
-      advice: 'The pressure rose, then levelled off. Sweep with dry nitrogen, change the pump oil and evacuate again.',
+      advice:
+        'The pressure rose, then levelled off. Sweep with dry nitrogen, change the pump oil and evacuate again.',
     },
     likely_leak: {
       title: 'Likely leak',
