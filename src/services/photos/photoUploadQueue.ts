@@ -31,7 +31,7 @@ export function createPhotoUploadQueue(
 ): UploadQueue {
   async function uploadPhoto(api: ApiClient, photo: Photo): Promise<Photo | UploadFailure> {
     const jpeg = await findPhotoBytes(photos.files, photo.id);
-    // A photo with a mediaKey was queued again after a server restore, and most of those are in the backup.
+    // A queued photo has a mediaKey after a lost response or a server restore. The server usually has it.
     if (photo.mediaKey !== null && (!jpeg || (await isPhotoOnServer(api, photo.id)))) {
       return photo;
     }
