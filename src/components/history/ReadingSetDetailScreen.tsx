@@ -5,6 +5,7 @@ import { useAccount } from '../../contexts/AccountContext';
 import { useAppNavigation, type RouteProps } from '../../hooks/useAppNavigation';
 import { useCanEditReadingSet } from '../../hooks/useCanEditReadingSet';
 import { formatReadingSetTitle, formatSetup } from '../../services/i18n/formatReadingSet';
+import { PhotosSection } from '../photos/PhotosSection';
 import { DeleteButton } from '../records/DeleteButton';
 import { RecordLoader } from '../records/RecordLoader';
 import { Button } from '../ui/Button';
@@ -35,6 +36,7 @@ function ReadingSetDetail({ readingSet }: { readingSet: ReadingSet }): ReactElem
       <ResultSummaryCard readingSet={readingSet} />
       <ReadingsSection readingSet={readingSet} />
       <NotesSection readingSet={readingSet} />
+      <PhotosSection parent={{ setId: readingSet.id }} />
       <RecordSection readingSet={readingSet} />
       <Button
         variant="secondary"

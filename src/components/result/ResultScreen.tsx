@@ -7,6 +7,7 @@ import { formatTimeOnDay } from '../../services/i18n/formatDates';
 import { formatSetup } from '../../services/i18n/formatReadingSet';
 import { joinParts } from '../../services/i18n/joinParts';
 import { NotesSection } from '../history/NotesSection';
+import { PhotosSection } from '../photos/PhotosSection';
 import { RecordLoader } from '../records/RecordLoader';
 import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
@@ -61,7 +62,8 @@ function Result({ readingSet }: { readingSet: ReadingSet }): ReactElement {
           <WarningBanners readingSet={readingSet} />
           <ChosenFaultBanner readingSet={readingSet} />
           <DiagnosisSection readingSet={readingSet} />
-          <DerivedValuesSection signals={readingSet.evaluation.signals} />
+          <PhotosSection parent={{ setId: readingSet.id }} />
+      <DerivedValuesSection signals={readingSet.evaluation.signals} />
         </>
       )}
       {readingSet.notes ? <NotesSection readingSet={readingSet} /> : null}
