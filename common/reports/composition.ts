@@ -6,7 +6,7 @@ export const MAX_REPORT_SET_COUNT = 50;
 export const MAX_REPORT_PHOTO_COUNT = 30;
 export const MAX_REPORT_TEXT_LENGTH = 2000;
 
-export const reportTextSchema = createTextSchema(MAX_REPORT_TEXT_LENGTH);
+const reportTextSchema = createTextSchema(MAX_REPORT_TEXT_LENGTH);
 
 /** What the technician selected and wrote. The app builds the report's content from it. */
 export const reportCompositionSchema = z.object({

@@ -63,10 +63,12 @@ footer p + p { margin-top: var(--space-xs); }
   :root { --font-caption: 11px; --font-body: 13px; --font-subtitle: 15px; --font-title: 17px; }
   body { background: none; }
   main { max-width: none; padding: 0; }
-  section { margin-top: 20px; }
+  section { margin-top: var(--space-xl); }
+  section > h2 { padding-bottom: var(--space-xs); border-bottom: 2px solid var(--color-primary); }
+  .card { padding: 0; border: 0; }
+  .card + .card { margin-top: var(--space-xl); }
   th, td { padding-block: var(--space-xs); }
   h2, h3 { break-after: avoid; }
   .entry, .verdict, .diagnosis, .chart, .measurements, figure, footer { break-inside: avoid; }
-  .card { -webkit-box-decoration-break: clone; box-decoration-break: clone; }
 }
 `;

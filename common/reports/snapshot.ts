@@ -1,13 +1,16 @@
 import { z } from 'zod';
 import { companySchema } from '../records/company';
 import { createTextSchema, MAX_NAME_LENGTH } from '../text';
-import { MAX_REPORT_PHOTO_COUNT, MAX_REPORT_SET_COUNT, reportTextSchema as textSchema } from './composition';
+import { MAX_REPORT_PHOTO_COUNT, MAX_REPORT_SET_COUNT } from './composition';
 
 /** Above the number of details, notes or table rows that the app writes. */
 const MAX_LIST_LENGTH = 20;
 
 /** One set, or a before and an after. */
 const MAX_COMPARED_SET_COUNT = 2;
+
+/** Long enough for a label that names every system of a report. */
+const textSchema = createTextSchema(20_000);
 
 const toneSchema = z.enum(['neutral', 'primary', 'success', 'warning', 'danger']);
 

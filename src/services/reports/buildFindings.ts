@@ -42,7 +42,7 @@ export function buildFindings(locale: ReportLocale, { title, series }: ReportSys
 
   return splitSeries(t, series).map((comparedSets) => ({
     title,
-    verdicts: comparedSets.flatMap((comparedSet) => buildVerdicts(t, comparedSet)),
+    verdicts: comparedSets.flatMap((comparedSet) => buildVerdicts(locale, comparedSet)),
     diagnoses: buildDiagnoses(t, comparedSets),
     charts: buildCharts(locale, comparedSets, signalNames),
     table: buildTable(locale, comparedSets, signalNames),

@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import type { ReadingSet } from '../../../common/records/readingSet';
 import type { LabeledText } from '../../../common/reports/snapshot';
 import { describeChosenFault } from './describeChosenFault';
+import { mergeEntries } from './mergeEntries';
 import { getLatestSet, isVacuumOnly, type ReadingSetSeries } from './readingSetSeries';
 import type { ReportSystem } from './reportSystems';
 
@@ -42,17 +43,14 @@ function isPassedVacuumTest({ series }: ReportSystem): boolean {
   return isVacuumOnly(latestSet) && latestSet.vacuumTest?.outcome === 'pass';
 }
 
-/** Returns one entry for each system, or a single entry if they all agree. */
+/** Names the systems only if their recommendations differ. */
 export function buildRecommendations(t: TFunction, systems: ReportSystem[]): LabeledText[] {
   // "Ready for refrigerant" is out of date beside readings of the running system.
   const advisedSystems = systems.every(isPassedVacuumTest)
     ? systems
     : systems.filter((system) => !isPassedVacuumTest(system));
-  const entries = advisedSystems.map(({ title, series }) => ({
-    label: title,
-    text: getRecommendation(t, series),
-  }));
-  const [sharedText, ...otherTexts] = new Set(entries.map(({ text }) => text));
-
-  return sharedText && otherTexts.length === 0 ? [{ label: '', text: sharedText }] : entries;
+  const entries = mergeEntries(
+    advisedSystems.map(({ title, series }) => ({ label: title, text: getRecommendation(t, series) })),
+  );
+  return entries.length > 1 ? entries : entries.map(({ text }) => ({ label: '', text }));
 }

@@ -5,6 +5,7 @@ import { reportContentSchema, type LabeledText, type ReportContent } from '../..
 import { formatDate } from '../i18n/formatDates';
 import { buildFindings } from './buildFindings';
 import { buildRecommendations } from './buildRecommendations';
+import { mergeEntries } from './mergeEntries';
 import type { ReportLocale } from './reportLocale';
 import type { ReportSources } from './reportSources';
 import { getSharedLabel, listReportSystems } from './reportSystems';
@@ -26,10 +27,12 @@ function buildDetails(t: TFunction, { site, readingSets, authorNames }: ReportSo
 
 function buildFootnotes(t: TFunction, readingSets: ReadingSet[]): string[] {
   const hasAssumedTarget = readingSets.some(({ evaluation }) => evaluation.subcooling?.isTargetAssumed);
+  const hasRefrigeration = readingSets.some(({ systemType }) => systemType === 'refrigeration');
   const utcOffsets = new Set(readingSets.map(({ createdAt }) => dayjs(createdAt).format('[UTC]Z')));
   return [
     t('reportContent.footnotes.sources'),
     ...(hasAssumedTarget ? [t('reportContent.footnotes.assumedRange')] : []),
+    ...(hasRefrigeration ? [t('reportContent.footnotes.refrigeration')] : []),
     t('reportContent.footnotes.timeZone', { offsets: [...utcOffsets].join(', ') }),
   ];
 }
@@ -47,7 +50,7 @@ export function buildReportContent(locale: ReportLocale, sources: ReportSources)
     details: buildDetails(t, sources),
     headings: t('reportContent.headings', { returnObjects: true }),
     message: composition.message,
-    systems: systems.map(({ title, description }) => ({ label: title, text: description })),
+    systems: mergeEntries(systems.map(({ title, description }) => ({ label: title, text: description }))),
     findings: systems.flatMap((system) => buildFindings(locale, system)),
     recommendations: composition.recommendation
       ? [{ label: '', text: composition.recommendation }]

@@ -6,9 +6,11 @@ import type { ReadingSet } from '../../../common/records/readingSet';
 import type { ReportVerdict } from '../../../common/reports/snapshot';
 import type { reportContent } from '../i18n/en/reportContent';
 import { formatDateTime } from '../i18n/formatDates';
+import { formatSignalSummary } from '../i18n/formatReadingSet';
 import { joinParts } from '../i18n/joinParts';
 import type { ComparedSet } from './comparedSet';
 import { isVacuumOnly } from './readingSetSeries';
+import type { ReportLocale } from './reportLocale';
 
 type UnlabeledVerdict = Omit<ReportVerdict, 'label'>;
 
@@ -33,14 +35,20 @@ const NOT_GRADED_TEXT_KEYS: Record<NotGradedReason, keyof typeof reportContent.n
 };
 
 function buildChargeVerdict(
-  t: TFunction,
-  { evaluation: { grade }, isSteadyState }: ReadingSet,
+  { t, formatter }: ReportLocale,
+  { evaluation, isSteadyState }: ReadingSet,
 ): UnlabeledVerdict {
+  const { grade, signals, inputErrors } = evaluation;
   if (!grade.chargeGraded) {
+    const isRefrigeration = grade.reason === 'refrigeration';
+    const signalSummary =
+      isRefrigeration && inputErrors.length === 0 && formatSignalSummary(t, formatter, signals);
     return {
       tone: 'neutral',
-      title: t(`reportContent.verdicts.${grade.reason === 'refrigeration' ? grade.reason : 'not_graded'}`),
-      text: t(`reportContent.notGraded.${NOT_GRADED_TEXT_KEYS[grade.reason]}`),
+      title: t(
+        isRefrigeration ? 'reportContent.verdicts.refrigeration' : 'reportContent.verdicts.not_graded',
+      ),
+      text: signalSummary || t(`reportContent.notGraded.${NOT_GRADED_TEXT_KEYS[grade.reason]}`),
     };
   }
   const text = t(`reportContent.verdictTexts.${grade.chargeDirection}`);
@@ -60,10 +68,10 @@ function buildVacuumVerdict(t: TFunction, { outcome }: VacuumTest): UnlabeledVer
 }
 
 /** States what was measured. It names no fault: only the technician does that. */
-export function buildVerdicts(t: TFunction, { readingSet, label }: ComparedSet): ReportVerdict[] {
+export function buildVerdicts(locale: ReportLocale, { readingSet, label }: ComparedSet): ReportVerdict[] {
   const verdicts = [
-    ...(isVacuumOnly(readingSet) ? [] : [buildChargeVerdict(t, readingSet)]),
-    ...(readingSet.vacuumTest ? [buildVacuumVerdict(t, readingSet.vacuumTest)] : []),
+    ...(isVacuumOnly(readingSet) ? [] : [buildChargeVerdict(locale, readingSet)]),
+    ...(readingSet.vacuumTest ? [buildVacuumVerdict(locale.t, readingSet.vacuumTest)] : []),
   ];
   return verdicts.map((verdict) => ({
     ...verdict,

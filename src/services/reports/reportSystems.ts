@@ -42,11 +42,9 @@ export function listReportSystems(t: TFunction, sources: ReportSources, subject:
     const [firstSet] = series;
     const equipment = sources.equipment.find(({ id }) => id === firstSet.equipmentId);
     const label = getSharedLabel(series);
+    const name = joinParts([equipment?.name || (label !== subject && label), firstSet.coilName]);
     const title = joinParts([
-      equipment?.name ||
-        (label !== subject && label) ||
-        t(`reportContent.systemNames.${firstSet.systemType}`),
-      firstSet.coilName,
+      name || t(`reportContent.systemNames.${firstSet.systemType}`),
       isVacuumOnly(firstSet) && t('reportContent.vacuum.title'),
     ]);
     return { title, description: describeSystem(t, series, equipment), series };

@@ -47,8 +47,7 @@ export const reportContent = {
   },
   notSteadyState: 'The system was still settling when we measured it.',
   notGraded: {
-    refrigeration:
-      'Refrigeration equipment has its own targets from its maker, so these readings have no general healthy range.',
+    refrigeration: 'They are listed at the end of this report.',
     incomplete: 'Not every reading that this check needs was available.',
     implausible: 'These readings do not give a reliable result, and need to be taken again.',
     weather: 'The indoor or outdoor conditions were outside the range in which this check is reliable.',
@@ -186,6 +185,8 @@ export const reportContent = {
       '“Validated instrument” means that the value came straight from an instrument whose model and firmware the app recognized. It is not a calibration certificate. “Typed in” means that the technician entered it.',
     assumedRange:
       'An assumed range is typical for this kind of system. It was not read from the unit’s label.',
+    refrigeration:
+      'Refrigeration equipment has its own targets from its maker, so its readings have no general healthy range.',
     timeZone: 'Times are the technician’s local time ({{offsets}}).',
   },
 } as const;
