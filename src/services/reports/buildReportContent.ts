@@ -8,7 +8,7 @@ import { buildRecommendations } from './buildRecommendations';
 import { mergeEntries } from './mergeEntries';
 import type { ReportLocale } from './reportLocale';
 import type { ReportSources } from './reportSources';
-import { getSharedLabel, listReportSystems } from './reportSystems';
+import { getReportSubject, listReportSystems } from './reportSystems';
 
 function formatVisitDates(t: TFunction, readingSets: ReadingSet[]): string {
   const [first = '', ...laterDates] = new Set(readingSets.map(({ createdAt }) => formatDate(createdAt)));
@@ -40,8 +40,8 @@ function buildFootnotes(t: TFunction, readingSets: ReadingSet[]): string[] {
 /** Writes the customer's text. It reads neither a set's notes nor the app's fault ranking. */
 export function buildReportContent(locale: ReportLocale, sources: ReportSources): ReportContent {
   const { t } = locale;
-  const { composition, site, readingSets, photos } = sources;
-  const subject = site?.name ?? getSharedLabel(readingSets);
+  const { composition, readingSets, photos } = sources;
+  const subject = getReportSubject(sources);
   const systems = listReportSystems(t, sources, subject);
 
   return reportContentSchema.parse({

@@ -3,7 +3,8 @@ import type { Equipment } from '../../../common/records/equipment';
 import type { Photo } from '../../../common/records/photo';
 import type { ReadingSet } from '../../../common/records/readingSet';
 import type { Site } from '../../../common/records/site';
-import type { ReportComposition } from '../../../common/reports/composition';
+import { MAX_REPORT_SET_COUNT, type ReportComposition } from '../../../common/reports/composition';
+import { listPhotos } from '../photos/listPhotos';
 import type { SqlExecutor } from '../storage/database';
 import { selectRecords } from '../storage/recordTables';
 
@@ -43,16 +44,28 @@ export function listSiteIds(readingSets: ReadingSet[]): string[] {
   return [...new Set(readingSets.flatMap(({ siteId }) => siteId ?? []))];
 }
 
-/** The photos of `readingSets` and of their site, newest first. */
-export function listSelectablePhotos(executor: SqlExecutor, readingSets: ReadingSet[]): Promise<Photo[]> {
-  return selectRecords(
-    executor,
-    'photo',
-    `WHERE deleted = 0
-       AND (set_id IN (SELECT value FROM json_each(?)) OR site_id IN (SELECT value FROM json_each(?)))
-     ORDER BY record ->> 'takenAt' DESC`,
-    [JSON.stringify(readingSets.map(({ id }) => id)), JSON.stringify(listSiteIds(readingSets))],
-  );
+export type SelectionError = 'empty' | 'too_many' | 'several_sites';
+
+/** Sets of several sites are refused, because one customer would read about another. */
+export function findSelectionError(readingSets: ReadingSet[]): SelectionError | undefined {
+  if (readingSets.length === 0) {
+    return 'empty';
+  }
+  if (readingSets.length > MAX_REPORT_SET_COUNT) {
+    return 'too_many';
+  }
+  return listSiteIds(readingSets).length > 1 ? 'several_sites' : undefined;
+}
+
+/** The photos of `readingSets`, then the other photos of their site. */
+export async function listSelectablePhotos(executor: SqlExecutor, readingSets: ReadingSet[]): Promise<Photo[]> {
+  const setIds = readingSets.map(({ id }) => id);
+  const [siteId] = listSiteIds(readingSets);
+  const sitePhotos = siteId ? await listPhotos(executor, { siteId }) : [];
+  return [
+    ...(await listPhotos(executor, { setIds })),
+    ...sitePhotos.filter(({ setId }) => setId === null || !setIds.includes(setId)),
+  ];
 }
 
 /** The returned composition omits deleted records, and photos of a set or site that is no longer selected. */
@@ -75,7 +88,7 @@ export async function loadReportSources(
       readingSets.map(({ createdBy }) => createdBy),
     ),
   ]);
-  const photos = selectablePhotos.filter(({ id }) => composition.photoIds.includes(id)).reverse();
+  const photos = selectablePhotos.filter(({ id }) => composition.photoIds.includes(id)).sort((left, right) => left.takenAt.localeCompare(right.takenAt));
 
   return {
     composition: {

@@ -14,11 +14,15 @@ export interface ReportSystem {
 }
 
 /** Returns the only label among `readingSets`, or an empty string if they have none or several. */
-export function getSharedLabel(readingSets: ReadingSet[]): string {
+function getSharedLabel(readingSets: ReadingSet[]): string {
   const [label = '', ...otherLabels] = new Set(
     readingSets.map((readingSet) => readingSet.label).filter(Boolean),
   );
   return otherLabels.length === 0 ? label : '';
+}
+
+export function getReportSubject({ site, readingSets }: ReportSources): string {
+  return site?.name ?? getSharedLabel(readingSets);
 }
 
 function describeSystem(t: TFunction, series: ReadingSetSeries, equipment: Equipment | undefined): string {

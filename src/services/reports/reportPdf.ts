@@ -1,0 +1,43 @@
+import { fromByteArray } from 'base64-js';
+import dayjs from 'dayjs';
+import { PHOTO_CONTENT_TYPE } from '../../../common/api/photos';
+import { renderPage } from '../../../common/html/renderPage';
+import { createReportPage } from '../../../common/reports/createReportPage';
+import type { ReportSnapshot } from '../../../common/reports/snapshot';
+import type { ImageResizer } from '../device/imageResizer';
+import type { PdfExporter } from '../device/pdfExporter';
+import { loadPhotoUri, type PhotoSource } from '../photos/photoFiles';
+
+/** Above 300 dpi at the printed size. Full-size photos would make the PDF too large for an email. */
+const PDF_PHOTO_SIDE_PX = 800;
+
+/** A snapshot with its photos embedded, because expo-print cannot load local files on iOS. */
+export interface ReportDocument {
+  snapshot: ReportSnapshot;
+  photoDataUrls: string[];
+}
+
+export function createPhotoDataUrl(jpeg: Uint8Array): string {
+  return `data:${PHOTO_CONTENT_TYPE};base64,${fromByteArray(jpeg)}`;
+}
+
+/** Decodes one photo at a time, to bound memory. */
+export async function loadPdfPhotos(source: PhotoSource, imageResizer: ImageResizer, photoIds: string[]): Promise<string[]> {
+  const photoDataUrls: string[] = [];
+  for (const photoId of photoIds) {
+    const uri = await loadPhotoUri(source, photoId, 'thumbnail');
+    const jpeg = await imageResizer.resizeToJpeg(uri, PDF_PHOTO_SIDE_PX);
+    if (!jpeg) {
+      throw new Error(`The file of the photo ${photoId} cannot be decoded`);
+    }
+    photoDataUrls.push(createPhotoDataUrl(jpeg));
+  }
+  return photoDataUrls;
+}
+
+export function shareReportPdf(pdfExporter: PdfExporter, { snapshot, photoDataUrls }: ReportDocument): Promise<void> {
+  const page = createReportPage(snapshot, photoDataUrls.map((imageUrl) => ({ imageUrl })));
+  // The time keeps a later PDF from replacing a file that a mail app has not read yet.
+  const fileName = `${snapshot.content.title} ${dayjs().format('YYYY-MM-DD HH.mm.ss')}.pdf`;
+  return pdfExporter.sharePdf(fileName, renderPage(page));
+}
