@@ -11,13 +11,17 @@ import {
   type ReportDraft,
   type StoredDraft,
 } from '../services/reports/reportDrafts';
+import { useIsSeatActive } from './useCrew';
 
 /** The draft as it was stored when the screen opened. */
 export function useStoredReportDraft(draftId: string): UseQueryResult<StoredDraft | null> {
   const { database } = useAccount();
   const instanceId = useId();
 
-  return useQuery({ queryKey: ['reportDraft', draftId, instanceId], queryFn: () => findReportDraft(database, draftId) });
+  return useQuery({
+    queryKey: ['reportDraft', draftId, instanceId],
+    queryFn: () => findReportDraft(database, draftId),
+  });
 }
 
 export function useRemoveReportDraft(draftId: string): () => Promise<void> {
@@ -36,16 +40,27 @@ export function useReportForm(
 ): { form: UseFormReturn<ReportDraft>; hasSaveFailed: boolean } {
   const { database, invalidateEntities } = useAccount();
   const form = useForm({ resolver: zodResolver(reportDraftSchema), defaultValues });
-  const { subscribe } = form;
+  const { subscribe, setValue } = form;
+  const isSeatActive = useIsSeatActive();
   const { mutate: saveDraft, isError } = useMutation({
     mutationFn: (draft: ReportDraft) => saveReportDraft(database, draftId, draft),
     onSuccess: () => invalidateEntities(['report']),
   });
 
   useEffect(
-    () => subscribe({ formState: { values: true }, callback: ({ type, values }) => type === 'change' && saveDraft(values) }),
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ type, values }) => type === 'change' && saveDraft(values),
+      }),
     [subscribe, saveDraft],
   );
+
+  useEffect(() => {
+    if (!isSeatActive) {
+      setValue('channel', 'pdf');
+    }
+  }, [isSeatActive, setValue]);
 
   return { form, hasSaveFailed: isError };
 }

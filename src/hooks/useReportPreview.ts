@@ -14,7 +14,16 @@ export function useReportPreview(composition: ReportComposition): UseQueryResult
   const { database } = useAccount();
 
   return useQuery({
-    queryKey: ['reading_set', 'photo', 'site', 'equipment', 'member', 'reportPreview', composition, formatter.units],
+    queryKey: [
+      'reading_set',
+      'photo',
+      'site',
+      'equipment',
+      'member',
+      'reportPreview',
+      composition,
+      formatter.units,
+    ],
     queryFn: () => createReportPreview(database, { t, formatter }, composition),
   });
 }

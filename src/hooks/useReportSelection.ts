@@ -30,7 +30,10 @@ export function useReportSelection(readingSetIds: string[]): UseQueryResult<Repo
   });
 }
 
-export function useSelectableSets(pinnedIds: string[], siteId: string | undefined): UseQueryResult<ReadingSet[]> {
+export function useSelectableSets(
+  pinnedIds: string[],
+  siteId: string | undefined,
+): UseQueryResult<ReadingSet[]> {
   const { database } = useAccount();
 
   return useQuery({

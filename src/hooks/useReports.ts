@@ -1,8 +1,18 @@
-import { useInfiniteQuery, useQuery, type UseInfiniteQueryResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  useQuery,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useEffect } from 'react';
 import type { Report } from '../../common/records/report';
 import { useAccount } from '../contexts/AccountContext';
-import { findReportEntry, listUnsentEntries, type FrozenReportEntry, type ReportEntry } from '../services/reports/reportEntries';
+import {
+  findReportEntry,
+  listUnsentEntries,
+  type FrozenReportEntry,
+  type ReportEntry,
+} from '../services/reports/reportEntries';
 import type { ReportDocument } from '../services/reports/reportPdf';
 import { fetchSentDocument } from '../services/reports/reportRequests';
 import { getSentReportStatus, listSentReports, REPORT_PAGE_SIZE } from '../services/reports/sentReports';
@@ -34,7 +44,10 @@ export function useReportEntries(siteId: string | undefined): UseInfiniteQueryRe
 export function useReportEntry(reportId: string): UseQueryResult<FrozenReportEntry | null> {
   const { database } = useAccount();
 
-  return useQuery({ queryKey: ['report', 'entry', reportId], queryFn: () => findReportEntry(database, reportId) });
+  return useQuery({
+    queryKey: ['report', 'entry', reportId],
+    queryFn: () => findReportEntry(database, reportId),
+  });
 }
 
 /** The key has no entity name, because a snapshot never changes. */

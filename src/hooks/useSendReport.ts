@@ -17,7 +17,11 @@ export interface SendResult {
 }
 
 /** Sends a preview as a link, or queues it as an email, according to the draft's channel. */
-export function useSendReport(crew: CrewServices, draftId: string, draft: ReportDraft): ExclusiveMutation<ReportPreview, SendResult> {
+export function useSendReport(
+  crew: CrewServices,
+  draftId: string,
+  draft: ReportDraft,
+): ExclusiveMutation<ReportPreview, SendResult> {
   const { createId } = useServices();
   const account = useAccount();
 

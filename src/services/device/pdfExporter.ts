@@ -25,7 +25,11 @@ function getDirectory(): Directory {
 
 export const pdfExporter: PdfExporter = {
   async sharePdf(fileName, html) {
-    const { uri } = await printToFileAsync({ html, margins: MARGINS_PT, ...PAGE_SIZES_PT[getRegion().unitSystem] });
+    const { uri } = await printToFileAsync({
+      html,
+      margins: MARGINS_PT,
+      ...PAGE_SIZES_PT[getRegion().unitSystem],
+    });
     const directory = getDirectory();
     directory.create({ idempotent: true });
     // The file stays, because the receiving app can read it after the share sheet closes.

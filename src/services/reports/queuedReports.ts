@@ -1,7 +1,7 @@
 import type { ReportRequest } from '../../../common/api/reports';
 import type { AccountServices } from '../session/accountServices';
 import type { SqlExecutor } from '../storage/database';
-import { removeReportDraft } from './reportDrafts';
+import { createDraftFromReport, removeReportDraft, saveReportDraft } from './reportDrafts';
 import type { ReportRefusal } from './reportRequests';
 
 /** An email report whose content is frozen on the phone until the server has it. */
@@ -21,7 +21,11 @@ export async function listQueuedReports(executor: SqlExecutor): Promise<QueuedRe
 }
 
 /** Replaces the draft with a queued report. It works offline. */
-export async function queueReport(account: AccountServices, draftId: string, request: ReportRequest): Promise<void> {
+export async function queueReport(
+  account: AccountServices,
+  draftId: string,
+  request: ReportRequest,
+): Promise<void> {
   await account.database.runTransaction(async (transaction) => {
     await transaction.run('INSERT INTO queued_reports (id, queued_at, request) VALUES (?, ?, ?)', [
       request.id,
@@ -33,7 +37,11 @@ export async function queueReport(account: AccountServices, draftId: string, req
   account.notifySaved(['report']);
 }
 
-export async function setRefusal(executor: SqlExecutor, id: string, refusal: ReportRefusal | null): Promise<void> {
+export async function setRefusal(
+  executor: SqlExecutor,
+  id: string,
+  refusal: ReportRefusal | null,
+): Promise<void> {
   await executor.run('UPDATE queued_reports SET refusal = ? WHERE id = ?', [refusal, id]);
 }
 
@@ -46,7 +54,11 @@ export async function retryQueuedReport(account: AccountServices, id: string): P
   account.notifySaved(['report']);
 }
 
-export async function discardQueuedReport(account: AccountServices, id: string): Promise<void> {
-  await removeQueuedReport(account.database, id);
+/** Turns a queued report back into a draft, whose id is the report's. */
+export async function cancelQueuedReport(account: AccountServices, request: ReportRequest): Promise<void> {
+  await account.database.runTransaction(async (transaction) => {
+    await removeQueuedReport(transaction, request.id);
+    await saveReportDraft(transaction, request.id, createDraftFromReport(request));
+  });
   account.notifySaved(['report']);
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { emailSchema } from '../../../common/api/auth';
-import { reportSchema } from '../../../common/records/report';
+import { reportSchema, type Report } from '../../../common/records/report';
 import { reportCompositionSchema } from '../../../common/reports/composition';
 import type { SqlExecutor } from '../storage/database';
 
@@ -34,7 +34,19 @@ export function createDraftForSets(readingSetIds: string[]): ReportDraft {
   return { ...EMPTY_DRAFT, composition: { ...EMPTY_DRAFT.composition, readingSetIds } };
 }
 
-async function selectDrafts(executor: SqlExecutor, clauses: string, parameters?: string[]): Promise<StoredDraft[]> {
+export function createDraftFromReport({
+  composition,
+  channel,
+  recipient,
+}: Pick<Report, keyof ReportDraft>): ReportDraft {
+  return { composition, channel, recipient: recipient ?? '' };
+}
+
+async function selectDrafts(
+  executor: SqlExecutor,
+  clauses: string,
+  parameters?: string[],
+): Promise<StoredDraft[]> {
   const rows = await executor.getAll<Record<keyof StoredDraft, string>>(
     `SELECT id, updated_at AS updatedAt, draft FROM report_drafts ${clauses}`,
     parameters,

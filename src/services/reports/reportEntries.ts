@@ -8,8 +8,7 @@ import { getReportSubject } from './reportSystems';
 import { getSentReportStatus, type SentReportStatus } from './sentReports';
 
 export type FrozenReportEntry =
-  | { type: 'queued'; id: string; queuedReport: QueuedReport }
-  | { type: 'sent'; id: string; report: Report };
+  { type: 'queued'; id: string; queuedReport: QueuedReport } | { type: 'sent'; id: string; report: Report };
 
 /** A report at any stage. */
 export type ReportEntry = FrozenReportEntry | ({ type: 'draft'; subject: string } & StoredDraft);

@@ -22,7 +22,11 @@ export function createPhotoDataUrl(jpeg: Uint8Array): string {
 }
 
 /** Decodes one photo at a time, to bound memory. */
-export async function loadPdfPhotos(source: PhotoSource, imageResizer: ImageResizer, photoIds: string[]): Promise<string[]> {
+export async function loadPdfPhotos(
+  source: PhotoSource,
+  imageResizer: ImageResizer,
+  photoIds: string[],
+): Promise<string[]> {
   const photoDataUrls: string[] = [];
   for (const photoId of photoIds) {
     const uri = await loadPhotoUri(source, photoId, 'thumbnail');
@@ -35,8 +39,14 @@ export async function loadPdfPhotos(source: PhotoSource, imageResizer: ImageResi
   return photoDataUrls;
 }
 
-export function shareReportPdf(pdfExporter: PdfExporter, { snapshot, photoDataUrls }: ReportDocument): Promise<void> {
-  const page = createReportPage(snapshot, photoDataUrls.map((imageUrl) => ({ imageUrl })));
+export function shareReportPdf(
+  pdfExporter: PdfExporter,
+  { snapshot, photoDataUrls }: ReportDocument,
+): Promise<void> {
+  const page = createReportPage(
+    snapshot,
+    photoDataUrls.map((imageUrl) => ({ imageUrl })),
+  );
   // The time keeps a later PDF from replacing a file that a mail app has not read yet.
   const fileName = `${snapshot.content.title} ${dayjs().format('YYYY-MM-DD HH.mm.ss')}.pdf`;
   return pdfExporter.sharePdf(fileName, renderPage(page));

@@ -18,9 +18,22 @@ export async function createReportPreview(
   if (findSelectionError(sources.readingSets)) {
     return null;
   }
-  return { siteId: sources.site?.id ?? null, composition: sources.composition, content: buildReportContent(locale, sources) };
+  return {
+    siteId: sources.site?.id ?? null,
+    composition: sources.composition,
+    content: buildReportContent(locale, sources),
+  };
 }
 
-export function createReportRequest(id: string, preview: ReportPreview, { channel, recipient }: ReportDraft): ReportRequest {
-  return reportRequestSchema.parse({ ...preview, id, channel, recipient: channel === 'email' ? recipient : null });
+export function createReportRequest(
+  id: string,
+  preview: ReportPreview,
+  { channel, recipient }: ReportDraft,
+): ReportRequest {
+  return reportRequestSchema.parse({
+    ...preview,
+    id,
+    channel,
+    recipient: channel === 'email' ? recipient : null,
+  });
 }

@@ -58,7 +58,10 @@ export function findSelectionError(readingSets: ReadingSet[]): SelectionError | 
 }
 
 /** The photos of `readingSets`, then the other photos of their site. */
-export async function listSelectablePhotos(executor: SqlExecutor, readingSets: ReadingSet[]): Promise<Photo[]> {
+export async function listSelectablePhotos(
+  executor: SqlExecutor,
+  readingSets: ReadingSet[],
+): Promise<Photo[]> {
   const setIds = readingSets.map(({ id }) => id);
   const [siteId] = listSiteIds(readingSets);
   const sitePhotos = siteId ? await listPhotos(executor, { siteId }) : [];
@@ -88,7 +91,9 @@ export async function loadReportSources(
       readingSets.map(({ createdBy }) => createdBy),
     ),
   ]);
-  const photos = selectablePhotos.filter(({ id }) => composition.photoIds.includes(id)).sort((left, right) => left.takenAt.localeCompare(right.takenAt));
+  const photos = selectablePhotos
+    .filter(({ id }) => composition.photoIds.includes(id))
+    .sort((left, right) => left.takenAt.localeCompare(right.takenAt));
 
   return {
     composition: {

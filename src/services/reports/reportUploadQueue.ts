@@ -12,7 +12,7 @@ export function createReportUploadQueue(
   { database, invalidateEntities }: AccountServices,
   { pdfExporter }: Pick<DeviceAdapters, 'pdfExporter'>,
 ): UploadQueue {
-  /** Reads the queue again for each report, so that one which the user has just discarded is not sent. */
+  /** Reads the queue again for each report, so that one which the user has just cancelled is not sent. */
   async function findNextRequest(): Promise<ReportRequest | undefined> {
     for (const { request, refusal } of await listQueuedReports(database)) {
       if (!refusal && !(await hasPendingSources(database, request))) {

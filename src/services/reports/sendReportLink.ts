@@ -12,7 +12,11 @@ import { storeSentReport } from './sentReports';
  * Returns the draft's previous request if only the id differs, and otherwise stores `request` with the draft.
  * The server may have processed the previous request although its response was lost.
  */
-async function deduplicateRequest(executor: SqlExecutor, draftId: string, request: ReportRequest): Promise<ReportRequest> {
+async function deduplicateRequest(
+  executor: SqlExecutor,
+  draftId: string,
+  request: ReportRequest,
+): Promise<ReportRequest> {
   const [row] = await executor.getAll<{ json: string }>(
     'SELECT link_request AS json FROM report_drafts WHERE id = ? AND link_request IS NOT NULL',
     [draftId],
@@ -21,12 +25,19 @@ async function deduplicateRequest(executor: SqlExecutor, draftId: string, reques
   if (previousRequest && dequal(previousRequest, { ...request, id: previousRequest.id })) {
     return previousRequest;
   }
-  await executor.run('UPDATE report_drafts SET link_request = ? WHERE id = ?', [JSON.stringify(request), draftId]);
+  await executor.run('UPDATE report_drafts SET link_request = ? WHERE id = ?', [
+    JSON.stringify(request),
+    draftId,
+  ]);
   return request;
 }
 
 /** Needs connectivity, because the server issues the link. The stored draft stays until it succeeds. */
-export async function sendReportLink({ account, api, sync }: CrewServices, draftId: string, request: ReportRequest): Promise<Report> {
+export async function sendReportLink(
+  { account, api, sync }: CrewServices,
+  draftId: string,
+  request: ReportRequest,
+): Promise<Report> {
   const { database } = account;
   if (await hasPendingSources(database, request)) {
     await sync.syncNow();

@@ -17,11 +17,18 @@ export function getSentReportStatus({ revokedAt, channel, deliveryState }: Repor
 }
 
 /** Returns the page after `previousReport`, newest first. */
-export function listSentReports(executor: SqlExecutor, siteId?: string, previousReport?: Report): Promise<Report[]> {
+export function listSentReports(
+  executor: SqlExecutor,
+  siteId?: string,
+  previousReport?: Report,
+): Promise<Report[]> {
   const { sql, parameters } = combineConditions([
     { sql: 'deleted = 0', parameters: [] },
     siteId ? { sql: 'site_id = ?', parameters: [siteId] } : undefined,
-    previousReport && { sql: '(sent_at, id) < (?, ?)', parameters: [previousReport.sentAt, previousReport.id] },
+    previousReport && {
+      sql: '(sent_at, id) < (?, ?)',
+      parameters: [previousReport.sentAt, previousReport.id],
+    },
   ]);
   const clauses = `WHERE ${sql} ORDER BY sent_at DESC, id DESC LIMIT ${REPORT_PAGE_SIZE}`;
   return selectRecords(executor, 'report', clauses, parameters);

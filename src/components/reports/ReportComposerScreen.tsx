@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { RouteProps } from '../../hooks/useAppNavigation';
+import { useStoredReportDraft } from '../../hooks/useReportDraft';
+import { EMPTY_DRAFT } from '../../services/reports/reportDrafts';
+import { QueryContent } from '../ui/QueryContent';
+import { Screen } from '../ui/Screen';
+import { ReportForm } from './ReportForm';
+import { RestoredDraftBanner } from './RestoredDraftBanner';
+
+export function ReportComposerScreen({ route }: RouteProps<'ReportComposer'>): ReactElement {
+  const { t } = useTranslation();
+  const { draftId, siteId, initialDraft = EMPTY_DRAFT } = route.params;
+  const query = useStoredReportDraft(draftId);
+
+  if (query.data === undefined) {
+    return (
+      <Screen title={t('reports.composer.title')}>
+        <QueryContent query={query}>{() => null}</QueryContent>
+      </Screen>
+    );
+  }
+  return (
+    <ReportForm
+      key={query.data?.updatedAt}
+      draftId={draftId}
+      siteId={siteId}
+      defaultValues={query.data?.draft ?? initialDraft}
+    >
+      {query.data && <RestoredDraftBanner storedDraft={query.data} onRemoved={() => void query.refetch()} />}
+    </ReportForm>
+  );
+}

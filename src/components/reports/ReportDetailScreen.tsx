@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { RouteProps } from '../../hooks/useAppNavigation';
+import { useCrew } from '../../hooks/useCrew';
+import { useReportEntry } from '../../hooks/useReports';
+import { EmptyState } from '../ui/EmptyState';
+import { QueryContent } from '../ui/QueryContent';
+import { Screen } from '../ui/Screen';
+import { QueuedReportDetail } from './QueuedReportDetail';
+import { SentReportDetail } from './SentReportDetail';
+
+export function ReportDetailScreen({ route }: RouteProps<'ReportDetail'>): ReactElement {
+  const { t } = useTranslation();
+  const crew = useCrew();
+  const query = useReportEntry(route.params.reportId);
+
+  if (query.data?.type === 'queued') {
+    return <QueuedReportDetail queuedReport={query.data.queuedReport} />;
+  }
+  if (query.data && crew) {
+    return <SentReportDetail crew={crew} report={query.data.report} />;
+  }
+  return (
+    <Screen title={t('reports.detail.title')}>
+      <QueryContent query={query}>
+        {() => (
+          <EmptyState icon="file-remove-outline" {...t('common.recordMissing', { returnObjects: true })} />
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCrew } from '../../hooks/useCrew';
+import { BLANK_DRAFT_ID } from '../../services/reports/reportDrafts';
+import { IconButton } from '../ui/IconButton';
+
+/** A header action. The signed-out account has no sent reports, so it opens the composer directly. */
+export function ReportsButton(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const crew = useCrew();
+
+  return (
+    <IconButton
+      icon="file-document-outline"
+      label={t(crew ? 'reports.title' : 'reports.create')}
+      onPress={() =>
+        crew
+          ? navigation.navigate('Reports', {})
+          : navigation.navigate('ReportComposer', { draftId: BLANK_DRAFT_ID })
+      }
+    />
+  );
+}
