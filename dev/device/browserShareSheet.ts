@@ -10,4 +10,5 @@ function downloadFile(fileName: string, content: Blob): Promise<void> {
 
 export const browserShareSheet: ShareSheet = {
   shareCsv: (fileName, csvText) => downloadFile(fileName, new Blob([csvText], { type: 'text/csv' })),
+  shareLink: (url) => Promise.resolve(void window.prompt('On a phone, this opens the share sheet.', url)),
 };

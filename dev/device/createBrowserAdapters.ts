@@ -12,6 +12,7 @@ import { getRegion } from '../../src/services/device/region';
 import { browserDatabaseFiles } from './browserDatabaseFiles';
 import { browserDocumentFiles } from './browserDocumentFiles';
 import { browserImageResizer } from './browserImageResizer';
+import { browserPdfExporter } from './browserPdfExporter';
 import { browserShareSheet } from './browserShareSheet';
 import { fakeGeolocation } from './fakeGeolocation';
 
@@ -39,6 +40,7 @@ export function createBrowserAdapters(bluetooth: BluetoothTransport, camera: Cam
     haptics: { playKeyPress: doNothing, playError: doNothing },
     imageResizer: browserImageResizer,
     keyValueStorage: AsyncStorage,
+    pdfExporter: browserPdfExporter,
     photoLibrary,
     region: getRegion(),
     secureStorage: AsyncStorage,

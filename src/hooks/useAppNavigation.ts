@@ -6,6 +6,7 @@ import {
   type RouteProp,
 } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import type { ReportDraft } from '../services/reports/reportDrafts';
 
 /** Every tab has its own stack of these screens, so a screen opens inside the current tab. */
 export type StackParamList = {
@@ -24,6 +25,10 @@ export type StackParamList = {
   ReadingSetDetail: { readingSetId: string };
   Compare: { readingSetId: string };
   Notes: { readingSetId: string };
+  Reports: { siteId?: string };
+  ReportComposer: { draftId: string; siteId?: string; initialDraft?: ReportDraft };
+  ReportPreview: { draftId: string; draft: ReportDraft };
+  ReportDetail: { reportId: string };
   Settings: undefined;
   SignIn: undefined;
   SignInCode: { email: string };

@@ -13,6 +13,10 @@ import { LiveReadingsScreen } from '../components/live/LiveReadingsScreen';
 import { ProbeDetailScreen } from '../components/probes/ProbeDetailScreen';
 import { ProbesScreen } from '../components/probes/ProbesScreen';
 import { PtScreen } from '../components/pt/PtScreen';
+import { ReportComposerScreen } from '../components/reports/ReportComposerScreen';
+import { ReportDetailScreen } from '../components/reports/ReportDetailScreen';
+import { ReportPreviewScreen } from '../components/reports/ReportPreviewScreen';
+import { ReportsScreen } from '../components/reports/ReportsScreen';
 import { ChosenFaultScreen } from '../components/result/ChosenFaultScreen';
 import { ResultScreen } from '../components/result/ResultScreen';
 import { SettingsScreen } from '../components/settings/SettingsScreen';
@@ -46,6 +50,10 @@ export function TabStack({ initialRouteName }: { initialRouteName: keyof StackPa
         <Stack.Screen name="History" component={HistoryScreen} />
         <Stack.Screen name="ReadingSetDetail" component={ReadingSetDetailScreen} />
         <Stack.Screen name="Compare" component={CompareScreen} />
+        <Stack.Screen name="ReportComposer" component={ReportComposerScreen} />
+        <Stack.Screen name="ReportDetail" component={ReportDetailScreen} />
+        <Stack.Screen name="ReportPreview" component={ReportPreviewScreen} />
+        <Stack.Screen name="Reports" component={ReportsScreen} />
         <Stack.Screen name="Notes" component={NotesScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="SignIn" component={SignInScreen} />

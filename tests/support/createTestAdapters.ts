@@ -37,9 +37,13 @@ export function createTestAdapters(overrides = {}) {
     geolocation: fakeGeolocation,
     haptics: { playKeyPress: jest.fn(), playError: jest.fn() },
     keyValueStorage: createFakeKeyValueStorage(),
+    pdfExporter: { sharePdf: jest.fn().mockResolvedValue(undefined), deleteFiles: jest.fn() },
     region: { unitSystem: 'imperial', decimalSeparator: '.' },
     secureStorage: createFakeKeyValueStorage(),
-    shareSheet: { shareCsv: jest.fn().mockResolvedValue(undefined) },
+    shareSheet: {
+      shareCsv: jest.fn().mockResolvedValue(undefined),
+      shareLink: jest.fn().mockResolvedValue(undefined),
+    },
     systemLinks: {
       openAppSettings: jest.fn().mockResolvedValue(undefined),
       openUrl: jest.fn().mockResolvedValue(true),

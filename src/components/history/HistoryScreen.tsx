@@ -4,6 +4,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCsvExport } from '../../hooks/useCsvExport';
 import { useReadingSets } from '../../hooks/useReadingSets';
 import type { HistoryFilter } from '../../services/history/listReadingSets';
+import { ReportsButton } from '../reports/ReportsButton';
 import { Banner } from '../ui/Banner';
 import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
@@ -23,14 +24,17 @@ export function HistoryScreen(): ReactElement {
       title={t('history.title')}
       isScrollable={false}
       headerActions={
-        hasReadingSets && (
-          <IconButton
-            icon="export-variant"
-            label={t('history.csv.action')}
-            isDisabled={csvExport.isPending}
-            onPress={() => csvExport.mutate(filter)}
-          />
-        )
+        <>
+          <ReportsButton />
+          {hasReadingSets && (
+            <IconButton
+              icon="export-variant"
+              label={t('history.csv.action')}
+              isDisabled={csvExport.isPending}
+              onPress={() => csvExport.mutate(filter)}
+            />
+          )}
+        </>
       }
     >
       {csvExport.isError && <Banner tone="danger" message={t('history.csv.failed')} />}

@@ -8,6 +8,7 @@ import { formatReadingSetTitle, formatSetup } from '../../services/i18n/formatRe
 import { PhotosSection } from '../photos/PhotosSection';
 import { DeleteButton } from '../records/DeleteButton';
 import { RecordLoader } from '../records/RecordLoader';
+import { CreateReportButton } from '../reports/CreateReportButton';
 import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
 import { NotesSection } from './NotesSection';
@@ -32,7 +33,11 @@ function ReadingSetDetail({ readingSet }: { readingSet: ReadingSet }): ReactElem
   const canEdit = useCanEditReadingSet(readingSet);
 
   return (
-    <Screen title={formatReadingSetTitle(t, readingSet)} subtitle={formatSetup(t, readingSet)}>
+    <Screen
+      title={formatReadingSetTitle(t, readingSet)}
+      subtitle={formatSetup(t, readingSet)}
+      headerActions={<CreateReportButton readingSetId={readingSet.id} />}
+    >
       <ResultSummaryCard readingSet={readingSet} />
       <ReadingsSection readingSet={readingSet} />
       <NotesSection readingSet={readingSet} />

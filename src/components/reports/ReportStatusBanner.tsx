@@ -17,7 +17,7 @@ export function ReportStatusBanner({ status, recipient, actions }: ReportStatusB
   return (
     <Banner
       title={t(`reports.statuses.${status}`)}
-      message={t(`reports.statusMessages.${status}`, { recipient })}
+      message={t(`reports.statusMessages.${status}`, { recipient: recipient ?? '' })}
       actions={actions}
       {...REPORT_STATUS_STYLES[status]}
     />

@@ -9,6 +9,7 @@ import { joinParts } from '../../services/i18n/joinParts';
 import { NotesSection } from '../history/NotesSection';
 import { PhotosSection } from '../photos/PhotosSection';
 import { RecordLoader } from '../records/RecordLoader';
+import { CreateReportButton } from '../reports/CreateReportButton';
 import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
 import { VacuumTestCard } from '../vacuum/VacuumTestCard';
@@ -43,13 +44,16 @@ function Result({ readingSet }: { readingSet: ReadingSet }): ReactElement {
       title={t('terms.result')}
       subtitle={joinParts([readingSet.coilName, formatSetup(t, readingSet), savedAt])}
       headerActions={
-        <IconButton
-          icon="format-list-bulleted"
-          label={t('result.openReadings')}
-          onPress={() =>
-            navigation.navigate('ReadingSetDetail', { readingSetId: readingSet.id }, { pop: true })
-          }
-        />
+        <>
+          <IconButton
+            icon="format-list-bulleted"
+            label={t('result.openReadings')}
+            onPress={() =>
+              navigation.navigate('ReadingSetDetail', { readingSetId: readingSet.id }, { pop: true })
+            }
+          />
+          <CreateReportButton readingSetId={readingSet.id} />
+        </>
       }
       footer={canEdit && <ResultFooter readingSet={readingSet} />}
     >
@@ -63,7 +67,7 @@ function Result({ readingSet }: { readingSet: ReadingSet }): ReactElement {
           <ChosenFaultBanner readingSet={readingSet} />
           <DiagnosisSection readingSet={readingSet} />
           <PhotosSection parent={{ setId: readingSet.id }} />
-      <DerivedValuesSection signals={readingSet.evaluation.signals} />
+          <DerivedValuesSection signals={readingSet.evaluation.signals} />
         </>
       )}
       {readingSet.notes ? <NotesSection readingSet={readingSet} /> : null}

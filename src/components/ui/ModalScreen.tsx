@@ -8,12 +8,14 @@ import { OverlayHeader } from './OverlayHeader';
 
 interface ModalScreenProps {
   title: string;
+  /** Replaces "Cancel" where closing keeps the selection. */
+  closeLabel?: string;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** A full-height modal for a searchable picker. It is open while it is mounted. */
-export function ModalScreen({ title, onClose, children }: ModalScreenProps): ReactElement {
+export function ModalScreen({ title, closeLabel, onClose, children }: ModalScreenProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
 
@@ -21,7 +23,10 @@ export function ModalScreen({ title, onClose, children }: ModalScreenProps): Rea
     <Modal animationType="slide" presentationStyle="pageSheet" allowSwipeDismissal onRequestClose={onClose}>
       <SafeAreaProvider>
         <SafeAreaView style={[styles.content, { backgroundColor: colors.background }]}>
-          <OverlayHeader title={title} action={{ label: t('common.cancel'), onPress: onClose }} />
+          <OverlayHeader
+            title={title}
+            action={{ label: closeLabel ?? t('common.cancel'), onPress: onClose }}
+          />
           {children}
         </SafeAreaView>
       </SafeAreaProvider>

@@ -15,6 +15,7 @@ import { documentFiles } from './documentFiles';
 import { geolocation } from './geolocation';
 import { haptics } from './haptics';
 import { imageResizer } from './imageResizer';
+import { pdfExporter } from './pdfExporter';
 import { photoLibrary } from './photoLibrary';
 import { getRegion } from './region';
 import { secureStorage } from './secureStorage';
@@ -42,6 +43,7 @@ export function createNativeAdapters(): DeviceAdapters {
     haptics,
     imageResizer,
     keyValueStorage: AsyncStorage,
+    pdfExporter,
     photoLibrary,
     region: getRegion(),
     secureStorage,

@@ -13,6 +13,7 @@ import type { DocumentFiles } from './documentFiles';
 import type { Geolocation } from './geolocation';
 import type { Haptics } from './haptics';
 import type { ImageResizer } from './imageResizer';
+import type { PdfExporter } from './pdfExporter';
 import type { PhotoLibrary } from './photoLibrary';
 import type { Region } from './region';
 import type { SecureStorage } from './secureStorage';
@@ -39,6 +40,7 @@ export interface DeviceAdapters {
   haptics: Haptics;
   imageResizer: ImageResizer;
   keyValueStorage: KeyValueStorage;
+  pdfExporter: PdfExporter;
   photoLibrary: PhotoLibrary;
   region: Region;
   secureStorage: SecureStorage;

@@ -9,6 +9,7 @@ import { photos } from './photos';
 import { probes } from './probes';
 import { pt } from './pt';
 import { reportContent } from './reportContent';
+import { reports } from './reports';
 import { result } from './result';
 import { settings } from './settings';
 import { sites } from './sites';
@@ -29,6 +30,7 @@ export const en = {
   probes,
   pt,
   reportContent,
+  reports,
   result,
   settings,
   sites,
