@@ -7,7 +7,7 @@ import {
   type CheckCode,
   type Effort,
 } from '../../../common/measurement/checks';
-import { MIN_TOUCH_SIZE, SPACING, type Tone } from '../../../common/theme';
+import { MIN_TOUCH_SIZE, type Tone } from '../../../common/theme';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Divider } from '../ui/Divider';
