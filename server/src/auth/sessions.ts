@@ -8,7 +8,7 @@ import { sessions } from './tables';
 const TOKEN_BYTES = 32;
 const IDLE_EXPIRY = sql`now() + interval '90 days'`;
 
-function hashToken(token: string): string {
+export function hashToken(token: string): string {
   return hash('sha256', token, 'base64url');
 }
 

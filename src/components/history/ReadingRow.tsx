@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Reading } from '../../../common/measurement/reading';
+import { SLOT_COLORS } from '../../../common/measurement/slotColors';
 import { SLOT_QUANTITIES } from '../../../common/measurement/slots';
 import { useUnitFormatter } from '../../hooks/useUnitFormatter';
 import type { SlotRevisions } from '../../services/history/getSlotRevisions';
@@ -8,7 +9,6 @@ import { formatTimeOnDay } from '../../services/i18n/formatDates';
 import { formatProvenance } from '../../services/i18n/formatReadingSet';
 import { joinParts } from '../../services/i18n/joinParts';
 import { getProvenanceIcon } from '../live/getProvenanceIcon';
-import { SLOT_COLORS } from '../live/slotColors';
 import { ListRow } from '../ui/ListRow';
 import { StatusLine } from '../ui/StatusLine';
 

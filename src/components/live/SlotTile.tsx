@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { SLOT_COLORS } from '../../../common/measurement/slotColors';
 import { SLOT_QUANTITIES } from '../../../common/measurement/slots';
 import { SPACING } from '../../../common/theme';
 import { useMeasurement } from '../../hooks/useMeasurement';
@@ -13,7 +14,6 @@ import { Card } from '../ui/Card';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { ValueWithUnit } from '../ui/ValueWithUnit';
-import { SLOT_COLORS } from './slotColors';
 import { SlotSource } from './SlotSource';
 
 interface SlotTileProps extends SlotAddress {

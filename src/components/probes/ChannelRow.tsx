@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SLOT_COLORS } from '../../../common/measurement/slotColors';
 import type { Slot } from '../../../common/measurement/slots';
 import { useChannelAssignment } from '../../hooks/useChannelAssignment';
 import { useDisclosure } from '../../hooks/useDisclosure';
@@ -9,7 +10,6 @@ import { formatChannelName } from '../../services/i18n/formatProbe';
 import { joinParts } from '../../services/i18n/joinParts';
 import { CHANNEL_QUANTITIES, COMPATIBLE_SLOTS } from '../../services/probes/channels';
 import { getLiveValueSI, type ProbeChannel } from '../../services/probes/probeStore';
-import { SLOT_COLORS } from '../live/slotColors';
 import { ListRow } from '../ui/ListRow';
 import { OptionSheet } from '../ui/OptionSheet';
 import { StatusLine, type StatusLineProps } from '../ui/StatusLine';

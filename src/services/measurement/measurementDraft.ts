@@ -43,6 +43,8 @@ export const measurementDraftSchema = z.object({
   /** Keyed by coil index. */
   steadyStates: z.record(z.string(), steadyStateSchema.nullable()),
   evacuation: evacuationSchema,
+  /** Distinguishes this draft from the one that replaces it. */
+  createdAt: timestampSchema,
   updatedAt: timestampSchema,
 });
 export type MeasurementDraft = z.infer<typeof measurementDraftSchema>;
@@ -78,6 +80,7 @@ export function createDraft(
     usedChannelIds: [],
     steadyStates: {},
     evacuation: INITIAL_EVACUATION,
+    createdAt: new Date().toISOString(),
     updatedAt: new Date().toISOString(),
   };
 }

@@ -19,16 +19,3 @@ export function appendTrendPoint(trend: readonly TrendPoint[], point: TrendPoint
   }
   return [...trend, point].slice(-MAX_TREND_POINT_COUNT);
 }
-
-/** Maps times and values to 0–1. Values that span less than `minSpan` are centred instead of stretched. */
-export function normalizeTrend(trend: readonly TrendPoint[], minSpan: number): { x: number; y: number }[] {
-  const values = trend.map(({ value }) => value);
-  const [min, max] = [Math.min(...values), Math.max(...values)];
-  const span = Math.max(max - min, minSpan);
-  const startMs = trend.at(0)?.timeMs ?? 0;
-  const durationMs = Math.max((trend.at(-1)?.timeMs ?? 0) - startMs, 1);
-  return trend.map(({ timeMs, value }) => ({
-    x: (timeMs - startMs) / durationMs,
-    y: 0.5 + (value - (min + max) / 2) / span,
-  }));
-}

@@ -1,3 +1,4 @@
+import { terms } from '../../../../common/terms';
 import { account } from './account';
 import { coils } from './coils';
 import { common } from './common';
@@ -14,7 +15,6 @@ import { result } from './result';
 import { settings } from './settings';
 import { sites } from './sites';
 import { sync } from './sync';
-import { terms } from './terms';
 import { vacuum } from './vacuum';
 import { work } from './work';
 

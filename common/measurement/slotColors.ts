@@ -1,5 +1,5 @@
-import type { Slot } from '../../../common/measurement/slots';
-import type { ColorName } from '../../../common/theme';
+import type { ColorName } from '../theme';
+import type { Slot } from './slots';
 
 /** Blue is the suction side and red the liquid side, as on a gauge set. Other slots have no colour. */
 export const SLOT_COLORS: Partial<Record<Slot, ColorName>> = {
