@@ -12,7 +12,7 @@ const createPhoneProject = (platform) => ({
 
 const unitProject = {
   displayName: 'unit',
-  testMatch: ['<rootDir>/{src,common,scripts,dev}/**/*.test.ts'],
+  testMatch: ['<rootDir>/{src,common,scripts,plugins,dev}/**/*.test.ts'],
 };
 
 const serverProject = {

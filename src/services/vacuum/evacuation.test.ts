@@ -14,6 +14,18 @@ function runDecayTest([startSample, ...samples]) {
   });
 }
 
+it.each([
+  ['pass', (minutes) => 420 - 120 * Math.exp(-minutes / 2)],
+  ['likely_moisture', (minutes) => 1800 - 1500 * Math.exp(-minutes / 3)],
+  ['likely_leak', (minutes) => 300 + 90 * minutes],
+])('gives %s for its curve sampled once a second', (outcome, getMicrons) => {
+  const samples = Array.from({ length: 601 }, (_, seconds) =>
+    createProbeSample(seconds, getMicrons(seconds / 60)),
+  );
+
+  expect(getCompletedTest(runDecayTest(samples)).outcome).toBe(outcome);
+});
+
 it('keeps a passed test when the vacuum is broken afterwards', () => {
   const evacuation = runDecayTest([
     createProbeSample(0, 400),
