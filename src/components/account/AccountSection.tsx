@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { CurrentMember } from '../../../common/api/auth';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCrew } from '../../hooks/useCrew';
 import { SyncPausedBanner } from '../sync/SyncPausedBanner';
+import { Badge } from '../ui/Badge';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
@@ -14,9 +16,10 @@ export function AccountSection(): ReactElement {
 
   return (
     <Section title={t('account.title')}>
+      <SyncPausedBanner />
       <ListGroup>
         {crew ? (
-          <ListRow icon="account-circle-outline" title={crew.member.name} description={crew.member.email} />
+          <MemberRows member={crew.member} />
         ) : (
           <ListRow
             icon="account-circle-outline"
@@ -26,7 +29,23 @@ export function AccountSection(): ReactElement {
           />
         )}
       </ListGroup>
-      <SyncPausedBanner />
     </Section>
+  );
+}
+
+function MemberRows({ member }: { member: CurrentMember }): ReactElement {
+  const { t } = useTranslation();
+  const seatBadge = member.seatActive ? (
+    <Badge tone="success" label={t('account.seat.active')} />
+  ) : (
+    <Badge tone="warning" label={t('account.seat.inactive')} />
+  );
+
+  return (
+    <>
+      <ListRow icon="account-circle-outline" title={member.name} description={member.email} />
+      <ListRow icon="domain" title={member.companyName} description={t(`account.roles.${member.role}`)} />
+      <ListRow icon="card-account-details-outline" title={t('account.seat.title')} accessory={seatBadge} />
+    </>
   );
 }

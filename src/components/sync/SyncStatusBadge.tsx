@@ -21,10 +21,7 @@ function getBadgeProps(
     return { label: t('sync.badge.issues', { count: issueCount }), tone: 'danger', icon: 'alert-circle' };
   }
   if (blocker) {
-    const label = t(
-      blocker === 'offline' || blocker === 'failed' ? `sync.badge.${blocker}` : 'sync.badge.paused',
-    );
-    return { label, tone: 'neutral', icon: 'cloud-off-outline' };
+    return { label: t(`sync.badge.${blocker}`), tone: 'neutral', icon: 'cloud-off-outline' };
   }
   return lastSyncedAt
     ? { label: t('sync.badge.synced'), tone: 'success', icon: 'cloud-check-outline' }

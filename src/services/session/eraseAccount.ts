@@ -5,14 +5,13 @@ import type { DeviceAdapters } from '../device/deviceAdapters';
 import { copySetPhotos } from '../photos/copySetPhotos';
 import { putRecords, selectRecords } from '../storage/recordTables';
 import { countPendingUploads } from '../sync/uploadQueue';
-import { getDatabaseFileName, type AccountServices } from './accountServices';
+import { createAccountServices, getDatabaseFileName, type AccountServices } from './accountServices';
 import type { Installation } from './installation';
 import { createUploadQueues } from './uploadQueues';
 
 const UNSYNCED_RECORD_IDS = 'SELECT record_id FROM outbox UNION SELECT record_id FROM sync_issues';
 
 interface EraseOptions {
-  account: AccountServices;
   member: CurrentMember;
   localAccount: AccountServices;
   installation: Installation;
@@ -46,11 +45,12 @@ async function keepNeverSyncedSets(
   return { keptSetCount: readingSets.length, keptPhotoCount };
 }
 
-/** Closes `account` and removes the company's data from the phone. It is safe to repeat after an interruption. */
+/** Removes the data of `member`, whose account must be closed. It is safe to repeat after an interruption. */
 export async function eraseAccount(
   adapters: DeviceAdapters,
-  { account, member, localAccount, installation }: EraseOptions,
+  { member, localAccount, installation }: EraseOptions,
 ): Promise<void> {
+  const account = await createAccountServices(adapters, member);
   const { accountId } = account;
   const uploadQueues = createUploadQueues(account, adapters);
   try {

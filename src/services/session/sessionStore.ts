@@ -72,7 +72,7 @@ export function createSessionStore(adapters: DeviceAdapters): SessionStore {
       member,
       token,
       installationId: installation.getState().installationId,
-      onMembershipEnded: () => void eraseUserData(member.email).catch(console.error),
+      onMembershipEnded: () => void eraseAccountById(getAccountId(member)).catch(console.error),
     });
     openedCrew.membership.subscribe(
       (current) => void installation.saveMember(current.member).catch(console.error),
@@ -92,7 +92,7 @@ export function createSessionStore(adapters: DeviceAdapters): SessionStore {
     }
   }
 
-  /** Erases the data of the stored member that matches `predicate`, if there is one. */
+  /** Erases the company data of the stored member that matches `predicate`, if there is one. */
   async function eraseMember(predicate: (member: CurrentMember) => boolean): Promise<void> {
     const member = installation.getState().members.find(predicate);
     if (!member) {
@@ -102,16 +102,16 @@ export function createSessionStore(adapters: DeviceAdapters): SessionStore {
     if (isSignedIn) {
       await replaceCrew(null);
     }
-    await eraseAccount(adapters, { account: await openAccount(member), member, localAccount, installation });
-    publishSession();
-    // The token goes last: after an interruption, its next request gets membership_ended again.
+    await eraseAccount(adapters, { member, localAccount, installation });
+    // The token goes last: after an interrupted erasure, its next request gets membership_ended again.
     if (isSignedIn) {
       await clearSignIn();
     }
+    publishSession();
   }
 
-  function eraseUserData(email: string): Promise<void> {
-    return mutex.runExclusive(() => eraseMember((member) => member.email === email));
+  function eraseAccountById(accountId: string): Promise<void> {
+    return mutex.runExclusive(() => eraseMember((member) => getAccountId(member) === accountId));
   }
 
   async function clearSignIn(): Promise<void> {
@@ -135,8 +135,8 @@ export function createSessionStore(adapters: DeviceAdapters): SessionStore {
       );
       await installation.saveMember(member);
       await tokenStore.write(getAccountId(member), token);
-      await installation.update({ signedInUserId: member.userId });
       await replaceCrew(await openCrew(member, token));
+      await installation.update({ signedInUserId: member.userId });
     });
   }
 
@@ -145,7 +145,7 @@ export function createSessionStore(adapters: DeviceAdapters): SessionStore {
       await startSession(await verifySignInCode(publicApi, request));
     } catch (error) {
       if (getApiFailure(error)?.code === 'membership_ended') {
-        await eraseUserData(request.email);
+        await mutex.runExclusive(() => eraseMember(({ email }) => email === request.email));
       }
       throw error;
     }
@@ -176,9 +176,9 @@ export function createSessionStore(adapters: DeviceAdapters): SessionStore {
     load: () => mutex.runExclusive(load),
     signOut: () => mutex.runExclusive(signOut),
     close: () => mutex.runExclusive(close),
-    async leaveCompany({ api, membership }) {
+    async leaveCompany({ api, account }) {
       await endMembership(api);
-      await eraseUserData(membership.getState().member.email);
+      await eraseAccountById(account.accountId);
     },
     async dismissErasureNotice() {
       state.setState({ erasureNotice: null });

@@ -1,9 +1,9 @@
-import { isConnectivityError } from '../api/apiFailure';
+import { getApiFailure, isConnectivityError } from '../api/apiFailure';
 import type { Membership } from '../session/crewServices';
 import type { SyncState } from './syncService';
 
 /** What keeps the phone from syncing. */
-export type SyncBlocker = 'sign_in_required' | 'seat_inactive' | 'offline' | 'failed';
+export type SyncBlocker = 'sign_in_required' | 'seat_inactive' | 'offline' | 'server_error' | 'storage_error';
 
 export interface SyncStatus extends SyncState {
   blocker: SyncBlocker | null;
@@ -19,8 +19,11 @@ export function getSyncBlocker(
   if (!member.seatActive) {
     return 'seat_inactive';
   }
-  if (error) {
-    return isConnectivityError(error) ? 'offline' : 'failed';
+  if (!error) {
+    return null;
   }
-  return null;
+  if (isConnectivityError(error)) {
+    return 'offline';
+  }
+  return getApiFailure(error) ? 'server_error' : 'storage_error';
 }
