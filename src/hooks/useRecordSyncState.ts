@@ -6,7 +6,10 @@ import { getRecordSyncState, type RecordSyncState } from '../services/sync/recor
 /** undefined while it loads, and in the signed-out account, which never syncs. */
 export function useRecordSyncState(entity: PushEntity, id: string): RecordSyncState | undefined {
   const { database, companyId } = useAccount();
-  const { data } = useQuery({ queryKey: [entity, id, 'syncState'], queryFn: () => getRecordSyncState(database, id) });
+  const { data } = useQuery({
+    queryKey: [entity, id, 'syncState'],
+    queryFn: () => getRecordSyncState(database, id),
+  });
 
   return companyId === null ? undefined : data;
 }

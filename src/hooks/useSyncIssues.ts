@@ -9,7 +9,10 @@ import { useExclusiveMutation, type ExclusiveMutation } from './useExclusiveMuta
 export function useSyncIssues(): UseQueryResult<SyncIssue[]> {
   const { database } = useAccount();
 
-  return useQuery({ queryKey: ['syncIssues', ...pushEntitySchema.options], queryFn: () => listIssues(database) });
+  return useQuery({
+    queryKey: ['syncIssues', ...pushEntitySchema.options],
+    queryFn: () => listIssues(database),
+  });
 }
 
 export function useResolveIssue(issue: SyncIssue): ExclusiveMutation<'retry' | 'discard', void> {

@@ -18,7 +18,12 @@ export function AccountActions({ crew }: { crew: Crew }): ReactElement {
     <Column gap="sm" style={{ marginTop: SPACING.md }}>
       <AccountErrorBanner error={signOut.error ?? leaveCompany.error} />
       <ListGroup>
-        <ListRow icon="logout" title={t('account.signOut.action')} hasChevron={false} onPress={() => signOut.mutate()} />
+        <ListRow
+          icon="logout"
+          title={t('account.signOut.action')}
+          hasChevron={false}
+          onPress={() => signOut.mutate()}
+        />
         <ListRow
           icon="account-remove-outline"
           title={t('account.leave.action')}

@@ -11,7 +11,9 @@ import { SaveErrorBanner } from '../ui/SaveErrorBanner';
 export function CopyToCompanySection({ readingSet }: { readingSet: ReadingSet }): ReactElement | null {
   const { crew } = useSession();
 
-  return crew && readingSet.companyId === null ? <CopyBanner companyAccount={crew.account} readingSet={readingSet} /> : null;
+  return crew && readingSet.companyId === null ? (
+    <CopyBanner companyAccount={crew.account} readingSet={readingSet} />
+  ) : null;
 }
 
 interface CopyBannerProps {

@@ -17,9 +17,14 @@ export function ErasureNoticeSheet(): ReactElement | null {
   const { companyName, keptSetCount, discardedChangeCount } = notice;
 
   return (
-    <Sheet title={t('account.erased.title')} onClose={() => void sessionStore.dismissErasureNotice().catch(console.error)}>
+    <Sheet
+      title={t('account.erased.title')}
+      onClose={() => void sessionStore.dismissErasureNotice().catch(console.error)}
+    >
       <Text>{t('account.erased.message', { companyName })}</Text>
-      {keptSetCount > 0 && <Banner tone="success" message={t('account.erased.kept', { count: keptSetCount })} />}
+      {keptSetCount > 0 && (
+        <Banner tone="success" message={t('account.erased.kept', { count: keptSetCount })} />
+      )}
       {discardedChangeCount > 0 && (
         <Banner tone="warning" message={t('account.erased.discarded', { count: discardedChangeCount })} />
       )}

@@ -25,7 +25,9 @@ export function IssueDifferences({ issue }: { issue: SyncIssue }): ReactElement 
       {fields.map((field) => (
         <FieldValues key={field.label} {...field} />
       ))}
-      {otherDifferences ? <StatusLine text={t('sync.issues.otherDifferences', { fields: otherDifferences })} /> : null}
+      {otherDifferences ? (
+        <StatusLine text={t('sync.issues.otherDifferences', { fields: otherDifferences })} />
+      ) : null}
     </>
   );
 }

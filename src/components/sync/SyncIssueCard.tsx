@@ -37,7 +37,9 @@ export function SyncIssueCard({ issue }: { issue: SyncIssue }): ReactElement {
         <Text role="heading" size="subtitle" weight="semibold">
           {formatRecordTitle(t, payload)}
         </Text>
-        <StatusLine text={joinParts([t(`sync.issues.entities.${entity}`), formatDateTime(payload.updatedAt)])} />
+        <StatusLine
+          text={joinParts([t(`sync.issues.entities.${entity}`), formatDateTime(payload.updatedAt)])}
+        />
       </Column>
       <Text>{t(`sync.issues.reasons.${reason}`)}</Text>
       <IssueDifferences issue={issue} />

@@ -41,10 +41,21 @@ export function SyncSection(): ReactElement | null {
           title={t('sync.pendingCount')}
           value={String(pendingCount)}
         />
-        <ListRow title={t('sync.lastSync')} value={lastSyncedAt ? formatAge(t, lastSyncedAt, nowMs) : t('sync.never')} />
+        <ListRow
+          title={t('sync.lastSync')}
+          value={lastSyncedAt ? formatAge(t, lastSyncedAt, nowMs) : t('sync.never')}
+        />
       </ListGroup>
-      <Button variant="secondary" icon="sync" label={t('sync.syncNow')} isBusy={syncNow.isRunning} onPress={syncNow.start} />
-      {blocker === 'offline' && <Banner tone="neutral" icon="cloud-off-outline" message={t('sync.offline')} />}
+      <Button
+        variant="secondary"
+        icon="sync"
+        label={t('sync.syncNow')}
+        isBusy={syncNow.isRunning}
+        onPress={syncNow.start}
+      />
+      {blocker === 'offline' && (
+        <Banner tone="neutral" icon="cloud-off-outline" message={t('sync.offline')} />
+      )}
       {blocker === 'server_error' && <Banner tone="warning" message={t('sync.serverError')} />}
       {blocker === 'storage_error' && <Banner tone="danger" message={t('sync.storageError')} />}
       {hasUnreadableRecords && <Banner tone="warning" message={t('sync.updateRequired')} />}

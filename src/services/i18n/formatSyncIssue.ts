@@ -32,7 +32,10 @@ export function formatRecordTitle(t: TFunction, record: PushRecord): string {
   return 'name' in record ? record.name : record.description || formatDateTime(record.scheduledFor);
 }
 
-export function formatIssueActions(t: TFunction, { reason }: SyncIssue): { retryLabel: string; discardLabel: string } {
+export function formatIssueActions(
+  t: TFunction,
+  { reason }: SyncIssue,
+): { retryLabel: string; discardLabel: string } {
   const kind = reason === 'conflict' || reason === 'overwrite' || reason === 'deleted' ? reason : 'rejected';
   return { retryLabel: t(`sync.issues.retry.${kind}`), discardLabel: t(`sync.issues.discard.${kind}`) };
 }
@@ -43,9 +46,14 @@ function formatFieldValue(t: TFunction, record: Record<string, unknown>, field: 
 }
 
 /** Compares the issue's edit with `current`. Without a version to compare with, it lists the edit's text. */
-export function compareIssue(t: TFunction, { reason, payload, isReverted }: SyncIssue, current: PushRecord | null): IssueComparison {
+export function compareIssue(
+  t: TFunction,
+  { reason, payload, isReverted }: SyncIssue,
+  current: PushRecord | null,
+): IssueComparison {
   const counterpart = isReverted ? current : null;
-  const [ownRecord, otherRecord] = counterpart && reason === 'overwrite' ? [counterpart, payload] : [payload, counterpart];
+  const [ownRecord, otherRecord] =
+    counterpart && reason === 'overwrite' ? [counterpart, payload] : [payload, counterpart];
   const fields = counterpart
     ? listChangedFields(payload, counterpart)
     : Object.entries(payload).flatMap(([field, value]) => (value && isTextField(field) ? field : []));

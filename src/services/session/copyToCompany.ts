@@ -10,7 +10,9 @@ export async function copyToCompany(
   createId: () => string,
 ): Promise<void> {
   await database.runTransaction(async (transaction) => {
-    const previousCopy = await findRecord(transaction, 'reading_set', readingSet.id, { includeDeleted: true });
+    const previousCopy = await findRecord(transaction, 'reading_set', readingSet.id, {
+      includeDeleted: true,
+    });
     if (previousCopy && !previousCopy.deleted) {
       return;
     }

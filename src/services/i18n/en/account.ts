@@ -32,22 +32,29 @@ export const account = {
     message: 'The company’s records are hidden until you sign in again, which needs coverage.',
     pendingTitle_one: '{{count}} change has not synced',
     pendingTitle_other: '{{count}} changes have not synced',
-    pendingMessage: 'If you sign out, this work stays on the phone. Your crew gets it after you sign in here again.',
+    pendingMessage:
+      'If you sign out, this work stays on the phone. Your crew gets it after you sign in here again.',
   },
   leave: {
     action: 'Leave company',
     running: 'Syncing your work first…',
     title: 'Leave {{companyName}}?',
-    message: 'Its sites, jobs, readings and photos are erased from this phone. Only the office can add you again.',
-    unsynced_one: '{{count}} change could not sync, and the company will never get it. You keep only your new reading sets.',
-    unsynced_other: '{{count}} changes could not sync, and the company will never get them. You keep only your new reading sets.',
+    message:
+      'Its sites, jobs, readings and photos are erased from this phone. Only the office can add you again.',
+    unsynced_one:
+      '{{count}} change could not sync, and the company will never get it. You keep only your new reading sets.',
+    unsynced_other:
+      '{{count}} changes could not sync, and the company will never get them. You keep only your new reading sets.',
     discardAction: 'Discard and leave',
   },
   erased: {
     title: 'Company records erased',
-    message: 'You are no longer a member of {{companyName}}. Its sites, equipment, jobs, readings, photos and reports were erased from this phone.',
-    kept_one: '{{count}} reading set of yours had not synced. It is now in History, without its site and equipment.',
-    kept_other: '{{count}} reading sets of yours had not synced. They are now in History, without their sites and equipment.',
+    message:
+      'You are no longer a member of {{companyName}}. Its sites, equipment, jobs, readings, photos and reports were erased from this phone.',
+    kept_one:
+      '{{count}} reading set of yours had not synced. It is now in History, without its site and equipment.',
+    kept_other:
+      '{{count}} reading sets of yours had not synced. They are now in History, without their sites and equipment.',
     discarded_one: '{{count}} change that had not synced was erased.',
     discarded_other: '{{count}} changes that had not synced were erased.',
   },

@@ -5,7 +5,8 @@ export const sync = {
   never: 'Not yet',
   syncNow: 'Sync now',
   offline: 'No connection. Your work is saved on this phone and syncs when coverage returns.',
-  serverError: 'The server could not finish the sync. Your work is saved on this phone, and the app keeps trying.',
+  serverError:
+    'The server could not finish the sync. Your work is saved on this phone, and the app keeps trying.',
   storageError: 'The phone could not store what it synced. Free up some storage; nothing is lost.',
   updateRequired: 'Some of your crew’s records need a newer Sightglass. Update the app to see them.',
   recordStates: { pending: 'Waiting to sync', conflict: 'Needs review', synced: 'Synced' },
@@ -31,7 +32,10 @@ export const sync = {
   },
   issues: {
     title: 'Changes to review',
-    empty: { title: 'Nothing to review', message: 'An edit that is refused or replaced waits here until you decide.' },
+    empty: {
+      title: 'Nothing to review',
+      message: 'An edit that is refused or replaced waits here until you decide.',
+    },
     entities: { site: 'Site', equipment: 'Equipment', job: 'Job', reading_set: 'Reading set' },
     reasons: {
       conflict: 'Someone changed this after you did, so the company has their version.',
@@ -47,7 +51,8 @@ export const sync = {
     discardTitle: 'Discard your change?',
     discardTheirsTitle: 'Discard their change?',
     discardEditMessage: 'The company’s version stays as it is. This cannot be undone.',
-    discardRecordMessage: 'This has not reached the company, so it is deleted from this phone. This cannot be undone.',
+    discardRecordMessage:
+      'This has not reached the company, so it is deleted from this phone. This cannot be undone.',
     mine: 'Yours',
     theirs: 'Theirs',
     emptyValue: '(empty)',
