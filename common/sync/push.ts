@@ -22,7 +22,8 @@ export const pushItemSchema = z.object({
   recordId: lowercaseIdSchema,
   op: z.enum(['upsert', 'delete']),
   baseVersion: z.int().min(0).describe('The version that was edited. 0: new, or requeued in a new epoch.'),
-  updatedAt: timestampSchema.describe("The time of the edit on the phone's clock"),
+  updatedAt: timestampSchema.describe('The time of the edit'),
+  clock: z.enum(['phone', 'server']).optional().describe('The clock of updatedAt. The default is phone.'),
   payload: z.looseObject({}).describe('The whole record. A delete is the record with `deleted: true`.'),
 });
 export type PushItem = z.infer<typeof pushItemSchema>;
@@ -70,6 +71,6 @@ export type PushResult = z.infer<typeof pushResultSchema>;
 
 export const pushResponseSchema = z.object({
   results: z.array(pushResultSchema).describe('One per item, in the order of the request'),
-  cursor: cursorSchema.describe("The request's cursor or, if that was null, the start of the current epoch"),
+  cursor: cursorSchema.describe("Store it with the results. If the phone was up to date, it is past this push's changes."),
 });
 export type PushResponse = z.infer<typeof pushResponseSchema>;

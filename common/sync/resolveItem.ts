@@ -28,6 +28,11 @@ export function rejectItem(reason: RejectionReason, message: string): Resolution
   return { result: { outcome: 'rejected', reason, message } };
 }
 
+/** Returns `item.updatedAt` on the server's clock. */
+function getEditTime({ updatedAt, clock }: PushItem, { sentAt, receivedAt }: PushContext): string {
+  return correctClockSkew(updatedAt, { sentAt: clock === 'server' ? receivedAt.toISOString() : sentAt, receivedAt });
+}
+
 /** Validates `item` and decides what it changes. */
 export function resolveItem(item: PushItem, context: PushContext): Resolution {
   const { entity, recordId } = item;
@@ -40,7 +45,7 @@ export function resolveItem(item: PushItem, context: PushContext): Resolution {
     companyId: context.member.companyId,
     createdAt: stored?.record.createdAt ?? item.payload.createdAt,
     createdBy: stored?.record.createdBy ?? context.member.userId,
-    updatedAt: correctClockSkew(item.updatedAt, context),
+    updatedAt: getEditTime(item, context),
     version: stored?.record.version ?? 0,
     deleted: item.op === 'delete' || item.payload.deleted === true,
   };

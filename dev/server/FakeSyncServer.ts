@@ -3,7 +3,8 @@ import type { z } from 'zod';
 import type { CurrentMember, VerifyResponse } from '../../common/api/auth';
 import { describeIssues } from '../../common/api/describeIssues';
 import { HTTP_STATUS_BY_ERROR_CODE } from '../../common/api/errors';
-import { formatCursor, getCursorVersion } from '../../common/sync/cursor';
+import { getCursorVersion } from '../../common/sync/cursor';
+import { getPushCursor } from '../../common/sync/getPushCursor';
 import { MAX_PUSH_BODY_BYTES, SYNC_SCHEMA_VERSION } from '../../common/sync/limits';
 import { pullQuerySchema } from '../../common/sync/pull';
 import { pushRequestSchema, type PushResponse } from '../../common/sync/push';
@@ -43,7 +44,9 @@ function handlePush({ member, store }: FakeSession, body: string): PushResponse 
     throw new ApiError('unsupported_schema_version', `schemaVersion must be at most ${SYNC_SCHEMA_VERSION}`);
   }
   const version = requireCursorVersion(store, request.cursor);
-  return { results: store.push(member, request), cursor: formatCursor({ ...store.counter, version }) };
+  const counterBeforePush = { ...store.counter };
+  const results = store.push(member, request);
+  return { results, cursor: getPushCursor(version, counterBeforePush, results) };
 }
 
 /** An in-memory stand-in for POST /sync/push, GET /sync/pull and GET /auth/member. It needs no PostgreSQL. */

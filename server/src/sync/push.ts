@@ -1,5 +1,5 @@
 import type { CurrentMember } from '../../../common/api/auth';
-import { formatCursor } from '../../../common/sync/cursor';
+import { getPushCursor } from '../../../common/sync/getPushCursor';
 import { SYNC_SCHEMA_VERSION } from '../../../common/sync/limits';
 import { parseItems } from '../../../common/sync/parseItems';
 import type { PushRequest, PushResponse } from '../../../common/sync/push';
@@ -29,7 +29,7 @@ export async function pushItems(
     withActiveSeatLock(database, caller, async (lock, member) => {
       const version = requireCurrentEpoch(cursor, lock.counter);
       const results = await applyItems(lock, { member, installationId, sentAt, receivedAt }, items);
-      return { results, cursor: formatCursor({ epoch: lock.counter.epoch, version }) };
+      return { results, cursor: getPushCursor(version, lock.counter, results) };
     });
 
   try {

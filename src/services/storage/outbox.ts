@@ -2,22 +2,16 @@ import type { PushEntity } from '../../../common/records/entities';
 import type { RecordFields } from '../../../common/records/recordFields';
 import { getRecordKey, type RecordReference } from '../../../common/sync/references';
 import type { SqlExecutor } from './database';
+import type { PushItem } from '../../../common/sync/push';
 
 /**
  * The clock of an item's `updatedAt`. A user's edit has the phone's. An item that sync itself queues, after a
  * merge or a server restore, keeps the server's time of the edit that it repeats.
  */
-export type ItemClock = 'phone' | 'server';
+type ItemClock = NonNullable<PushItem['clock']>;
 
-export interface OutboxItem {
+export interface OutboxItem extends Required<Omit<PushItem, 'payload'>> {
   sequence: number;
-  id: string;
-  entity: PushEntity;
-  recordId: string;
-  op: 'upsert' | 'delete';
-  baseVersion: number;
-  updatedAt: string;
-  clock: ItemClock;
   payloadJson: string;
 }
 
