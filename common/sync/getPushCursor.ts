@@ -9,7 +9,11 @@ function getResultVersion(result: PushResult): number {
  * If the phone had pulled up to `counterBeforePush`, every later version is in `results`. Its cursor then moves
  * past them, so that it does not download what it has just uploaded.
  */
-export function getPushCursor(cursorVersion: number, counterBeforePush: SyncPosition, results: PushResult[]): string {
+export function getPushCursor(
+  cursorVersion: number,
+  counterBeforePush: SyncPosition,
+  results: PushResult[],
+): string {
   const wasUpToDate = cursorVersion === counterBeforePush.version;
   const version = wasUpToDate ? Math.max(cursorVersion, ...results.map(getResultVersion)) : cursorVersion;
   return formatCursor({ epoch: counterBeforePush.epoch, version });

@@ -71,6 +71,8 @@ export type PushResult = z.infer<typeof pushResultSchema>;
 
 export const pushResponseSchema = z.object({
   results: z.array(pushResultSchema).describe('One per item, in the order of the request'),
-  cursor: cursorSchema.describe("Store it with the results. If the phone was up to date, it is past this push's changes."),
+  cursor: cursorSchema.describe(
+    "Store it with the results. If the phone was up to date, it is past this push's changes.",
+  ),
 });
 export type PushResponse = z.infer<typeof pushResponseSchema>;

@@ -30,7 +30,10 @@ export function rejectItem(reason: RejectionReason, message: string): Resolution
 
 /** Returns `item.updatedAt` on the server's clock. */
 function getEditTime({ updatedAt, clock }: PushItem, { sentAt, receivedAt }: PushContext): string {
-  return correctClockSkew(updatedAt, { sentAt: clock === 'server' ? receivedAt.toISOString() : sentAt, receivedAt });
+  return correctClockSkew(updatedAt, {
+    sentAt: clock === 'server' ? receivedAt.toISOString() : sentAt,
+    receivedAt,
+  });
 }
 
 /** Validates `item` and decides what it changes. */

@@ -30,6 +30,7 @@ export type StackParamList = {
   ReportPreview: { draftId: string; draft: ReportDraft };
   ReportDetail: { reportId: string };
   Settings: undefined;
+  SyncIssues: undefined;
   SignIn: undefined;
   SignInCode: { email: string };
   Work: undefined;

@@ -9,3 +9,10 @@ export function useSyncStatus(): SyncStatus | null {
 
   return crew && syncState && { ...syncState, blocker: getSyncBlocker(crew, syncState) };
 }
+
+/** True while some work cannot reach the company until the user acts. */
+export function useNeedsSyncAttention(): boolean {
+  const status = useSyncStatus();
+
+  return status !== null && (status.issueCount > 0 || status.blocker === 'sign_in_required');
+}

@@ -2,11 +2,14 @@ import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@reac
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ErasureNoticeSheet } from '../components/account/ErasureNoticeSheet';
 import { Icon, type IconName } from '../components/ui/Icon';
 import { FONT_FAMILIES } from '../components/ui/Text';
 import { useAccount } from '../contexts/AccountContext';
+import { HistoryScopeProvider } from '../contexts/HistoryScopeContext';
 import { useTheme } from '../contexts/ThemeContext';
 import type { TabParamList } from '../hooks/useAppNavigation';
+import { useNeedsSyncAttention } from '../hooks/useSyncStatus';
 import { TabStack } from './TabStack';
 
 const TAB_BAR_HEIGHT = 58;
@@ -25,10 +28,17 @@ export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { companyId } = useAccount();
+  const needsSyncAttention = useNeedsSyncAttention();
   const insets = useSafeAreaInsets();
 
   return (
     <Tab.Navigator
+      screenLayout={({ children }) => (
+        <>
+          {children}
+          <ErasureNoticeSheet />
+        </>
+      )}
       screenOptions={{
         headerShown: false,
         tabBarAllowFontScaling: false,
@@ -50,14 +60,24 @@ export function TabNavigator(): ReactElement {
         {() => <TabStack initialRouteName="Pt" />}
       </Tab.Screen>
       <Tab.Screen name="HistoryTab" options={createTabOptions(t('common.tabs.history'), 'history')}>
-        {() => <TabStack initialRouteName="History" />}
+        {() => (
+          <HistoryScopeProvider>
+            <TabStack initialRouteName="History" />
+          </HistoryScopeProvider>
+        )}
       </Tab.Screen>
       {companyId !== null && (
         <Tab.Screen name="WorkTab" options={createTabOptions(t('common.tabs.work'), 'briefcase-outline')}>
           {() => <TabStack initialRouteName="Work" />}
         </Tab.Screen>
       )}
-      <Tab.Screen name="SettingsTab" options={createTabOptions(t('common.tabs.settings'), 'cog-outline')}>
+      <Tab.Screen
+        name="SettingsTab"
+        options={{
+          ...createTabOptions(t('common.tabs.settings'), 'cog-outline'),
+          tabBarBadge: needsSyncAttention ? '!' : undefined,
+        }}
+      >
         {() => <TabStack initialRouteName="Settings" />}
       </Tab.Screen>
     </Tab.Navigator>

@@ -4,7 +4,6 @@ import { SignInCodeScreen } from '../components/account/SignInCodeScreen';
 import { SignInScreen } from '../components/account/SignInScreen';
 import { CoilResultsScreen } from '../components/coils/CoilResultsScreen';
 import { MultiCoilScreen } from '../components/coils/MultiCoilScreen';
-import { VacuumScreen } from '../components/vacuum/VacuumScreen';
 import { CompareScreen } from '../components/history/CompareScreen';
 import { HistoryScreen } from '../components/history/HistoryScreen';
 import { NotesScreen } from '../components/history/NotesScreen';
@@ -23,6 +22,8 @@ import { SettingsScreen } from '../components/settings/SettingsScreen';
 import { DraftSetupScreen } from '../components/setup/DraftSetupScreen';
 import { MeasureSetupScreen } from '../components/setup/MeasureSetupScreen';
 import { SiteFormScreen } from '../components/sites/SiteFormScreen';
+import { SyncIssuesScreen } from '../components/sync/SyncIssuesScreen';
+import { VacuumScreen } from '../components/vacuum/VacuumScreen';
 import { WorkScreen } from '../components/work/WorkScreen';
 import { useAccount } from '../contexts/AccountContext';
 import type { StackParamList } from '../hooks/useAppNavigation';
@@ -47,7 +48,7 @@ export function TabStack({ initialRouteName }: { initialRouteName: keyof StackPa
         <Stack.Screen name="Result" component={ResultScreen} />
         <Stack.Screen name="ChosenFault" component={ChosenFaultScreen} />
         <Stack.Screen name="Pt" component={PtScreen} />
-        <Stack.Screen name="History" component={HistoryScreen} />
+        <Stack.Screen name="History" component={HistoryScreen} options={{ animation: 'none' }} />
         <Stack.Screen name="ReadingSetDetail" component={ReadingSetDetailScreen} />
         <Stack.Screen name="Compare" component={CompareScreen} />
         <Stack.Screen name="ReportComposer" component={ReportComposerScreen} />
@@ -56,6 +57,7 @@ export function TabStack({ initialRouteName }: { initialRouteName: keyof StackPa
         <Stack.Screen name="Reports" component={ReportsScreen} />
         <Stack.Screen name="Notes" component={NotesScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="SyncIssues" component={SyncIssuesScreen} />
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
         <Stack.Screen name="Work" component={WorkScreen} />

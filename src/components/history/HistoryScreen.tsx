@@ -4,6 +4,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCsvExport } from '../../hooks/useCsvExport';
 import { useReadingSets } from '../../hooks/useReadingSets';
 import type { HistoryFilter } from '../../services/history/listReadingSets';
+import { HistoryScopeControl } from '../account/HistoryScopeControl';
 import { ReportsButton } from '../reports/ReportsButton';
 import { Banner } from '../ui/Banner';
 import { IconButton } from '../ui/IconButton';
@@ -38,6 +39,7 @@ export function HistoryScreen(): ReactElement {
       }
     >
       {csvExport.isError && <Banner tone="danger" message={t('history.csv.failed')} />}
+      <HistoryScopeControl />
       <HistoryFilters filter={filter} onChange={setFilter} />
       <ReadingSetList
         filter={filter}

@@ -5,6 +5,7 @@ import { useAccount } from '../../contexts/AccountContext';
 import { useAppNavigation, type RouteProps } from '../../hooks/useAppNavigation';
 import { useCanEditReadingSet } from '../../hooks/useCanEditReadingSet';
 import { formatReadingSetTitle, formatSetup } from '../../services/i18n/formatReadingSet';
+import { CopyToCompanySection } from '../account/CopyToCompanySection';
 import { PhotosSection } from '../photos/PhotosSection';
 import { DeleteButton } from '../records/DeleteButton';
 import { RecordLoader } from '../records/RecordLoader';
@@ -39,6 +40,7 @@ function ReadingSetDetail({ readingSet }: { readingSet: ReadingSet }): ReactElem
       headerActions={<CreateReportButton readingSetId={readingSet.id} />}
     >
       <ResultSummaryCard readingSet={readingSet} />
+      <CopyToCompanySection readingSet={readingSet} />
       <ReadingsSection readingSet={readingSet} />
       <NotesSection readingSet={readingSet} />
       <PhotosSection parent={{ setId: readingSet.id }} />

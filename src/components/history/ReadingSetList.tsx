@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReadingSet } from '../../../common/records/readingSet';
 import { useReadingSets } from '../../hooks/useReadingSets';
+import { useSyncRefreshControl } from '../../hooks/useSyncRefreshControl';
 import { groupByDay } from '../../services/history/groupByDay';
 import type { HistoryFilter } from '../../services/history/listReadingSets';
 import { formatDay } from '../../services/i18n/formatDates';
@@ -20,6 +21,7 @@ interface ReadingSetListProps {
 export function ReadingSetList({ filter, emptyState, onSelect }: ReadingSetListProps): ReactElement {
   const { t } = useTranslation();
   const query = useReadingSets(filter);
+  const refreshControl = useSyncRefreshControl();
 
   return (
     <QueryContent query={query}>
@@ -29,6 +31,7 @@ export function ReadingSetList({ filter, emptyState, onSelect }: ReadingSetListP
           keyExtractor={(item) => item.key}
           getItemType={(item) => item.type}
           ListEmptyComponent={emptyState}
+          refreshControl={refreshControl}
           onEndReached={() => void query.fetchNextPage({ cancelRefetch: false })}
           renderItem={({ item }) =>
             item.type === 'day' ? (

@@ -5,6 +5,7 @@ import { useAuthorName } from '../../hooks/useAuthorName';
 import { useUnitFormatter } from '../../hooks/useUnitFormatter';
 import { formatDateTime } from '../../services/i18n/formatDates';
 import { formatElevation } from '../../services/i18n/formatReadingSet';
+import { RecordSyncRow } from '../sync/RecordSyncRow';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
@@ -19,6 +20,7 @@ export function RecordSection({ readingSet }: { readingSet: ReadingSet }): React
       <ListGroup>
         <ListRow title={t('history.detail.savedBy')} value={authorName} />
         <ListRow title={t('history.detail.savedAt')} value={formatDateTime(readingSet.createdAt)} />
+        <RecordSyncRow entity="reading_set" id={readingSet.id} />
         <ListRow title={t('history.detail.system')} value={t(`terms.systemTypes.${readingSet.systemType}`)} />
         <ListRow
           title={t('measure.elevation.title')}

@@ -1,8 +1,8 @@
 import type { PushEntity } from '../../../common/records/entities';
 import type { RecordFields } from '../../../common/records/recordFields';
+import type { PushItem } from '../../../common/sync/push';
 import { getRecordKey, type RecordReference } from '../../../common/sync/references';
 import type { SqlExecutor } from './database';
-import type { PushItem } from '../../../common/sync/push';
 
 /**
  * The clock of an item's `updatedAt`. A user's edit has the phone's. An item that sync itself queues, after a
