@@ -3,29 +3,30 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { RecordContent } from '../../../common/records/recordFields';
-import { siteSchema, type Site } from '../../../common/records/site';
-import { MAX_DESCRIPTION_LENGTH, MAX_NAME_LENGTH } from '../../../common/text';
+import type { Site } from '../../../common/records/site';
+import { MAX_NAME_LENGTH } from '../../../common/text';
 import { useAccount } from '../../contexts/AccountContext';
 import { useFormSave } from '../../hooks/useFormSave';
+import { createSiteContent, createSiteValues, siteFormSchema } from '../../services/sites/siteForm';
 import { FormTextField } from '../ui/FormTextField';
 import { SaveFooter } from '../ui/SaveFooter';
 import { Screen } from '../ui/Screen';
+import { SiteAddressFields } from './SiteAddressFields';
 
-const siteFormSchema = siteSchema.pick({ name: true, address: true, lat: true, lng: true });
-
+/** Adds a site, or edits `site`. */
 export function SiteForm({ site }: { site?: Site }): ReactElement {
   const { t } = useTranslation();
   const { records } = useAccount();
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(siteFormSchema),
-    defaultValues: site ?? { name: '', address: '', lat: null, lng: null },
+    defaultValues: createSiteValues(site),
   });
   const save = useFormSave({
     isDirty: formState.isDirty,
     save: (content: RecordContent<Site>) =>
       site ? records.update('site', site.id, () => content) : records.create('site', content),
   });
-  const submit = handleSubmit((values) => save.mutate(values));
+  const submit = handleSubmit((values) => save.mutate(createSiteContent(values)));
 
   return (
     <Screen
@@ -43,13 +44,7 @@ export function SiteForm({ site }: { site?: Site }): ReactElement {
         maxLength={MAX_NAME_LENGTH}
         autoCapitalize="words"
       />
-      <FormTextField
-        control={control}
-        name="address"
-        label={t('sites.form.address')}
-        placeholder={t('sites.form.addressPlaceholder')}
-        maxLength={MAX_DESCRIPTION_LENGTH}
-      />
+      <SiteAddressFields control={control} />
     </Screen>
   );
 }

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { RefreshControlProps } from 'react-native';
 import type { Site } from '../../../common/records/site';
 import { useSites } from '../../hooks/useSites';
+import { useSyncRefreshControl } from '../../hooks/useSyncRefreshControl';
 import { CardList } from '../ui/CardList';
 import { EmptyState } from '../ui/EmptyState';
 import { QueryContent } from '../ui/QueryContent';
@@ -11,15 +11,15 @@ import { SiteCard } from './SiteCard';
 
 interface SiteListProps {
   selectedSiteId?: string | null;
-  refreshControl?: ReactElement<RefreshControlProps>;
   onSelect: (site: Site) => void;
 }
 
 /** The company's sites below a search field. */
-export function SiteList({ selectedSiteId, refreshControl, onSelect }: SiteListProps): ReactElement {
+export function SiteList({ selectedSiteId, onSelect }: SiteListProps): ReactElement {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const query = useSites(searchText);
+  const refreshControl = useSyncRefreshControl();
   const emptyReason = searchText.trim() === '' ? 'empty' : 'noMatch';
 
   return (

@@ -1,28 +1,55 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useSchedule } from '../../hooks/useSchedule';
+import { SiteMapView } from '../map/SiteMapView';
+import { ScheduleView } from '../schedule/ScheduleView';
+import { AddSiteButton } from '../sites/AddSiteButton';
 import { SiteList } from '../sites/SiteList';
-import { Button } from '../ui/Button';
+import { SyncPausedBanner } from '../sync/SyncPausedBanner';
+import { SyncStatusBadge } from '../sync/SyncStatusBadge';
 import { Screen } from '../ui/Screen';
+import { SegmentedControl } from '../ui/SegmentedControl';
+import { AddButton } from './AddButton';
+
+const WORK_VIEWS = ['schedule', 'sites', 'map'] as const;
+type WorkView = (typeof WORK_VIEWS)[number];
 
 export function WorkScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const [view, setView] = useState<WorkView>('schedule');
+  const schedule = useSchedule();
+  const footers: Record<WorkView, ReactNode> = {
+    schedule: (
+      <AddButton
+        label={t('schedule.add')}
+        onPress={() => navigation.navigate('JobForm', { day: schedule.day })}
+      />
+    ),
+    sites: <AddSiteButton />,
+    map: null,
+  };
 
   return (
     <Screen
       title={t('common.tabs.work')}
+      headerActions={<SyncStatusBadge />}
       isScrollable={false}
-      footer={
-        <Button
-          variant="secondary"
-          icon="plus"
-          label={t('sites.add')}
-          onPress={() => navigation.navigate('SiteForm')}
-        />
-      }
+      footer={footers[view]}
     >
-      <SiteList onSelect={({ id }) => navigation.navigate('SiteForm', { siteId: id })} />
+      <SyncPausedBanner />
+      <SegmentedControl
+        options={WORK_VIEWS}
+        value={view}
+        getLabel={(option) => t(`work.views.${option}`)}
+        onChange={setView}
+      />
+      {view === 'schedule' && <ScheduleView schedule={schedule} />}
+      {view === 'sites' && (
+        <SiteList onSelect={({ id }) => navigation.navigate('SiteDetail', { siteId: id })} />
+      )}
+      {view === 'map' && <SiteMapView onShowList={() => setView('sites')} />}
     </Screen>
   );
 }

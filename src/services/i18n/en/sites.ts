@@ -1,5 +1,8 @@
 export const sites = {
   site: 'Site',
+  choose: 'Choose',
+  noSite: 'No site',
+  anySite: 'Any site',
   add: 'Add site',
   edit: 'Edit site',
   search: 'Search sites',
@@ -20,13 +23,12 @@ export const sites = {
   pin: {
     located: 'On the map',
     notLocated: 'Not on the map yet',
-    notLocatedHint: 'Pick a suggested address or use your location, now or later.',
+    notLocatedHint: 'The address saves as typed. Pick a suggestion or use your location, now or later.',
     locate: 'Find the address or use your location',
     remove: 'Remove pin',
     directions: 'Directions to the map pin',
   },
   directions: 'Directions',
-  directionsTo: 'Directions to {{name}}',
   directionsFailed: 'No maps app could be opened on this phone.',
   delete: {
     label: 'Delete site',

@@ -1,12 +1,12 @@
 export const work = {
   views: { schedule: 'Schedule', sites: 'Sites', map: 'Map' },
   none: 'None',
-  deletedName: '{{name}} (deleted)',
+  removedName: '{{name}} (removed)',
   attachment: 'Site and equipment',
   readings: {
     title: 'Readings',
     showAll: 'Show all readings',
     emptyTitle: 'No readings yet',
-    emptyMessage: 'Readings that the crew takes here will be listed.',
+    emptyMessage: 'Start readings to save the first set here.',
   },
 } as const;

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Equipment } from '../../../common/records/equipment';
+import { useAccount } from '../../contexts/AccountContext';
+import { useAppNavigation, type RouteProps } from '../../hooks/useAppNavigation';
+import { useIsSeatActive } from '../../hooks/useCrew';
+import { useRecordName } from '../../hooks/useRecordName';
+import { useUnitTrends } from '../../hooks/useUnitTrends';
+import { joinParts } from '../../services/i18n/joinParts';
+import { DeleteButton } from '../records/DeleteButton';
+import { RecordLoader } from '../records/RecordLoader';
+import { IconButton } from '../ui/IconButton';
+import { QueryContent } from '../ui/QueryContent';
+import { Screen } from '../ui/Screen';
+import { RecentReadingsSection } from '../work/RecentReadingsSection';
+import { StartReadingsButton } from '../work/StartReadingsButton';
+import { NameplateSection } from './NameplateSection';
+import { TrendSection } from './TrendSection';
+
+export function EquipmentDetailScreen({ route }: RouteProps<'EquipmentDetail'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <RecordLoader entity="equipment" id={route.params.equipmentId} title={t('equipment.title')}>
+      {(equipment) => <EquipmentDetail equipment={equipment} />}
+    </RecordLoader>
+  );
+}
+
+function EquipmentDetail({ equipment }: { equipment: Equipment }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { records } = useAccount();
+  const canEdit = useIsSeatActive();
+  const { id: equipmentId, siteId, name } = equipment;
+  const siteName = useRecordName('site', siteId);
+  const trends = useUnitTrends(equipmentId);
+
+  return (
+    <Screen
+      title={name}
+      subtitle={joinParts([t(`equipment.kinds.${equipment.kind}`), siteName])}
+      headerActions={
+        canEdit && (
+          <IconButton
+            icon="pencil-outline"
+            label={t('equipment.edit')}
+            onPress={() => navigation.navigate('EquipmentForm', { equipmentId })}
+          />
+        )
+      }
+      footer={<StartReadingsButton siteId={siteId} equipmentId={equipmentId} />}
+    >
+      <QueryContent query={trends}>
+        {(unitTrends) =>
+          unitTrends.map((trend) => <TrendSection key={trend.readingSets[0].id} trend={trend} />)
+        }
+      </QueryContent>
+      <NameplateSection equipment={equipment} />
+      <RecentReadingsSection filter={{ equipmentId }} />
+      {canEdit && (
+        <DeleteButton
+          label={t('equipment.delete.label')}
+          confirmationTitle={t('equipment.delete.title', { name })}
+          confirmationMessage={t('equipment.delete.message')}
+          deleteRecord={() => records.remove('equipment', equipmentId)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Equipment } from '../../../common/records/equipment';
+import { useSiteEquipment } from '../../hooks/useSiteEquipment';
+import { ListGroup } from '../ui/ListGroup';
+import { ListRow } from '../ui/ListRow';
+import { QueryContent } from '../ui/QueryContent';
+import { Sheet } from '../ui/Sheet';
+import { AddEquipmentButton } from './AddEquipmentButton';
+import { EquipmentListRow } from './EquipmentListRow';
+
+interface UnitSheetProps {
+  siteId: string;
+  /** The last option, which selects null. */
+  noUnitLabel: string;
+  onSelect: (equipment: Equipment | null) => void;
+  onClose: () => void;
+}
+
+/** Chooses one of a site's units, then closes. */
+export function UnitSheet({ siteId, noUnitLabel, onSelect, onClose }: UnitSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const query = useSiteEquipment(siteId);
+
+  function selectUnit(equipment: Equipment | null): void {
+    onClose();
+    onSelect(equipment);
+  }
+
+  return (
+    <Sheet title={t('equipment.choice.unit')} onClose={onClose}>
+      <QueryContent query={query}>
+        {(units) => (
+          <ListGroup>
+            {units.map((equipment) => (
+              <EquipmentListRow
+                key={equipment.id}
+                equipment={equipment}
+                onPress={() => selectUnit(equipment)}
+              />
+            ))}
+            <ListRow title={noUnitLabel} onPress={() => selectUnit(null)} />
+          </ListGroup>
+        )}
+      </QueryContent>
+      <AddEquipmentButton siteId={siteId} />
+    </Sheet>
+  );
+}

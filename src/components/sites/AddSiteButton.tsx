@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { AddButton } from '../work/AddButton';
+
+export function AddSiteButton(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+
+  return <AddButton label={t('sites.add')} onPress={() => navigation.navigate('SiteForm')} />;
+}

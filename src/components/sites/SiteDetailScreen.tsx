@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Site } from '../../../common/records/site';
+import { useAccount } from '../../contexts/AccountContext';
+import { useAppNavigation, type RouteProps } from '../../hooks/useAppNavigation';
+import { useIsSeatActive } from '../../hooks/useCrew';
+import { deleteSite } from '../../services/sites/deleteSite';
+import { EquipmentSection } from '../equipment/EquipmentSection';
+import { DeleteButton } from '../records/DeleteButton';
+import { RecordLoader } from '../records/RecordLoader';
+import { IconButton } from '../ui/IconButton';
+import { ListGroup } from '../ui/ListGroup';
+import { ListRow } from '../ui/ListRow';
+import { Screen } from '../ui/Screen';
+import { RecentReadingsSection } from '../work/RecentReadingsSection';
+import { VisitActions } from '../work/VisitActions';
+import { SitePinRow } from './SitePinRow';
+
+export function SiteDetailScreen({ route }: RouteProps<'SiteDetail'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <RecordLoader entity="site" id={route.params.siteId} title={t('sites.site')}>
+      {(site) => <SiteDetail site={site} />}
+    </RecordLoader>
+  );
+}
+
+function SiteDetail({ site }: { site: Site }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { records } = useAccount();
+  const canEdit = useIsSeatActive();
+  const { id: siteId, name } = site;
+
+  return (
+    <Screen
+      title={name}
+      subtitle={site.address}
+      headerActions={
+        canEdit && (
+          <IconButton
+            icon="pencil-outline"
+            label={t('sites.edit')}
+            onPress={() => navigation.navigate('SiteForm', { siteId })}
+          />
+        )
+      }
+      footer={<VisitActions site={site} equipmentId={null} />}
+    >
+      <ListGroup>
+        <SitePinRow site={site} />
+        {canEdit && (
+          <ListRow
+            icon="calendar-plus"
+            title={t('schedule.addAtSite')}
+            onPress={() => navigation.navigate('JobForm', { siteId })}
+          />
+        )}
+      </ListGroup>
+      <EquipmentSection siteId={siteId} />
+      <RecentReadingsSection filter={{ siteId }} />
+      {canEdit && (
+        <DeleteButton
+          label={t('sites.delete.label')}
+          confirmationTitle={t('sites.delete.title', { name })}
+          confirmationMessage={t('sites.delete.message')}
+          deleteRecord={() => deleteSite(records, siteId)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Site } from '../../../common/records/site';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsSeatActive } from '../../hooks/useCrew';
+import { useDirections } from '../../hooks/useDirections';
+import { getCoordinates } from '../../services/geo/directions';
+import { ListRow } from '../ui/ListRow';
+
+/** Directions to the site's pin, or the way to give it one. */
+export function SitePinRow({ site }: { site: Site }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const canEdit = useIsSeatActive();
+  const directions = useDirections();
+  const coordinates = getCoordinates(site);
+
+  return coordinates ? (
+    <ListRow
+      icon="map-marker"
+      title={t('sites.pin.directions')}
+      description={directions.isError ? t('sites.directionsFailed') : undefined}
+      onPress={() => directions.mutate(coordinates)}
+    />
+  ) : (
+    <ListRow
+      icon="map-marker-question-outline"
+      title={t('sites.pin.notLocated')}
+      description={canEdit ? t('sites.pin.locate') : undefined}
+      onPress={canEdit ? () => navigation.navigate('SiteForm', { siteId: site.id }) : undefined}
+    />
+  );
+}

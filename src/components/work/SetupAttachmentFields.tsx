@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../contexts/AccountContext';
+import { useRecordName } from '../../hooks/useRecordName';
+import { useUnitSelection } from '../../hooks/useUnitSelection';
+import { detachUnit } from '../../services/equipment/unitSetup';
+import { SetupMismatchBanner } from '../equipment/SetupMismatchBanner';
+import { UnitSelectionSheets } from '../equipment/UnitSelectionSheets';
+import type { SetupFieldProps } from '../setup/setupFieldProps';
+import { SiteRow } from '../sites/SiteRow';
+import { ListGroup } from '../ui/ListGroup';
+import { ListRow } from '../ui/ListRow';
+
+/** Attaches the measurement to a site and unit, whose details then fill the setup. Hidden while signed out. */
+export function SetupAttachmentFields({ setup, onChange }: SetupFieldProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { companyId } = useAccount();
+  const equipmentName = useRecordName('equipment', setup.equipmentId);
+  const selection = useUnitSelection((unitSetup) => onChange(unitSetup ?? detachUnit(setup)));
+
+  if (companyId === null) {
+    return null;
+  }
+  return (
+    <>
+      <ListGroup>
+        <SiteRow siteId={setup.siteId} onChange={(siteId) => onChange({ ...detachUnit(setup), siteId })} />
+        {setup.siteId && (
+          <>
+            <ListRow
+              title={t('equipment.title')}
+              value={equipmentName ?? t('work.none')}
+              onPress={selection.unitSheet.open}
+            />
+            <UnitSelectionSheets siteId={setup.siteId} selection={selection} />
+          </>
+        )}
+      </ListGroup>
+      <SetupMismatchBanner setup={setup} onCorrect={onChange} />
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation, type RouteProps } from '../../hooks/useAppNavigation';
+import { useDraftActions } from '../../hooks/useDraftActions';
+import { useRecordName } from '../../hooks/useRecordName';
+import { useSetupForm } from '../../hooks/useSetupForm';
+import { SystemFields } from '../setup/SystemFields';
+import { UnitFields } from '../setup/UnitFields';
+import { Button } from '../ui/Button';
+import { Screen } from '../ui/Screen';
+
+/** The setup for a unit that the site does not list. */
+export function SiteSetupScreen({ route }: RouteProps<'SiteSetup'>): ReactElement {
+  const { t } = useTranslation();
+  const { siteId } = route.params;
+  const navigation = useAppNavigation();
+  const siteName = useRecordName('site', siteId);
+  const { setup, changeSetup } = useSetupForm();
+  const { startDraft } = useDraftActions();
+
+  return (
+    <Screen
+      title={t('measure.setup.title')}
+      subtitle={siteName}
+      footer={
+        <Button
+          label={t('measure.start')}
+          onPress={() => startDraft({ ...setup, siteId }, () => navigation.goBack())}
+        />
+      }
+    >
+      <SystemFields setup={setup} onChange={changeSetup} />
+      <UnitFields setup={setup} onChange={changeSetup} />
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useDraftActions } from '../../hooks/useDraftActions';
+import { useSettings } from '../../hooks/useSettings';
+import { useSiteEquipment } from '../../hooks/useSiteEquipment';
+import { useUnitSelection } from '../../hooks/useUnitSelection';
+import { createSetup } from '../../services/measurement/measurementDraft';
+import { UnitSelectionSheets } from '../equipment/UnitSelectionSheets';
+import { Button } from '../ui/Button';
+
+interface StartReadingsButtonProps {
+  siteId: string;
+  /** null: the technician is asked which unit. */
+  equipmentId: string | null;
+  flex?: number;
+}
+
+/** Starts a measurement with the unit's details. It asks for the unit and its mode unless they are certain. */
+export function StartReadingsButton({ siteId, equipmentId, flex }: StartReadingsButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { startDraft } = useDraftActions();
+  const rememberedSetup = useSettings((settings) => settings.rememberedSetup);
+  const { data: units = [], isPending } = useSiteEquipment(siteId);
+  const selection = useUnitSelection((unitSetup) =>
+    unitSetup
+      ? startDraft({ ...createSetup(rememberedSetup), ...unitSetup })
+      : navigation.navigate('SiteSetup', { siteId }),
+  );
+
+  function startReadings(): void {
+    const namedUnit = units.find(({ id }) => id === equipmentId) ?? null;
+    if (namedUnit || units.length === 0) {
+      selection.selectUnit(namedUnit);
+    } else {
+      selection.unitSheet.open();
+    }
+  }
+
+  return (
+    <>
+      <Button label={t('measure.start')} flex={flex} isDisabled={isPending} onPress={startReadings} />
+      <UnitSelectionSheets siteId={siteId} selection={selection} />
+    </>
+  );
+}

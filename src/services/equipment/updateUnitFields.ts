@@ -1,0 +1,31 @@
+import type { ReadingSet } from '../../../common/records/readingSet';
+import { evaluateReadingSet } from '../grading/evaluateReadingSet';
+import type { RecordStore } from '../storage/recordStore';
+import { findRecord } from '../storage/recordTables';
+import { findUnitBaseline } from './healthySets';
+import type { UnitSetup } from './unitSetup';
+
+/**
+ * Changes a saved set's site, equipment or unit details, and evaluates it with the baseline that then applies.
+ * A healthy mark describes one unit, so it does not move to another.
+ */
+export function updateUnitFields(
+  records: RecordStore,
+  readingSetId: string,
+  changes: Partial<UnitSetup>,
+): Promise<ReadingSet> {
+  return records.runTransaction(async (writer, transaction) => {
+    const storedSet = await findRecord(transaction, 'reading_set', readingSetId);
+    if (!storedSet) {
+      throw new Error(`readingSetId must identify a stored reading set, received ${readingSetId}`);
+    }
+    const changedSet = { ...storedSet, ...changes };
+    const unitBaseline = await findUnitBaseline(transaction, changedSet);
+    return writer.update('reading_set', readingSetId, () => ({
+      ...changes,
+      isHealthy: storedSet.isHealthy && changedSet.equipmentId === storedSet.equipmentId,
+      unitBaseline,
+      evaluation: evaluateReadingSet({ ...changedSet, unitBaseline }),
+    }));
+  });
+}

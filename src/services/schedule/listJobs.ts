@@ -1,0 +1,54 @@
+import type { Job } from '../../../common/records/job';
+import type { Site } from '../../../common/records/site';
+import type { DateRange } from '../history/dateRange';
+import type { SqlExecutor } from '../storage/database';
+import { selectRecords } from '../storage/recordTables';
+import { combineConditions, createDateCondition, type SqlCondition } from '../storage/sqlConditions';
+import { getLocalDay } from './scheduleDates';
+
+export interface ScheduleEntry {
+  job: Job;
+  /** undefined until the site has been pulled. */
+  site: Site | undefined;
+}
+
+/** An `assignee` of null selects the jobs of the whole crew. */
+function createJobCondition(dateRange: DateRange, assignee: string | null): SqlCondition {
+  return combineConditions([
+    { sql: 'deleted = 0', parameters: [] },
+    createDateCondition('scheduled_for', dateRange),
+    assignee ? { sql: 'assignee = ?', parameters: [assignee] } : undefined,
+  ]);
+}
+
+/** The jobs of one local day with their sites, earliest first. */
+export async function listJobs(
+  executor: SqlExecutor,
+  day: string,
+  assignee: string | null,
+): Promise<ScheduleEntry[]> {
+  const { sql, parameters } = createJobCondition({ firstDay: day, lastDay: day }, assignee);
+  const jobs = await selectRecords(executor, 'job', `WHERE ${sql} ORDER BY scheduled_for, id`, parameters);
+  const sites = await selectRecords(
+    executor,
+    'site',
+    `WHERE id IN (SELECT site_id FROM jobs WHERE ${sql})`,
+    parameters,
+  );
+  const sitesById = new Map(sites.map((site) => [site.id, site]));
+  return jobs.map((job) => ({ job, site: sitesById.get(job.siteId) }));
+}
+
+/** The local days of `dateRange` that have at least one job. */
+export async function listDaysWithJobs(
+  executor: SqlExecutor,
+  dateRange: DateRange,
+  assignee: string | null,
+): Promise<string[]> {
+  const { sql, parameters } = createJobCondition(dateRange, assignee);
+  const rows = await executor.getAll<{ scheduled_for: string }>(
+    `SELECT DISTINCT scheduled_for FROM jobs WHERE ${sql}`,
+    parameters,
+  );
+  return [...new Set(rows.map((row) => getLocalDay(row.scheduled_for)))];
+}
