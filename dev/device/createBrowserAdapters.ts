@@ -15,6 +15,8 @@ import { browserImageResizer } from './browserImageResizer';
 import { browserPdfExporter } from './browserPdfExporter';
 import { browserShareSheet } from './browserShareSheet';
 import { fakeGeolocation } from './fakeGeolocation';
+import { FakeMapView } from './FakeMapView';
+import { FakeTimePicker } from './FakeTimePicker';
 
 function doNothing(): void {}
 
@@ -42,6 +44,7 @@ export function createBrowserAdapters(bluetooth: BluetoothTransport, camera: Cam
     keyValueStorage: AsyncStorage,
     pdfExporter: browserPdfExporter,
     photoLibrary,
+    MapView: FakeMapView,
     region: getRegion(),
     secureStorage: AsyncStorage,
     shareSheet: browserShareSheet,
@@ -50,5 +53,6 @@ export function createBrowserAdapters(bluetooth: BluetoothTransport, camera: Cam
         Promise.resolve(window.alert('On a phone, this opens the app’s page in Settings.')),
       openUrl: (url) => Promise.resolve(window.open(url)),
     },
+    TimePicker: FakeTimePicker,
   };
 }

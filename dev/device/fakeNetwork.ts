@@ -15,6 +15,10 @@ export function createFakeNetwork(fetch: Fetch, connectivity?: Connectivity): Fa
   const subscribe: Connectivity['subscribe'] = (listener) => {
     const unsubscribeFromSwitch = state.subscribe(({ isConnected }) => listener(isConnected));
     const unsubscribeFromNetwork = connectivity?.subscribe(listener);
+    // NetInfo also reports an existing outage to a new listener.
+    if (!state.getState().isConnected) {
+      listener(false);
+    }
     return () => {
       unsubscribeFromSwitch();
       unsubscribeFromNetwork?.();

@@ -7,6 +7,7 @@ import {
 } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import type { ReportDraft } from '../services/reports/reportDrafts';
+import type { NewJobOptions } from '../services/schedule/jobForm';
 
 /** Every tab has its own stack of these screens, so a screen opens inside the current tab. */
 export type StackParamList = {
@@ -35,6 +36,13 @@ export type StackParamList = {
   SignInCode: { email: string };
   Work: undefined;
   SiteForm: { siteId: string } | undefined;
+  SiteDetail: { siteId: string };
+  SiteSetup: { siteId: string };
+  EquipmentDetail: { equipmentId: string };
+  EquipmentForm: { equipmentId: string } | { siteId: string };
+  JobDetail: { jobId: string };
+  JobForm: { jobId: string } | NewJobOptions;
+  Readings: { filter: { siteId?: string; equipmentId?: string } };
 };
 
 type TabParams = NavigatorScreenParams<StackParamList> | undefined;

@@ -4,6 +4,8 @@ import { SignInCodeScreen } from '../components/account/SignInCodeScreen';
 import { SignInScreen } from '../components/account/SignInScreen';
 import { CoilResultsScreen } from '../components/coils/CoilResultsScreen';
 import { MultiCoilScreen } from '../components/coils/MultiCoilScreen';
+import { EquipmentDetailScreen } from '../components/equipment/EquipmentDetailScreen';
+import { EquipmentFormScreen } from '../components/equipment/EquipmentFormScreen';
 import { CompareScreen } from '../components/history/CompareScreen';
 import { HistoryScreen } from '../components/history/HistoryScreen';
 import { NotesScreen } from '../components/history/NotesScreen';
@@ -18,12 +20,17 @@ import { ReportPreviewScreen } from '../components/reports/ReportPreviewScreen';
 import { ReportsScreen } from '../components/reports/ReportsScreen';
 import { ChosenFaultScreen } from '../components/result/ChosenFaultScreen';
 import { ResultScreen } from '../components/result/ResultScreen';
+import { JobDetailScreen } from '../components/schedule/JobDetailScreen';
+import { JobFormScreen } from '../components/schedule/JobFormScreen';
 import { SettingsScreen } from '../components/settings/SettingsScreen';
 import { DraftSetupScreen } from '../components/setup/DraftSetupScreen';
 import { MeasureSetupScreen } from '../components/setup/MeasureSetupScreen';
+import { SiteDetailScreen } from '../components/sites/SiteDetailScreen';
 import { SiteFormScreen } from '../components/sites/SiteFormScreen';
 import { SyncIssuesScreen } from '../components/sync/SyncIssuesScreen';
 import { VacuumScreen } from '../components/vacuum/VacuumScreen';
+import { ReadingsScreen } from '../components/work/ReadingsScreen';
+import { SiteSetupScreen } from '../components/work/SiteSetupScreen';
 import { WorkScreen } from '../components/work/WorkScreen';
 import { useAccount } from '../contexts/AccountContext';
 import type { StackParamList } from '../hooks/useAppNavigation';
@@ -62,6 +69,13 @@ export function TabStack({ initialRouteName }: { initialRouteName: keyof StackPa
         <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
         <Stack.Screen name="Work" component={WorkScreen} />
         <Stack.Screen name="SiteForm" component={SiteFormScreen} />
+        <Stack.Screen name="SiteDetail" component={SiteDetailScreen} />
+        <Stack.Screen name="SiteSetup" component={SiteSetupScreen} />
+        <Stack.Screen name="EquipmentDetail" component={EquipmentDetailScreen} />
+        <Stack.Screen name="EquipmentForm" component={EquipmentFormScreen} />
+        <Stack.Screen name="JobDetail" component={JobDetailScreen} />
+        <Stack.Screen name="JobForm" component={JobFormScreen} />
+        <Stack.Screen name="Readings" component={ReadingsScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

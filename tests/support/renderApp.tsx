@@ -1,4 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
+import { FakeMapView } from '../../dev/device/FakeMapView';
+import { FakeTimePicker } from '../../dev/device/FakeTimePicker';
 import { App } from '../../src/App';
 import { createDeviceServices } from '../../src/services/deviceServices';
 import { createAccountServices, LOCAL_IDENTITY } from '../../src/services/session/accountServices';
@@ -8,7 +10,8 @@ import { createTestAdapters } from './createTestAdapters';
 
 /** Launches the whole app. Launching again with the same `adapters` is a restart of the same phone. */
 export async function renderApp(adapters = createTestAdapters()) {
-  const services = createDeviceServices(adapters);
+  // createTestAdapters also runs in plain Node, so it cannot import components.
+  const services = createDeviceServices({ MapView: FakeMapView, TimePicker: FakeTimePicker, ...adapters });
   const { unmount } = render(<App services={services} />);
   let isRunning = true;
 

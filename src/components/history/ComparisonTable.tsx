@@ -10,7 +10,13 @@ import { Text, type TextProps } from '../ui/Text';
 
 const LABEL_FLEX = 1.7;
 
-export function ComparisonTable({ rows }: { rows: ComparisonRow[] }): ReactElement {
+interface ComparisonTableProps {
+  rows: ComparisonRow[];
+  /** Replaces the default headings. */
+  columnLabels?: { before?: string; after?: string; change?: string };
+}
+
+export function ComparisonTable({ rows, columnLabels }: ComparisonTableProps): ReactElement {
   const { t } = useTranslation();
 
   return (
@@ -19,7 +25,7 @@ export function ComparisonTable({ rows }: { rows: ComparisonRow[] }): ReactEleme
         <Column flex={LABEL_FLEX} />
         {(['before', 'after', 'change'] as const).map((column) => (
           <Cell key={column} size="caption" color="textSecondary">
-            {t(`history.compare.${column}`)}
+            {columnLabels?.[column] ?? t(`history.compare.${column}`)}
           </Cell>
         ))}
       </Row>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { HistoryFilter } from '../../services/history/listReadingSets';
+import { SiteFilterChip } from '../sites/SiteFilterChip';
 import { Row } from '../ui/Row';
 import { SearchField } from '../ui/SearchField';
 import { DateFilterChip } from './DateFilterChip';
@@ -25,6 +26,7 @@ export function HistoryFilters({ filter, onChange }: HistoryFilterProps): ReactE
           dateRange={filter.dateRange}
           onChange={(dateRange) => onChange({ ...filter, dateRange })}
         />
+        <SiteFilterChip siteId={filter.siteId} onChange={(siteId) => onChange({ ...filter, siteId })} />
       </Row>
     </>
   );

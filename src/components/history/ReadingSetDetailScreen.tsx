@@ -12,6 +12,7 @@ import { RecordLoader } from '../records/RecordLoader';
 import { CreateReportButton } from '../reports/CreateReportButton';
 import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
+import { AttachmentSection } from '../work/AttachmentSection';
 import { NotesSection } from './NotesSection';
 import { ReadingsSection } from './ReadingsSection';
 import { RecordSection } from './RecordSection';
@@ -44,6 +45,7 @@ function ReadingSetDetail({ readingSet }: { readingSet: ReadingSet }): ReactElem
       <ReadingsSection readingSet={readingSet} />
       <NotesSection readingSet={readingSet} />
       <PhotosSection parent={{ setId: readingSet.id }} />
+      <AttachmentSection readingSet={readingSet} />
       <RecordSection readingSet={readingSet} />
       <Button
         variant="secondary"

@@ -6,6 +6,7 @@ import { useCanEditReadingSet } from '../../hooks/useCanEditReadingSet';
 import { formatTimeOnDay } from '../../services/i18n/formatDates';
 import { formatSetup } from '../../services/i18n/formatReadingSet';
 import { joinParts } from '../../services/i18n/joinParts';
+import { LastHealthySection } from '../equipment/LastHealthySection';
 import { NotesSection } from '../history/NotesSection';
 import { PhotosSection } from '../photos/PhotosSection';
 import { RecordLoader } from '../records/RecordLoader';
@@ -13,6 +14,7 @@ import { CreateReportButton } from '../reports/CreateReportButton';
 import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
 import { VacuumTestCard } from '../vacuum/VacuumTestCard';
+import { AttachmentSection } from '../work/AttachmentSection';
 import { ChosenFaultBanner } from './ChosenFaultBanner';
 import { DerivedValuesSection } from './DerivedValuesSection';
 import { DiagnosisSection } from './DiagnosisSection';
@@ -67,6 +69,8 @@ function Result({ readingSet }: { readingSet: ReadingSet }): ReactElement {
           <ChosenFaultBanner readingSet={readingSet} />
           <DiagnosisSection readingSet={readingSet} />
           <PhotosSection parent={{ setId: readingSet.id }} />
+          <LastHealthySection readingSet={readingSet} />
+          <AttachmentSection readingSet={readingSet} />
           <DerivedValuesSection signals={readingSet.evaluation.signals} />
         </>
       )}

@@ -6,6 +6,7 @@ import { useMeasurement } from '../../hooks/useMeasurement';
 import type { MeasurementSetup } from '../../services/measurement/measurementDraft';
 import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
+import { SetupAttachmentFields } from '../work/SetupAttachmentFields';
 import { SystemFields } from './SystemFields';
 import { UnitFields } from './UnitFields';
 
@@ -29,6 +30,7 @@ export function DraftSetupScreen(): ReactElement | null {
       title={t('measure.setup.title')}
       footer={<Button label={t('common.done')} onPress={() => navigation.goBack()} />}
     >
+      <SetupAttachmentFields setup={setup} onChange={changeSetup} />
       <SystemFields setup={setup} onChange={changeSetup} />
       <UnitFields setup={setup} onChange={changeSetup} />
     </Screen>

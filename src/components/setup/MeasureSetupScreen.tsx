@@ -5,6 +5,7 @@ import { useDraftRestoration } from '../../hooks/useDraftRestoration';
 import { useSetupForm } from '../../hooks/useSetupForm';
 import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
+import { SetupAttachmentFields } from '../work/SetupAttachmentFields';
 import { ResumeDraftBanner } from './ResumeDraftBanner';
 import { SystemFields } from './SystemFields';
 import { ToolsSection } from './ToolsSection';
@@ -24,6 +25,7 @@ export function MeasureSetupScreen(): ReactElement {
       }
     >
       <ResumeDraftBanner />
+      <SetupAttachmentFields setup={setup} onChange={changeSetup} />
       <SystemFields setup={setup} onChange={changeSetup} />
       <ToolsSection onStart={(kind) => startDraft(setup, kind, resetSetup)} />
       <UnitFields setup={setup} onChange={changeSetup} />

@@ -1,3 +1,4 @@
+import type { ComponentType } from 'react';
 import type { Fetch } from '../api/apiClient';
 import type { DatabaseFiles } from '../storage/database';
 import type { KeyValueStorage } from '../storage/storedValue';
@@ -7,6 +8,7 @@ import type { BluetoothTransport } from './bluetoothTransport';
 import type { CalculateSha256 } from './calculateSha256';
 import type { Camera } from './camera';
 import type { Connectivity } from './connectivity';
+import type { MapViewProps } from './createMapView';
 import type { Dialogs } from './dialogs';
 import type { Display } from './display';
 import type { DocumentFiles } from './documentFiles';
@@ -19,6 +21,7 @@ import type { Region } from './region';
 import type { SecureStorage } from './secureStorage';
 import type { ShareSheet } from './shareSheet';
 import type { SystemLinks } from './systemLinks';
+import type { TimePickerProps } from './TimePicker';
 
 /** Everything that the app needs from the phone. An entry point supplies the implementations. */
 export interface DeviceAdapters {
@@ -42,8 +45,11 @@ export interface DeviceAdapters {
   keyValueStorage: KeyValueStorage;
   pdfExporter: PdfExporter;
   photoLibrary: PhotoLibrary;
+  /** null in a build without a Mapbox token. */
+  MapView: ComponentType<MapViewProps> | null;
   region: Region;
   secureStorage: SecureStorage;
   shareSheet: ShareSheet;
   systemLinks: SystemLinks;
+  TimePicker: ComponentType<TimePickerProps>;
 }

@@ -1,8 +1,7 @@
-import dayjs from 'dayjs';
 import type { ReadingSet } from '../../../common/records/readingSet';
 import type { SqlExecutor } from '../storage/database';
 import { selectRecords } from '../storage/recordTables';
-import { combineConditions, createSearchConditions, type SqlCondition } from '../storage/sqlConditions';
+import { combineConditions, createDateCondition, createSearchConditions } from '../storage/sqlConditions';
 import type { DateRange } from './dateRange';
 
 export const HISTORY_PAGE_SIZE = 30;
@@ -28,7 +27,7 @@ export function listReadingSets(
   const { sql, parameters } = combineConditions([
     { sql: 'deleted = 0', parameters: [] },
     ...createSearchConditions(filter.searchText ?? ''),
-    filter.dateRange && createDateCondition(filter.dateRange),
+    filter.dateRange && createDateCondition('created_at', filter.dateRange),
     filter.siteId ? { sql: 'site_id = ?', parameters: [filter.siteId] } : undefined,
     filter.equipmentId ? { sql: 'equipment_id = ?', parameters: [filter.equipmentId] } : undefined,
     filter.excludedId ? { sql: 'id <> ?', parameters: [filter.excludedId] } : undefined,
@@ -38,11 +37,4 @@ export function listReadingSets(
     ...parameters,
     pageSize,
   ]);
-}
-
-function createDateCondition({ firstDay, lastDay }: DateRange): SqlCondition {
-  return {
-    sql: 'created_at BETWEEN ? AND ?',
-    parameters: [dayjs(firstDay).startOf('day').toISOString(), dayjs(lastDay).endOf('day').toISOString()],
-  };
 }

@@ -2,6 +2,7 @@ import { dequal } from 'dequal';
 import { getCurrentReadings } from '../../../common/measurement/reading';
 import type { ReadingSet } from '../../../common/records/readingSet';
 import type { RecordContent } from '../../../common/records/recordFields';
+import { resolveUnitFields } from '../equipment/resolveUnitFields';
 import { evaluateReadingSet } from '../grading/evaluateReadingSet';
 import { getSlotValues } from '../grading/slotValues';
 import type { RecordStore } from '../storage/recordStore';
@@ -37,7 +38,8 @@ export async function saveDraft(
   const readingSets = await records.runTransaction(async (writer, transaction) => {
     const savedSets: ReadingSet[] = [];
     for (const coil of draft.coils.filter(({ coilIndex }) => coilIndexes.includes(coilIndex))) {
-      const content = createContent(draft.setup, coil, state, createId);
+      const unitFields = await resolveUnitFields(transaction, draft.setup, coil.coilIndex);
+      const content = createContent({ ...draft.setup, ...unitFields }, coil, state, createId);
       const previousSet =
         coil.savedReadingSetId && (await findRecord(transaction, 'reading_set', coil.savedReadingSetId));
       if (previousSet && isSameMeasurement(previousSet, content)) {
@@ -53,7 +55,7 @@ export async function saveDraft(
 }
 
 function createContent(
-  setup: MeasurementSetup,
+  { unitBaseline, ...setup }: MeasurementSetup & Pick<ReadingSet, 'unitBaseline'>,
   { coilIndex, coilName }: DraftCoil,
   state: MeasurementState,
   createId: () => string,
@@ -63,7 +65,10 @@ function createContent(
   const samples = evacuation.decay
     ? { vacuum: evacuation.decay.lastSample }
     : selectCoilSamples(state, coilIndex);
-  const input = createCoilInput(setup, samples, selectIsSteadyState(state, coilIndex), createId);
+  const input = {
+    ...createCoilInput(setup, samples, selectIsSteadyState(state, coilIndex), createId),
+    unitBaseline,
+  };
   return {
     ...setup,
     ...input,

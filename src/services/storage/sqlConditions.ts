@@ -1,4 +1,6 @@
+import dayjs from 'dayjs';
 import { normalizeSearchText } from '../../../common/text';
+import type { DateRange } from '../history/dateRange';
 import type { SqlValue } from './database';
 
 export interface SqlCondition {
@@ -19,4 +21,12 @@ export function combineConditions(conditions: (SqlCondition | undefined)[]): Sql
 export function createSearchConditions(searchText: string): SqlCondition[] {
   const words = normalizeSearchText(searchText).match(/\S+/g) ?? [];
   return words.map((word) => ({ sql: 'instr(search_text, ?) > 0', parameters: [word] }));
+}
+
+/** Selects the timestamps in `column` that fall on the range's days in the phone's time zone. */
+export function createDateCondition(column: string, { firstDay, lastDay }: DateRange): SqlCondition {
+  return {
+    sql: `${column} >= ? AND ${column} < ?`,
+    parameters: [dayjs(firstDay).toISOString(), dayjs(lastDay).add(1, 'day').startOf('day').toISOString()],
+  };
 }

@@ -3,6 +3,8 @@ import { account } from './account';
 import { coils } from './coils';
 import { common } from './common';
 import { diagnosis } from './diagnosis';
+import { equipment } from './equipment';
+import { geo } from './geo';
 import { history } from './history';
 import { keypad } from './keypad';
 import { measure } from './measure';
@@ -12,6 +14,7 @@ import { pt } from './pt';
 import { reportContent } from './reportContent';
 import { reports } from './reports';
 import { result } from './result';
+import { schedule } from './schedule';
 import { settings } from './settings';
 import { sites } from './sites';
 import { sync } from './sync';
@@ -23,6 +26,8 @@ export const en = {
   coils,
   common,
   diagnosis,
+  equipment,
+  geo,
   history,
   keypad,
   measure,
@@ -32,6 +37,7 @@ export const en = {
   reportContent,
   reports,
   result,
+  schedule,
   settings,
   sites,
   sync,
