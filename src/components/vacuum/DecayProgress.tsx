@@ -4,7 +4,8 @@ import { useNowMs } from '../../hooks/useNowMs';
 import { useUnitFormatter } from '../../hooks/useUnitFormatter';
 import { formatCountdown } from '../../services/i18n/formatVacuum';
 import type { Evacuation, VacuumSeries } from '../../services/vacuum/evacuation';
-import { getDecayProgress } from '../../services/vacuum/getDecayProgress';
+import { getDecayProgress, isPumpConnected } from '../../services/vacuum/getDecayProgress';
+import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { VacuumChart } from './VacuumChart';
@@ -40,6 +41,7 @@ export function DecayProgress({
         {t(`vacuum.progress.${phase}.title`, { timeLeft: formatCountdown(remainingSeconds) })}
       </Text>
       <Text>{t(`vacuum.progress.${phase}.message`, { limit: formatQuantity(limitMicrons, 'vacuum') })}</Text>
+      {isPumpConnected(decay) && <Banner tone="warning" message={t('vacuum.stillFalling')} />}
       <VacuumChart points={decay.points} referenceMicrons={limitMicrons} referenceColor="danger" />
     </Card>
   );

@@ -2,6 +2,9 @@ import { getDueSeconds } from './classifyDecay';
 import type { VacuumSeries } from './evacuation';
 import { getElapsedSeconds } from './vacuumSeries';
 
+/** An isolated system never falls this far below its start value. */
+const STILL_FALLING_RATIO = 0.9;
+
 export interface DecayProgressState {
   /** `extended`: the limit was exceeded, and the test continues until the cause can be classified. */
   phase: 'running' | 'extended' | 'due';
@@ -19,4 +22,9 @@ export function getDecayProgress(
     return { phase: 'due', remainingSeconds: 0 };
   }
   return { phase: dueSeconds > durationSeconds ? 'extended' : 'running', remainingSeconds };
+}
+
+/** A test with the pump still connected would pass whatever the state of the system. */
+export function isPumpConnected({ points: [start], lastSample }: VacuumSeries): boolean {
+  return start !== undefined && lastSample.valueSI < STILL_FALLING_RATIO * start.microns;
 }

@@ -15,6 +15,7 @@ export const vacuum = {
   startTest: 'Start decay test',
   needsReading: 'The decay test needs a current reading below {{limit}}.',
   isolateFirst: 'Valve off the pump, then start the test.',
+  stillFalling: 'The pressure is still falling. Valve off the pump, then start the test again.',
   stopTest: 'Stop the test',
   newTest: 'New test',
   discardTest: { title: 'Discard this decay test?', message: 'It has not been saved to History.' },
