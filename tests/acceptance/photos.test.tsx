@@ -5,9 +5,9 @@ import { renderAppWithHistory } from '../support/renderApp';
 import { renderPhone } from '../support/renderSignedInApp';
 import { setUpApi } from '../support/setUpApi';
 import { startSignedInPhone } from '../support/startPhone';
+import { takePhoto } from '../support/takePhoto';
 import { addTestPhoto, buildSourceImage } from '../support/testPhotos';
 import { openTab, pressButton } from '../support/userActions';
-import { takePhoto } from '../support/takePhoto';
 
 const readingSet = buildReadingSet({ label: 'Roof unit' });
 

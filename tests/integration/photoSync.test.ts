@@ -98,7 +98,9 @@ describe('upload', () => {
     runDuringNextUpload(async () => {
       await phone.account.records.create('reading_set', buildReadingSet());
       void phone.crew.sync.trySync();
-      syncedSet = await waitUntil(async () => (await phone.listRecords('reading_set')).find(({ version }) => version > 0));
+      syncedSet = await waitUntil(async () =>
+        (await phone.listRecords('reading_set')).find(({ version }) => version > 0),
+      );
     });
 
     await addUploadedPhoto();
@@ -126,7 +128,10 @@ describe('failed upload', () => {
 
     await phone.syncNow();
 
-    expect(await findListedPhoto(phone.account, photo)).toMatchObject({ uploadState: 'failed', uploadFailure });
+    expect(await findListedPhoto(phone.account, photo)).toMatchObject({
+      uploadState: 'failed',
+      uploadFailure,
+    });
   });
 
   it('stays pending after a server error', async () => {

@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { DARK_COLORS, SPACING } from '../../../common/theme';
@@ -30,7 +30,13 @@ export function DarkModal({ title, closeLabel, onClose, footer, children }: Dark
                 <OverlayHeader title={title} action={{ label: closeLabel, onPress: onClose }} />
               </View>
               <Column flex={1}>{children}</Column>
-              <View style={styles.bar}>{footer}</View>
+              <ScrollView
+                alwaysBounceVertical={false}
+                style={styles.footer}
+                contentContainerStyle={styles.bar}
+              >
+                {footer}
+              </ScrollView>
             </SafeAreaView>
           </SafeAreaProvider>
         </GestureHandlerRootView>
@@ -42,4 +48,5 @@ export function DarkModal({ title, closeLabel, onClose, footer, children }: Dark
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: DARK_COLORS.background },
   bar: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  footer: { flexGrow: 0, maxHeight: '60%' },
 });

@@ -14,6 +14,7 @@ export const photoLibrary: PhotoLibrary = {
       mediaTypes: 'images',
       allowsMultipleSelection: true,
       selectionLimit: MAX_SELECTION_COUNT,
+      shouldDownloadFromNetwork: true,
     });
     return assets ?? [];
   },

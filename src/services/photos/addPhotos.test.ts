@@ -2,9 +2,9 @@ import sharp from 'sharp';
 import { nodeImageResizer } from '../../../dev/device/nodeImageResizer';
 import { NAMEPLATE_IMAGE } from '../../../dev/device/sampleImages';
 import { buildReadingSet } from '../../../tests/support/buildReadingSet';
-import { buildSourceImage } from '../../../tests/support/testPhotos';
 import { openTestAccount } from '../../../tests/support/openTestAccount';
 import { buildImage } from '../../../tests/support/server/photoRequests';
+import { buildSourceImage } from '../../../tests/support/testPhotos';
 import { addPhotos } from './addPhotos';
 
 let photos;
