@@ -1,5 +1,5 @@
 import { File, Paths } from 'expo-file-system';
-import { Image } from 'expo-image';
+import { Image, type ImageRef } from 'expo-image';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { PHOTO_JPEG_QUALITY_PERCENT } from '../../../common/api/photos';
 import type { Bytes } from './documentFiles';
