@@ -6,6 +6,7 @@ import { useAppNavigation, type RouteProps } from '../../hooks/useAppNavigation'
 import { useIsSeatActive } from '../../hooks/useCrew';
 import { deleteSite } from '../../services/sites/deleteSite';
 import { EquipmentSection } from '../equipment/EquipmentSection';
+import { PhotosSection } from '../photos/PhotosSection';
 import { DeleteButton } from '../records/DeleteButton';
 import { RecordLoader } from '../records/RecordLoader';
 import { IconButton } from '../ui/IconButton';
@@ -59,6 +60,7 @@ function SiteDetail({ site }: { site: Site }): ReactElement {
       </ListGroup>
       <EquipmentSection siteId={siteId} />
       <RecentReadingsSection filter={{ siteId }} />
+      <PhotosSection parent={{ siteId }} />
       {canEdit && (
         <DeleteButton
           label={t('sites.delete.label')}
