@@ -1,0 +1,68 @@
+import { screen } from '@testing-library/react-native';
+import { buildEquipment, buildJob, buildSite } from '../support/buildCompanyRecords';
+import { renderPhone, renderSignedInApp } from '../support/renderSignedInApp';
+import { setUpApi } from '../support/setUpApi';
+import { startSignedInPhone } from '../support/startPhone';
+import { takePhoto } from '../support/takePhoto';
+import { gradeReadings, openTab, pressButton, selectOption } from '../support/userActions';
+
+const JOB_CARD = /No cooling in the front office/;
+const READING_SET_CARD = /Subcooling \d/;
+
+const api = setUpApi();
+let app;
+
+/** The unit's refrigerant and target differ from the app's defaults. */
+async function scheduleJob({ account: { records, userId }, syncNow }) {
+  const { id: siteId } = await records.create('site', buildSite({ name: 'Harbor Dental' }));
+  const unit = buildEquipment({ siteId, refrigerantId: 'R-32', coolingTargetSubcoolingK: 5 });
+  const { id: equipmentId } = await records.create('equipment', unit);
+  const scheduledFor = new Date().toISOString();
+  await records.create('job', buildJob({ siteId, equipmentId, scheduledFor, assignee: userId }));
+  await syncNow();
+}
+
+beforeEach(async () => {
+  const phone = await startSignedInPhone(api, { member: { name: 'Sam Rivera' } });
+  await scheduleJob(phone);
+  phone.setConnected(false);
+  app = await renderPhone(phone);
+
+  await openTab('Work');
+  await screen.findByRole('button', { name: 'Start readings', disabled: false });
+  await gradeReadings({ 'Liquid pressure': 300, 'Liquid line': 93 });
+  await takePhoto();
+});
+
+it("grades offline against the unit's details, and keeps the photo waiting", async () => {
+  expect(screen.getByRole('heading', { name: 'Charge reads low' })).toBeOnTheScreen();
+  expect(screen.getByText(/^R-32 · /)).toBeOnTheScreen();
+  expect(screen.getByText(/^target 9(\.0)? °F/)).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Photo 1 of 1, Waiting to upload' })).toBeOnTheScreen();
+});
+
+it('shows the finished job, its graded set and its photo to a second technician after reconnecting', async () => {
+  await openTab('Work');
+  await pressButton(JOB_CARD);
+  await pressButton('Mark as done');
+  await pressButton('Back');
+  await screen.findByRole('button', { name: '3 waiting to sync' });
+
+  app.setConnected(true);
+  await screen.findByRole('button', { name: 'Synced' });
+  await renderSignedInApp(api, { colleagueOf: app, member: { name: 'Dana Okafor' } });
+
+  await openTab('Work');
+  await pressButton('My jobs');
+  await selectOption('Crew');
+  expect(await screen.findByRole('button', { name: JOB_CARD })).toHaveTextContent(/Sam Rivera.*Done.*Harbor Dental/);
+
+  await pressButton(JOB_CARD);
+  expect(await screen.findByRole('button', { name: READING_SET_CARD })).toHaveTextContent(/R-32.*Sam Rivera/);
+
+  await pressButton(READING_SET_CARD);
+  expect(await screen.findByText('Charge reads low')).toBeOnTheScreen();
+
+  await pressButton('Photo 1 of 1, Shared with the crew');
+  expect(await screen.findByTestId('full-photo')).toBeOnTheScreen();
+});
