@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReadingSet } from '../../common/records/readingSet';
 import { useServices } from '../contexts/ServicesContext';
+import { useSession } from '../contexts/SessionContext';
 import type { AccountServices } from '../services/session/accountServices';
 import { copyToCompany } from '../services/session/copyToCompany';
 import { findRecord } from '../services/storage/recordTables';
@@ -13,6 +14,7 @@ interface CopyToCompany {
 
 export function useCopyToCompany(companyAccount: AccountServices, readingSet: ReadingSet): CopyToCompany {
   const { createId } = useServices();
+  const { localAccount } = useSession();
   const { data: hasCopy = false } = useQuery(
     {
       queryKey: ['reading_set', readingSet.id, 'exists'],
@@ -21,5 +23,8 @@ export function useCopyToCompany(companyAccount: AccountServices, readingSet: Re
     companyAccount.queryClient,
   );
 
-  return { hasCopy, copy: useExclusiveMutation(() => copyToCompany(companyAccount, readingSet, createId)) };
+  return {
+    hasCopy,
+    copy: useExclusiveMutation(() => copyToCompany({ localAccount, companyAccount }, readingSet, createId)),
+  };
 }

@@ -3,6 +3,7 @@ import { buildReadingSet } from '../../../tests/support/buildReadingSet';
 import { createTestAdapters } from '../../../tests/support/createTestAdapters';
 import { openTestAccount } from '../../../tests/support/openTestAccount';
 import { addTestPhoto, findListedPhoto } from '../../../tests/support/testPhotos';
+import { copyToCompany } from '../session/copyToCompany';
 import { copySetPhotos } from './copySetPhotos';
 import { listPhotos } from './listPhotos';
 import { loadPhotoDataUrl } from './photoFiles';
@@ -93,15 +94,15 @@ describe('removeUnreferencedFiles', () => {
 });
 
 describe('copySetPhotos', () => {
-  it("queues the copies for the company with the originals' time", async () => {
-    const source = await openAccountWithSet();
-    const target = await openAccountWithSet({ identity: COMPANY_IDENTITY });
+  it("queues a set's photos, with their time, when the set is copied to the company", async () => {
+    const { account: localAccount, setId } = await openAccountWithSet();
+    const companyAccount = await openTestAccount({ identity: COMPANY_IDENTITY });
     const takenAt = '2027-01-04T09:00:00.000Z';
-    await addTestPhoto(source.account, { setId: source.setId, takenAt });
+    await addTestPhoto(localAccount, { setId, takenAt });
 
-    await copySetPhotos(source, target);
+    await copyToCompany({ localAccount, companyAccount }, buildReadingSet({ id: setId }), randomUUID);
 
-    expect(await listPhotos(target.account.database, { setIds: [target.setId] })).toMatchObject([
+    expect(await listPhotos(companyAccount.database, { setIds: [setId] })).toMatchObject([
       { takenAt, createdBy: COMPANY_IDENTITY.userId, uploadState: 'pending' },
     ]);
   });

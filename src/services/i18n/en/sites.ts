@@ -33,6 +33,7 @@ export const sites = {
   delete: {
     label: 'Delete site',
     title: 'Delete {{name}}?',
-    message: 'Its equipment and planned jobs are deleted for the whole crew. Its readings stay in History.',
+    message:
+      'Its equipment, planned jobs and photos are deleted for the whole crew. Its readings stay in History with their own photos.',
   },
 } as const;
