@@ -55,13 +55,15 @@ it('shows the finished job, its graded set and its photo to a second technician 
   await openTab('Work');
   await pressButton('My jobs');
   await selectOption('Crew');
-  expect(await screen.findByRole('button', { name: JOB_CARD })).toHaveTextContent(/Sam Rivera.*Done.*Harbor Dental/);
+  expect(await screen.findByRole('button', { name: JOB_CARD })).toHaveTextContent(
+    /Sam Rivera.*Done.*Harbor Dental/,
+  );
 
   await pressButton(JOB_CARD);
   expect(await screen.findByRole('button', { name: READING_SET_CARD })).toHaveTextContent(/R-32.*Sam Rivera/);
 
   await pressButton(READING_SET_CARD);
-  expect(await screen.findByText('Charge reads low')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^See result/ })).toHaveTextContent(/Charge low/);
 
   await pressButton('Photo 1 of 1, Shared with the crew');
   expect(await screen.findByTestId('full-photo')).toBeOnTheScreen();
