@@ -9,6 +9,7 @@ import { IconTile } from '../ui/IconTile';
 import { ListGroup } from '../ui/ListGroup';
 import { Sheet } from '../ui/Sheet';
 import { SwitchRow } from '../ui/SwitchRow';
+import { Text } from '../ui/Text';
 
 const MODE_ICONS: Record<OperatingMode, IconName> = { cooling: 'snowflake', heating: 'fire' };
 
@@ -24,7 +25,8 @@ export function OperatingModeSheet({ equipment, onSelect, onClose }: OperatingMo
   const [isInTestMode, setIsInTestMode] = useState(false);
 
   return (
-    <Sheet title={t('equipment.choice.mode', { name: equipment.name })} onClose={onClose}>
+    <Sheet title={t('equipment.choice.mode')} onClose={onClose}>
+      <Text color="textSecondary">{t('equipment.choice.modeHint', { name: equipment.name })}</Text>
       {isInverter && (
         <ListGroup>
           <SwitchRow

@@ -30,7 +30,7 @@ export function TrendSection({ trend }: { trend: UnitTrend }): ReactElement {
           <StatusLine icon="circle" color="liquid" text={t('terms.subcooling')} />
         </Row>
         <LineChart
-          accessibilityLabel={t('equipment.trend.chartLabel', { count: readingSets.length })}
+          accessibilityLabel={t('equipment.trend.chartLabel')}
           series={[
             { color: 'suction', points: chart.superheat },
             { color: 'liquid', points: chart.subcooling },

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
-import { CORNER_RADIUS, SPACING } from '../../../common/theme';
+import { CORNER_RADIUS } from '../../../common/theme';
 import { useTheme } from '../../contexts/ThemeContext';
 import { formatDay } from '../../services/i18n/formatDates';
 import { Text } from '../ui/Text';
@@ -57,10 +57,11 @@ export function WeekDay({ date, marking, onPress }: WeekDayProps): ReactElement 
 
 const styles = StyleSheet.create({
   day: {
+    flex: 1,
     alignSelf: 'stretch',
     minWidth: 0,
     alignItems: 'center',
-    paddingVertical: SPACING.sm,
+    justifyContent: 'center',
     borderRadius: CORNER_RADIUS,
   },
   dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: DOT_SIZE / 2 },

@@ -1,5 +1,6 @@
+import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CalendarProvider, WeekCalendar } from 'react-native-calendars';
 import { SPACING } from '../../../common/theme';
 import type { Schedule } from '../../hooks/useSchedule';
@@ -8,6 +9,13 @@ import { FIRST_WEEKDAY, getWeek } from '../../services/schedule/scheduleDates';
 import { WeekDay } from './WeekDay';
 
 const CALENDAR_THEME = { calendarBackground: 'transparent' };
+const STRIP_HEIGHT = 64;
+
+/** The calendar fixes its page width, and a range of 50 weeks each way, when it mounts. */
+function getCalendarKey(day: string, width: number): string {
+  const halfYearIndex = Math.floor(dayjs(day).month() / 6);
+  return `${dayjs(day).year()}/${halfYearIndex}/${width}`;
+}
 
 /** The seven days of the selected week. A swipe changes the week. */
 export function WeekStrip({ schedule }: { schedule: Schedule }): ReactElement {
@@ -21,24 +29,26 @@ export function WeekStrip({ schedule }: { schedule: Schedule }): ReactElement {
   );
 
   return (
-    <CalendarProvider date={day} onDateChanged={selectDay} style={styles.provider}>
-      <WeekCalendar
-        // The calendar does not lay out its pages again when its width changes.
-        key={width}
-        calendarWidth={width}
-        theme={CALENDAR_THEME}
-        dayComponent={WeekDay}
-        firstDay={FIRST_WEEKDAY}
-        markedDates={markedDates}
-        allowShadow={false}
-        hideDayNames
-        style={styles.week}
-      />
-    </CalendarProvider>
+    <View style={styles.strip}>
+      <CalendarProvider date={day} onDateChanged={selectDay}>
+        <WeekCalendar
+          key={getCalendarKey(day, width)}
+          calendarHeight={STRIP_HEIGHT}
+          calendarWidth={width}
+          theme={CALENDAR_THEME}
+          dayComponent={WeekDay}
+          firstDay={FIRST_WEEKDAY}
+          markedDates={markedDates}
+          allowShadow={false}
+          hideDayNames
+          style={styles.week}
+        />
+      </CalendarProvider>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  provider: { flex: undefined, marginHorizontal: -SPACING.lg },
-  week: { marginTop: 0, marginBottom: 0 },
+  strip: { height: STRIP_HEIGHT, marginHorizontal: -SPACING.lg },
+  week: { height: STRIP_HEIGHT, marginTop: 0, marginBottom: 0 },
 });

@@ -13,6 +13,9 @@ import { ListRow } from '../ui/ListRow';
 import { AddressSuggestions } from './AddressSuggestions';
 import { PositionFailureBanner } from './PositionFailureBanner';
 
+/** Two lines, which hold most addresses. */
+const ADDRESS_FIELD_HEIGHT = 72;
+
 /** The address with its suggestions, and the site's pin. Any typed address saves, with or without a pin. */
 export function SiteAddressFields({ control }: { control: Control<SiteValues> }): ReactElement {
   const { t } = useTranslation();
@@ -37,6 +40,10 @@ export function SiteAddressFields({ control }: { control: Control<SiteValues> })
         maxLength={MAX_DESCRIPTION_LENGTH}
         autoCapitalize="words"
         autoCorrect={false}
+        multiline
+        submitBehavior="blurAndSubmit"
+        enterKeyHint="done"
+        style={{ minHeight: ADDRESS_FIELD_HEIGHT }}
       />
       <AddressSuggestions searchText={isLocated ? '' : address.value} onSelect={selectSuggestion} />
       <ListGroup>

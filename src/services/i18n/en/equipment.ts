@@ -29,13 +29,14 @@ export const equipment = {
   choice: {
     unit: 'Which unit?',
     unlisted: 'A unit that is not listed',
-    mode: 'Which mode is {{name}} running in?',
+    mode: 'Which mode?',
+    modeHint: 'Choose how {{name}} is running right now.',
     testMode: 'Locked in test mode',
     testModeHint: 'Otherwise the charge is not graded.',
   },
   trend: {
     title: '{{mode}} over visits',
-    chartLabel: 'Superheat and subcooling over {{count}} reading sets',
+    chartLabel: 'Superheat and subcooling over visits',
   },
   baseline: {
     active: 'Diagnosis uses this unit’s own baseline of {{count}} healthy sets.',

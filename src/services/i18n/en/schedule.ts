@@ -15,7 +15,7 @@ export const schedule = {
     mine: 'No jobs for you this day',
     crew: 'No jobs this day',
     message: 'Add a job, or look at another day.',
-    showCrew: 'Show the crew’s jobs',
+    showCrew: 'Show crew jobs',
   },
   form: {
     siteError: 'Choose the site of this job.',
