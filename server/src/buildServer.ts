@@ -15,6 +15,8 @@ import { photoRoutes } from './photos/routes';
 import { registerRequestRateLimit } from './rateLimits/requestRateLimit';
 import { reportPageRoutes } from './reports/pageRoutes';
 import { reportRoutes } from './reports/routes';
+import { sharePageRoutes } from './shares/pageRoutes';
+import { shareRoutes } from './shares/routes';
 import { syncRoutes } from './sync/routes';
 
 const FEATURE_ROUTES: RoutesPlugin[] = [
@@ -25,6 +27,8 @@ const FEATURE_ROUTES: RoutesPlugin[] = [
   photoRoutes,
   reportRoutes,
   reportPageRoutes,
+  shareRoutes,
+  sharePageRoutes,
   fontRoutes,
 ];
 

@@ -4,6 +4,7 @@ import type { RouteAccess } from '../../server/src/auth/access';
 import { buildServer } from '../../server/src/buildServer';
 import { removeMember } from '../../server/src/companies/members';
 import { buildSite } from '../support/buildCompanyRecords';
+import { buildShareFrame } from '../support/buildShareFrame';
 import {
   buildPushItem,
   buildPushRequest,
@@ -13,6 +14,7 @@ import { buildUploadRequest, uploadTestPhoto } from '../support/server/photoRequ
 import { readCompanyRows } from '../support/server/readCompanyRows';
 import { arrangeReportRequest, sendTestReport } from '../support/server/reportRequests';
 import { setUpTestServer } from '../support/server/setUpTestServer';
+import { startTestShare } from '../support/server/shareRequests';
 
 /** Text in the owner's records that no response to another company may contain. */
 const PRIVATE_TEXT = 'Private to the owner';
@@ -41,6 +43,10 @@ async function arrangePhotoRequest(owner: VerifyResponse) {
 
 async function getPrivateReportPath(owner: VerifyResponse) {
   return `/reports/${(await sendTestReport(server, owner.token, { text: PRIVATE_TEXT })).id}`;
+}
+
+async function getOwnSharePath(owner: VerifyResponse) {
+  return `/shares/${(await startTestShare(server, owner.token)).id}`;
 }
 
 const ROUTE_CASES: Record<string, RouteCase> = {
@@ -97,6 +103,30 @@ const ROUTE_CASES: Record<string, RouteCase> = {
   },
   'GET /r/:token': { access: 'public' },
   'GET /r/:token/photos/:index': { access: 'public' },
+  'POST /shares': {
+    access: 'active_seat',
+    outsiderStatus: 200,
+    arrangeRequest: async () => ({ body: { frame: buildShareFrame() } }),
+  },
+  'PUT /shares/:id/frame': {
+    access: 'active_seat',
+    outsiderStatus: 404,
+    arrangeRequest: async (owner) => ({
+      url: `${await getOwnSharePath(owner)}/frame`,
+      body: { sequence: 1, frame: buildShareFrame() },
+    }),
+  },
+  'DELETE /shares/:id': {
+    access: 'member',
+    outsiderStatus: 404,
+    arrangeRequest: async (owner) => ({ url: await getOwnSharePath(owner) }),
+  },
+  'POST /shares/lookup': { access: 'public' },
+  'GET /s': { access: 'public' },
+  'GET /s/:token': { access: 'public' },
+  'GET /s/:token/frame': { access: 'public' },
+  'GET /s/:token/readings': { access: 'public' },
+  'GET /scripts/share-viewer.js': { access: 'public' },
 };
 
 it('lists every route of the server with its access level', async () => {

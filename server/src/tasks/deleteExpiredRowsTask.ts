@@ -2,9 +2,10 @@ import { lt, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { sessions, signInCodes } from '../auth/tables';
 import { rateLimitCounters } from '../rateLimits/tables';
+import { shares } from '../shares/tables';
 import type { Task } from './task';
 
-const EXPIRING_TABLES = [sessions, signInCodes, rateLimitCounters];
+const EXPIRING_TABLES = [sessions, signInCodes, rateLimitCounters, shares];
 
 /** Reclaims space only. Every query of these tables checks `expiresAt` itself. */
 export const deleteExpiredRowsTask: Task<unknown> = {
