@@ -21,6 +21,8 @@ export type StackParamList = {
   ProbeDetail: { probeId: string };
   Result: { readingSetId: string };
   ChosenFault: { readingSetId: string };
+  ShareCode: undefined;
+  ShareViewer: { token: string };
   Pt: undefined;
   History: undefined;
   ReadingSetDetail: { readingSetId: string };

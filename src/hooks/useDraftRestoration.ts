@@ -2,8 +2,13 @@ import { StackActions } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useServices } from '../contexts/ServicesContext';
 import { DRAFT_IDLE_TIMEOUT_MS } from '../services/measurement/measurementDraft';
-import { useAppNavigation } from './useAppNavigation';
+import { useAppNavigation, type AppNavigation } from './useAppNavigation';
 import { useDraftActions } from './useDraftActions';
+
+/** A link launches or foregrounds the app, and the screen that it opens must stay. */
+function isViewingShare(navigation: AppNavigation): boolean {
+  return navigation.getState().routes.at(-1)?.name === 'ShareViewer';
+}
 
 /**
  * For the Measure setup screen. At launch it reopens a recent draft. After the idle timeout in the
@@ -15,7 +20,7 @@ export function useDraftRestoration(): void {
   const openDraft = useEffectEvent(useDraftActions().openDraft);
 
   useEffect(() => {
-    if (measurementStore.takeInterruptedDraft()) {
+    if (measurementStore.takeInterruptedDraft() && !isViewingShare(navigation)) {
       openDraft();
     }
   }, [measurementStore]);
@@ -24,7 +29,8 @@ export function useDraftRestoration(): void {
     let backgroundedAtMs = Infinity;
     return appLifecycle.subscribe((isForeground) => {
       const { index, key } = navigation.getState();
-      if (isForeground && index > 0 && Date.now() - backgroundedAtMs >= DRAFT_IDLE_TIMEOUT_MS) {
+      const isIdle = Date.now() - backgroundedAtMs >= DRAFT_IDLE_TIMEOUT_MS;
+      if (isForeground && index > 0 && isIdle && !isViewingShare(navigation)) {
         navigation.dispatch({ ...StackActions.popToTop(), target: key });
       }
       backgroundedAtMs = isForeground ? Infinity : Date.now();

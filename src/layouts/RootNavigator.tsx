@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTheme, type Theme } from '../contexts/ThemeContext';
 import { useAutomaticSync } from '../hooks/useAutomaticSync';
 import { usePhotoFileCleanup } from '../hooks/usePhotoFileCleanup';
+import { LINKING } from './linking';
 import { TabNavigator } from './TabNavigator';
 
 function createNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
@@ -21,7 +22,7 @@ export function RootNavigator(): ReactElement {
   usePhotoFileCleanup();
 
   return (
-    <NavigationContainer theme={createNavigationTheme(theme)}>
+    <NavigationContainer linking={LINKING} theme={createNavigationTheme(theme)}>
       <PortalProvider>
         <TabNavigator />
       </PortalProvider>

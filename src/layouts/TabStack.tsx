@@ -25,6 +25,8 @@ import { JobFormScreen } from '../components/schedule/JobFormScreen';
 import { SettingsScreen } from '../components/settings/SettingsScreen';
 import { DraftSetupScreen } from '../components/setup/DraftSetupScreen';
 import { MeasureSetupScreen } from '../components/setup/MeasureSetupScreen';
+import { ShareCodeScreen } from '../components/sharing/ShareCodeScreen';
+import { ShareViewerScreen } from '../components/sharing/ShareViewerScreen';
 import { SiteDetailScreen } from '../components/sites/SiteDetailScreen';
 import { SiteFormScreen } from '../components/sites/SiteFormScreen';
 import { SyncIssuesScreen } from '../components/sync/SyncIssuesScreen';
@@ -54,6 +56,8 @@ export function TabStack({ initialRouteName }: { initialRouteName: keyof StackPa
         <Stack.Screen name="ProbeDetail" component={ProbeDetailScreen} />
         <Stack.Screen name="Result" component={ResultScreen} />
         <Stack.Screen name="ChosenFault" component={ChosenFaultScreen} />
+        <Stack.Screen name="ShareCode" component={ShareCodeScreen} />
+        <Stack.Screen name="ShareViewer" component={ShareViewerScreen} />
         <Stack.Screen name="Pt" component={PtScreen} />
         <Stack.Screen name="History" component={HistoryScreen} options={{ animation: 'none' }} />
         <Stack.Screen name="ReadingSetDetail" component={ReadingSetDetailScreen} />

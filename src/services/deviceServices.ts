@@ -6,6 +6,7 @@ import { createMeasurementStore, type MeasurementStore } from './measurement/mea
 import { createProbeServices, type ProbeServices } from './probes/probeServices';
 import { createSessionStore, type SessionStore } from './session/sessionStore';
 import { createSettingsStore, type SettingsStore } from './settings/settingsStore';
+import { createSharePublisher, type SharePublisher } from './sharing/sharePublisher';
 import { createVacuumRecorder, type VacuumRecorder } from './vacuum/vacuumRecorder';
 
 /** The services that live as long as the app. */
@@ -16,6 +17,7 @@ export interface DeviceServices extends DeviceAdapters, ProbeServices {
   publicApi: ApiClient;
   sessionStore: SessionStore;
   settingsStore: SettingsStore;
+  sharePublisher: SharePublisher;
   vacuumRecorder: VacuumRecorder;
   /** Reads the stored state that the first screen needs. It makes no network call. */
   load: () => Promise<void>;
@@ -29,6 +31,12 @@ export function createDeviceServices(adapters: DeviceAdapters): DeviceServices {
   const i18n = createI18n();
   const probeServices = createProbeServices(adapters, measurementStore, i18n.t);
   const sessionStore = createSessionStore(adapters);
+  const sharePublisher = createSharePublisher({
+    ...adapters,
+    ...probeServices,
+    measurementStore,
+    sessionStore,
+  });
 
   // The draft's values outlive a change of account. Its site and equipment belong to one company.
   sessionStore.state.subscribe(({ session }, previousState) => {
@@ -45,12 +53,15 @@ export function createDeviceServices(adapters: DeviceAdapters): DeviceServices {
     publicApi: sessionStore.publicApi,
     sessionStore,
     settingsStore,
+    sharePublisher,
     vacuumRecorder: createVacuumRecorder(measurementStore),
     async load() {
       await Promise.all([settingsStore.load(), measurementStore.load(), probeServices.probeManager.load()]);
       await sessionStore.load();
+      await sharePublisher.load();
     },
     async close() {
+      sharePublisher.close();
       probeServices.closeProbes();
       await sessionStore.close();
     },

@@ -7,6 +7,8 @@ import { useWakeLock } from '../../hooks/useWakeLock';
 import { formatSetup } from '../../services/i18n/formatReadingSet';
 import type { MeasurementSetup } from '../../services/measurement/measurementDraft';
 import { BluetoothBanner } from '../probes/BluetoothBanner';
+import { ShareButton } from '../sharing/ShareButton';
+import { SharingStatus } from '../sharing/SharingStatus';
 import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
 
@@ -32,13 +34,21 @@ export function MeasuringScreen({ title, footer, children }: MeasuringScreenProp
       title={title}
       subtitle={formatSetup(t, setup)}
       headerActions={
-        <IconButton
-          icon="tune-variant"
-          label={t('measure.setup.edit')}
-          onPress={() => navigation.navigate('DraftSetup')}
-        />
+        <>
+          <IconButton
+            icon="tune-variant"
+            label={t('measure.setup.edit')}
+            onPress={() => navigation.navigate('DraftSetup')}
+          />
+          <ShareButton />
+        </>
       }
-      footer={footer}
+      footer={
+        <>
+          <SharingStatus />
+          {footer}
+        </>
+      }
     >
       <BluetoothBanner />
       {children(setup)}

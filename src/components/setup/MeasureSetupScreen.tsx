@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDraftActions } from '../../hooks/useDraftActions';
 import { useDraftRestoration } from '../../hooks/useDraftRestoration';
 import { useSetupForm } from '../../hooks/useSetupForm';
+import { SharingStatus } from '../sharing/SharingStatus';
 import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
 import { SetupAttachmentFields } from '../work/SetupAttachmentFields';
@@ -21,7 +22,10 @@ export function MeasureSetupScreen(): ReactElement {
     <Screen
       title={t('measure.title')}
       footer={
-        <Button label={t('measure.start')} onPress={() => startDraft(setup, 'single_coil', resetSetup)} />
+        <>
+          <SharingStatus />
+          <Button label={t('measure.start')} onPress={() => startDraft(setup, 'single_coil', resetSetup)} />
+        </>
       }
     >
       <ResumeDraftBanner />

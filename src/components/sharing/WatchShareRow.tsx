@@ -10,7 +10,11 @@ export function WatchShareRow(): ReactElement {
 
   return (
     <ListGroup>
-      <ListRow icon="access-point" title={t('sharing.watch')} onPress={() => navigation.navigate('ShareCode')} />
+      <ListRow
+        icon="access-point"
+        title={t('sharing.watch')}
+        onPress={() => navigation.navigate('ShareCode')}
+      />
     </ListGroup>
   );
 }

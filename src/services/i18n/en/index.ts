@@ -16,6 +16,7 @@ import { reports } from './reports';
 import { result } from './result';
 import { schedule } from './schedule';
 import { settings } from './settings';
+import { sharing } from './sharing';
 import { sites } from './sites';
 import { sync } from './sync';
 import { vacuum } from './vacuum';
@@ -39,6 +40,7 @@ export const en = {
   result,
   schedule,
   settings,
+  sharing,
   sites,
   sync,
   terms,
