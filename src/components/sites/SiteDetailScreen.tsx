@@ -9,6 +9,7 @@ import { EquipmentSection } from '../equipment/EquipmentSection';
 import { PhotosSection } from '../photos/PhotosSection';
 import { DeleteButton } from '../records/DeleteButton';
 import { RecordLoader } from '../records/RecordLoader';
+import { SiteReportsSection } from '../reports/SiteReportsSection';
 import { IconButton } from '../ui/IconButton';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
@@ -61,6 +62,7 @@ function SiteDetail({ site }: { site: Site }): ReactElement {
       <EquipmentSection siteId={siteId} />
       <RecentReadingsSection filter={{ siteId }} />
       <PhotosSection parent={{ siteId }} />
+      <SiteReportsSection siteId={siteId} />
       {canEdit && (
         <DeleteButton
           label={t('sites.delete.label')}
