@@ -7,6 +7,7 @@ import { groupByDay } from '../../services/history/groupByDay';
 import type { HistoryFilter } from '../../services/history/listReadingSets';
 import { formatDay } from '../../services/i18n/formatDates';
 import { CardList } from '../ui/CardList';
+import { loadNextPage } from '../ui/loadNextPage';
 import { QueryContent } from '../ui/QueryContent';
 import { Section } from '../ui/Section';
 import { ReadingSetCard } from './ReadingSetCard';
@@ -32,7 +33,7 @@ export function ReadingSetList({ filter, emptyState, onSelect }: ReadingSetListP
           getItemType={(item) => item.type}
           ListEmptyComponent={emptyState}
           refreshControl={refreshControl}
-          onEndReached={() => void query.fetchNextPage({ cancelRefetch: false })}
+          onEndReached={() => loadNextPage(query)}
           renderItem={({ item }) =>
             item.type === 'day' ? (
               <Section title={formatDay(t, item.timestamp)} />

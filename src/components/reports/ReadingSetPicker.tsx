@@ -5,6 +5,7 @@ import { CardList } from '../ui/CardList';
 import { EmptyState } from '../ui/EmptyState';
 import { ListGroup } from '../ui/ListGroup';
 import { ModalScreen } from '../ui/ModalScreen';
+import { loadNextPage } from '../ui/loadNextPage';
 import { QueryContent } from '../ui/QueryContent';
 import { SearchField } from '../ui/SearchField';
 import { ReadingSetCheckbox, type SetSelectionProps } from './ReadingSetCheckbox';
@@ -25,7 +26,7 @@ export function ReadingSetPicker({
           <CardList
             data={readingSets}
             keyExtractor={({ id }) => id}
-            onEndReached={() => void query.fetchNextPage({ cancelRefetch: false })}
+            onEndReached={() => loadNextPage(query)}
             ListEmptyComponent={
               <EmptyState
                 icon="magnify"

@@ -9,6 +9,7 @@ import { SyncPausedBanner } from '../sync/SyncPausedBanner';
 import { Button } from '../ui/Button';
 import { CardList } from '../ui/CardList';
 import { EmptyState } from '../ui/EmptyState';
+import { loadNextPage } from '../ui/loadNextPage';
 import { QueryContent } from '../ui/QueryContent';
 import { Screen } from '../ui/Screen';
 import { ReportCard } from './ReportCard';
@@ -41,7 +42,7 @@ export function ReportsScreen({ route }: RouteProps<'Reports'>): ReactElement {
             data={entries}
             keyExtractor={({ type, id }) => `${type}:${id}`}
             refreshControl={refreshControl}
-            onEndReached={() => void query.fetchNextPage({ cancelRefetch: false })}
+            onEndReached={() => loadNextPage(query)}
             ListEmptyComponent={
               <EmptyState
                 icon="file-document-outline"

@@ -5,6 +5,7 @@ import { useSites } from '../../hooks/useSites';
 import { useSyncRefreshControl } from '../../hooks/useSyncRefreshControl';
 import { CardList } from '../ui/CardList';
 import { EmptyState } from '../ui/EmptyState';
+import { loadNextPage } from '../ui/loadNextPage';
 import { QueryContent } from '../ui/QueryContent';
 import { SearchField } from '../ui/SearchField';
 import { SiteCard } from './SiteCard';
@@ -31,7 +32,7 @@ export function SiteList({ selectedSiteId, onSelect }: SiteListProps): ReactElem
             data={sites}
             keyExtractor={(site) => site.id}
             refreshControl={refreshControl}
-            onEndReached={() => void query.fetchNextPage({ cancelRefetch: false })}
+            onEndReached={() => loadNextPage(query)}
             renderItem={({ item: site }) => (
               <SiteCard site={site} isSelected={site.id === selectedSiteId} onPress={() => onSelect(site)} />
             )}
