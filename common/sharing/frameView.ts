@@ -1,4 +1,4 @@
-import { SLOT_QUANTITIES, type Slot } from '../measurement/slots';
+import { SLOT_QUANTITIES, SLOTS, type Slot } from '../measurement/slots';
 import { getSparklinePoints } from '../sparkline';
 import { terms } from '../terms';
 import type { UnitFormatter } from '../units/formatter';
@@ -100,7 +100,9 @@ export function createSectionViews({ coils, airSlots }: ShareFrame, formatter: U
   ): SectionView => ({
     title,
     readout: signals && createReadoutView(signals, formatter),
-    tiles: slots.map((slot) => createTileView(slot, formatter)),
+    tiles: slots
+      .map((slot) => createTileView(slot, formatter))
+      .sort((a, b) => SLOTS.indexOf(a.slot) - SLOTS.indexOf(b.slot)),
   });
 
   if (coils.length === 1) {

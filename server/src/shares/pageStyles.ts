@@ -64,7 +64,7 @@ section, .tiles, .readout { display: grid; gap: var(--space-sm); }
 section { margin-bottom: var(--space-lg); }
 .tiles, .readout { grid-template-columns: repeat(2, minmax(0, 1fr)); }
 .label { font-size: var(--font-caption); font-weight: 600; }
-.value { line-height: 1.3; white-space: nowrap; }
+.value { display: flex; gap: var(--space-xs); align-items: baseline; line-height: 1.3; white-space: nowrap; }
 .value b { font-variant-numeric: tabular-nums; }
 .value small { font-size: var(--font-caption); }
 

@@ -81,10 +81,12 @@ export function renderReadings({ frame, ageMs }: LatestFrame, units: UnitPrefere
       <span class="badge tone-success if-live">${viewerText.live}</span>
       <span class="badge tone-warning if-stale">${viewerText.stale}</span>
       <span class="caption if-online">${formatFrameAge(ageMs)}</span>
-      <span class="caption if-offline">${viewerText.offline} Updated at <time></time></span>
+      <span class="caption if-offline">Updated at <time></time></span>
       <strong class="caption">${formatSharedSetup(frame.setup)}</strong>
     </div>
-    <p class="banner tone-warning if-stale">${viewerText.staleMessage}</p>
+    <p class="banner tone-warning if-stale">
+      <strong class="if-offline">${viewerText.offline}</strong> ${viewerText.staleMessage}
+    </p>
     ${createSectionViews(frame, formatter).map((section) => renderSection(section, formatter))}
   </div>`;
 }

@@ -5,7 +5,7 @@ export const sharing = {
   introduction:
     'Someone else watches these readings as they change, in a browser or in Sightglass. They need no account and cannot edit anything.',
   privacy: 'Labels, sites, notes and photos are not shared.',
-  lifetime: 'It ends when you stop, start another unit, or after {{hours}} hours.',
+  lifetime: 'Ends on Stop, on the next unit or after {{hours}} hours.',
   start: 'Start sharing',
   signedOut: {
     message:
