@@ -11,9 +11,10 @@ interface ReadoutValueProps {
   label: string;
   valueK: number | null;
   caption: string;
+  isStale?: boolean;
 }
 
-export function ReadoutValue({ label, valueK, caption }: ReadoutValueProps): ReactElement {
+export function ReadoutValue({ label, valueK, caption, isStale = false }: ReadoutValueProps): ReactElement {
   const { formatValue, getUnitSymbol } = useUnitFormatter();
   const valueText = valueK === null ? null : formatValue(valueK, 'temperature_difference');
 
@@ -26,7 +27,7 @@ export function ReadoutValue({ label, valueK, caption }: ReadoutValueProps): Rea
         size={valueText && valueText.length > MAX_FULL_SIZE_LENGTH ? 'heading' : 'readout'}
         valueText={valueText}
         unitSymbol={getUnitSymbol('temperature_difference')}
-        color="readoutText"
+        color={isStale ? 'readoutTextSecondary' : 'readoutText'}
         unitColor="readoutTextSecondary"
       />
       <Text size="caption" color="readoutTextSecondary">

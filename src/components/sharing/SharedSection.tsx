@@ -23,7 +23,7 @@ export function SharedSection({ section, isFrameStale }: SharedSectionProps): Re
         <ReadoutPanel>
           <Grid>
             {readout.values.map((value) => (
-              <ReadoutValue key={value.label} {...value} />
+              <ReadoutValue key={value.label} {...value} isStale={isFrameStale} />
             ))}
           </Grid>
           {steadyState && (
