@@ -6,8 +6,8 @@ import { advanceTime, startReadingsNear, startReadingsWith } from '../support/pr
 
 jest.useFakeTimers();
 
-async function startTwelveCoils() {
-  const { bluetooth, services } = await startReadingsNear(createFakeManifolds());
+async function startTwelveCoils(startButtonName) {
+  const { bluetooth, services } = await startReadingsNear(createFakeManifolds(), startButtonName);
   services.probeManager.acquireLinks('nearby');
   await advanceTime(REPORT_INTERVAL_MS);
   assignManifoldsToCoils(services);
@@ -31,8 +31,14 @@ it('re-renders one tile and the readout for one sample', async () => {
 });
 
 describe('with 12 coils and 48 channels', () => {
+  it('re-renders one card of the grid for the samples of one coil', async () => {
+    const bluetooth = await startTwelveCoils('Multi-coil');
+
+    expect(await listRendersForOnePacket(bluetooth, 6)).toEqual(['CoilCard']);
+  });
+
   it('re-renders four tiles and the readout for four samples of the open coil', async () => {
-    const bluetooth = await startTwelveCoils();
+    const bluetooth = await startTwelveCoils('Start readings');
 
     expect(await listRendersForOnePacket(bluetooth, 0)).toEqual([
       'LiveReadout',
@@ -41,7 +47,7 @@ describe('with 12 coils and 48 channels', () => {
   });
 
   it('re-renders nothing on Live Readings for the samples of another coil', async () => {
-    const bluetooth = await startTwelveCoils();
+    const bluetooth = await startTwelveCoils('Start readings');
 
     expect(await listRendersForOnePacket(bluetooth, 6)).toEqual([]);
   });

@@ -14,10 +14,10 @@ export function getTile(label) {
 }
 
 /** Launches the app in metric units, in range of `fakeProbes`, and starts readings. */
-export async function startReadingsNear(fakeProbes) {
+export async function startReadingsNear(fakeProbes, startButtonName = 'Start readings') {
   const bluetooth = createFakeBluetoothTransport(fakeProbes);
   const app = await renderApp(createTestAdapters({ bluetooth, region: METRIC_REGION }));
-  await pressButton('Start readings');
+  await pressButton(startButtonName);
   return { ...app, bluetooth };
 }
 
