@@ -25,7 +25,7 @@ export function SiteSetupScreen({ route }: RouteProps<'SiteSetup'>): ReactElemen
       footer={
         <Button
           label={t('measure.start')}
-          onPress={() => startDraft({ ...setup, siteId }, () => navigation.goBack())}
+          onPress={() => startDraft({ ...setup, siteId }, 'single_coil', () => navigation.goBack())}
         />
       }
     >
