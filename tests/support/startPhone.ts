@@ -3,11 +3,13 @@ import { createDeviceServices } from '../../src/services/deviceServices';
 import { selectRecords } from '../../src/services/storage/recordTables';
 import { registerCleanup } from './cleanup';
 import { createTestAdapters } from './createTestAdapters';
+import { createInterceptedFetch } from './interceptedFetch';
 
 /** The adapters of a fresh install that reaches `api`. `adapters.network.setConnected` switches coverage. */
 export function createConnectedAdapters(api, { fetch = api.fetch ?? globalThis.fetch, ...overrides } = {}) {
-  const network = createFakeNetwork(fetch);
-  return createTestAdapters({ ...network.adapters, network, apiUrl: api.url, ...overrides });
+  const interceptor = createInterceptedFetch(fetch);
+  const network = createFakeNetwork(interceptor.fetch);
+  return createTestAdapters({ ...network.adapters, network, interceptor, apiUrl: api.url, ...overrides });
 }
 
 /** Shortcuts to the services of the account that is current at the time of use. */
@@ -28,6 +30,7 @@ export function createPhoneControls(services, adapters) {
     get syncState() {
       return getSession().crew.sync.state.getState();
     },
+    interceptor: adapters.interceptor,
     setConnected: adapters.network.setConnected,
     syncNow: () => getSession().crew.sync.syncNow(),
     /** Includes tombstones. */

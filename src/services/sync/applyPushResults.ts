@@ -37,7 +37,7 @@ async function storeReturnedRecords(
     if ('record' in result && result.record) {
       const record = refreshEvaluation(result.record);
       entityRecords.push({ entity, record });
-      if (record !== result.record && result.outcome !== 'rejected' && !record.deleted) {
+      if (record !== result.record && result.outcome !== 'rejected') {
         await appendOutboxItem(transaction, createId(), entity, record, 'server');
       }
     }

@@ -15,10 +15,15 @@ function isUserEdit(item: AcknowledgedItem): boolean {
   return item.clock === 'phone';
 }
 
+/** After a server restore, such an item replaces the backup's older version of the same record. */
+function isRequeuedRecord(item: AcknowledgedItem): boolean {
+  return !isUserEdit(item) && item.baseVersion === 0;
+}
+
 /** Returns an issue if `item` replaced fields that another phone had edited concurrently. */
 export function createOverwriteIssue(item: AcknowledgedItem): SyncIssue | undefined {
   const { result } = item;
-  if (!('overwrittenRecord' in result && result.overwrittenRecord && isUserEdit(item))) {
+  if (!('overwrittenRecord' in result && result.overwrittenRecord) || isRequeuedRecord(item)) {
     return undefined;
   }
   const hasLostFields = listChangedFields(result.overwrittenRecord, result.record).length > 0;

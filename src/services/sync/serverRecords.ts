@@ -15,7 +15,7 @@ export function listEntities<TEntity extends Entity>(items: { entity: TEntity }[
 
 /** Returns `record` itself, unless it is a reading set whose current readings changed in a merge. */
 export function refreshEvaluation(record: EntityRecord['record']): EntityRecord['record'] {
-  return 'readings' in record && !isEvaluationCurrent(record)
+  return 'readings' in record && !record.deleted && !isEvaluationCurrent(record)
     ? { ...record, evaluation: evaluateReadingSet(record) }
     : record;
 }
