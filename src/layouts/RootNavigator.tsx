@@ -2,7 +2,6 @@ import { PortalProvider } from '@gorhom/portal';
 import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTheme, type Theme } from '../contexts/ThemeContext';
-import { useAutomaticSync } from '../hooks/useAutomaticSync';
 import { usePhotoFileCleanup } from '../hooks/usePhotoFileCleanup';
 import { LINKING } from './linking';
 import { TabNavigator } from './TabNavigator';
@@ -18,7 +17,6 @@ function createNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
 
 export function RootNavigator(): ReactElement {
   const theme = useTheme();
-  useAutomaticSync();
   usePhotoFileCleanup();
 
   return (

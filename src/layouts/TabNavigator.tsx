@@ -9,6 +9,7 @@ import { useAccount } from '../contexts/AccountContext';
 import { HistoryScopeProvider } from '../contexts/HistoryScopeContext';
 import { useTheme } from '../contexts/ThemeContext';
 import type { TabParamList } from '../hooks/useAppNavigation';
+import { useAutomaticSync } from '../hooks/useAutomaticSync';
 import { useNeedsSyncAttention } from '../hooks/useSyncStatus';
 import { TabStack } from './TabStack';
 
@@ -30,6 +31,7 @@ export function TabNavigator(): ReactElement {
   const { companyId } = useAccount();
   const needsSyncAttention = useNeedsSyncAttention();
   const insets = useSafeAreaInsets();
+  useAutomaticSync();
 
   return (
     <Tab.Navigator
