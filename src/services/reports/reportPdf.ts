@@ -39,15 +39,13 @@ export async function loadPdfPhotos(
   return photoDataUrls;
 }
 
-export function shareReportPdf(
-  pdfExporter: PdfExporter,
-  { snapshot, photoDataUrls }: ReportDocument,
-): Promise<void> {
-  const page = createReportPage(
-    snapshot,
-    photoDataUrls.map((imageUrl) => ({ imageUrl })),
-  );
+export function renderPdfHtml({ snapshot, photoDataUrls }: ReportDocument): string {
+  const photos = photoDataUrls.map((imageUrl) => ({ imageUrl }));
+  return renderPage(createReportPage(snapshot, photos));
+}
+
+export function shareReportPdf(pdfExporter: PdfExporter, reportDocument: ReportDocument): Promise<void> {
   // The time keeps a later PDF from replacing a file that a mail app has not read yet.
-  const fileName = `${snapshot.content.title} ${dayjs().format('YYYY-MM-DD HH.mm.ss')}.pdf`;
-  return pdfExporter.sharePdf(fileName, renderPage(page));
+  const fileName = `service-report-${dayjs().format('YYYY-MM-DD-HHmmss')}.pdf`;
+  return pdfExporter.sharePdf(fileName, renderPdfHtml(reportDocument));
 }

@@ -34,7 +34,7 @@ async function deduplicateRequest(
 
 /** Needs connectivity, because the server issues the link. The stored draft stays until it succeeds. */
 export async function sendReportLink(
-  { account, api, sync }: CrewServices,
+  { account, api, sync }: Pick<CrewServices, 'account' | 'api' | 'sync'>,
   draftId: string,
   request: ReportRequest,
 ): Promise<Report> {
