@@ -1,4 +1,3 @@
-import { fromByteArray } from 'base64-js';
 import type { Bytes, DocumentFiles } from '../../src/services/device/documentFiles';
 
 /** Keeps each directory in the browser's Cache Storage, which survives a reload. */
@@ -19,7 +18,6 @@ export const browserDocumentFiles: DocumentFiles = {
     return {
       write: async (fileName, bytes) => (await openCache()).put(`/${fileName}`, new Response(bytes)),
       readBytes,
-      readBase64: async (fileName) => fromByteArray(await readBytes(fileName)),
       getUri: async (fileName) => URL.createObjectURL(new Blob([await readBytes(fileName)])),
       has: async (fileName) => (await findResponse(fileName)) !== undefined,
       async listFileNames() {

@@ -8,18 +8,19 @@ export function createFakeDocumentFiles(): DocumentFiles {
     openDirectory(directoryName) {
       const files = directories.get(directoryName) ?? new Map<string, Bytes>();
       directories.set(directoryName, files);
-      const getUri = (fileName: string): string => `file:///documents/${directoryName}/${fileName}`;
 
       function readBytes(fileName: string): Promise<Bytes> {
         const bytes = files.get(fileName);
-        return bytes ? Promise.resolve(bytes) : Promise.reject(new Error(`No file at ${getUri(fileName)}`));
+        return bytes
+          ? Promise.resolve(bytes)
+          : Promise.reject(new Error(`No file at ${directoryName}/${fileName}`));
       }
 
       return {
         write: (fileName, bytes) => Promise.resolve(void files.set(fileName, bytes)),
         readBytes,
-        readBase64: async (fileName) => Buffer.from(await readBytes(fileName)).toString('base64'),
-        getUri: (fileName) => Promise.resolve(getUri(fileName)),
+        getUri: async (fileName) =>
+          `data:;base64,${Buffer.from(await readBytes(fileName)).toString('base64')}`,
         has: (fileName) => Promise.resolve(files.has(fileName)),
         listFileNames: () => Promise.resolve([...files.keys()]),
         remove: (fileName) => Promise.resolve(void files.delete(fileName)),

@@ -7,7 +7,6 @@ export interface FileDirectory {
   /** Creates the directory if needed. An interrupted write leaves no partial file under `fileName`. */
   write: (fileName: string, bytes: Bytes) => Promise<void>;
   readBytes: (fileName: string) => Promise<Bytes>;
-  readBase64: (fileName: string) => Promise<string>;
   getUri: (fileName: string) => Promise<string>;
   has: (fileName: string) => Promise<boolean>;
   listFileNames: () => Promise<string[]>;
@@ -46,7 +45,6 @@ export const documentFiles: DocumentFiles = {
           temporaryFile.moveSync(getFile(fileName), { overwrite: true });
         }),
       readBytes: (fileName) => getFile(fileName).bytes(),
-      readBase64: (fileName) => getFile(fileName).base64(),
       getUri: (fileName) => runAsPromise(() => getFile(fileName).uri),
       has: (fileName) => runAsPromise(() => getFile(fileName).exists),
       listFileNames: () =>

@@ -59,16 +59,6 @@ export async function loadPhotoUri(
   return source.files.getUri(await ensurePhotoFile(source, photoId, variant));
 }
 
-/** Like loadPhotoUri, but returns a Base64 `data:` URL, because expo-print cannot load local files on iOS. */
-export async function loadPhotoDataUrl(
-  source: PhotoSource,
-  photoId: string,
-  variant: PhotoVariant,
-): Promise<string> {
-  const base64 = await source.files.readBase64(await ensurePhotoFile(source, photoId, variant));
-  return `data:${PHOTO_CONTENT_TYPE};base64,${base64}`;
-}
-
 /** Removes the files of interrupted saves and of deleted photos, sites and sets. A queued upload keeps its file. */
 export async function removeUnreferencedFiles(executor: SqlExecutor, files: FileDirectory): Promise<void> {
   const fileNames = await files.listFileNames();
