@@ -5,7 +5,8 @@ import { listPhotos, type ListedPhoto, type PhotoFilter } from '../services/phot
 import { loadPhotoUri, type PhotoSource } from '../services/photos/photoFiles';
 import { useCrew } from './useCrew';
 
-const DOWNLOAD_RETRY_INTERVAL_MS = 10_000;
+/** A thumbnail has no room for a retry button. */
+const THUMBNAIL_RETRY_INTERVAL_MS = 10_000;
 
 export function usePhotos(filter: PhotoFilter): UseQueryResult<ListedPhoto[]> {
   const { database } = useAccount();
@@ -21,13 +22,14 @@ export function usePhotoSource(): PhotoSource {
   return { files: useAccount().photos.files, api: useCrew()?.api };
 }
 
-/** The URI of a photo's local file. A teammate's photo is downloaded once, and retried while it is on screen. */
+/** The URI of a photo's local file. A teammate's photo is downloaded once. */
 export function usePhotoUri(photoId: string, variant: PhotoVariant): UseQueryResult<string> {
   const source = usePhotoSource();
 
   return useQuery({
     queryKey: ['photoUri', photoId, variant],
     queryFn: () => loadPhotoUri(source, photoId, variant),
-    refetchInterval: ({ state }) => state.status === 'error' && DOWNLOAD_RETRY_INTERVAL_MS,
+    refetchInterval: ({ state }) =>
+      variant === 'thumbnail' && state.status === 'error' && THUMBNAIL_RETRY_INTERVAL_MS,
   });
 }
