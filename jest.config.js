@@ -24,7 +24,19 @@ const serverProject = {
   globalTeardown: '<rootDir>/tests/support/server/dropTemplateDatabase.ts',
 };
 
+const e2eProject = {
+  ...serverProject,
+  displayName: 'e2e',
+  testMatch: ['<rootDir>/tests/e2e/**/*.test.ts'],
+};
+
 module.exports = {
   testTimeout: 120_000,
-  projects: [unitProject, serverProject, createPhoneProject('ios'), createPhoneProject('android')],
+  projects: [
+    unitProject,
+    serverProject,
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+    e2eProject,
+  ],
 };
