@@ -30,9 +30,8 @@ export function WeekStrip({ schedule }: { schedule: Schedule }): ReactElement {
 
   return (
     <View style={styles.strip}>
-      <CalendarProvider date={day} onDateChanged={selectDay}>
+      <CalendarProvider key={getCalendarKey(day, width)} date={day} onDateChanged={selectDay}>
         <WeekCalendar
-          key={getCalendarKey(day, width)}
           calendarHeight={STRIP_HEIGHT}
           calendarWidth={width}
           theme={CALENDAR_THEME}
