@@ -45,6 +45,7 @@ export const equipment = {
   },
   healthy: {
     mark: 'Mark as healthy',
+    marked: 'Marked healthy',
     hint: 'The unit was running well. {{required}} healthy sets give it its own baseline.',
     comparison: 'Last healthy visit · {{date}}',
     before: 'Healthy',
