@@ -9,6 +9,7 @@ import { formatReadingSetTitle } from '../../services/i18n/formatReadingSet';
 import { joinParts } from '../../services/i18n/joinParts';
 import { Card } from '../ui/Card';
 import { StatusLine } from '../ui/StatusLine';
+import { AttachmentLine } from '../work/AttachmentLine';
 import { ReadingSetSummary } from './ReadingSetSummary';
 
 interface ReadingSetCardProps {
@@ -30,6 +31,7 @@ export function ReadingSetCard({
   return (
     <Card onPress={onPress}>
       <ReadingSetSummary title={formatReadingSetTitle(t, readingSet, site?.name)} readingSet={readingSet} />
+      <AttachmentLine equipmentId={readingSet.equipmentId} isHealthy={readingSet.isHealthy} />
       <StatusLine
         text={joinParts([
           formatTimestamp(readingSet.createdAt),

@@ -11,6 +11,7 @@ import { ShareButton } from '../sharing/ShareButton';
 import { SharingStatus } from '../sharing/SharingStatus';
 import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
+import { AttachmentLine } from '../work/AttachmentLine';
 
 interface MeasuringScreenProps {
   title: string;
@@ -51,6 +52,7 @@ export function MeasuringScreen({ title, footer, children }: MeasuringScreenProp
       }
     >
       <BluetoothBanner />
+      <AttachmentLine siteId={setup.siteId} equipmentId={setup.equipmentId} />
       {children(setup)}
     </Screen>
   );
