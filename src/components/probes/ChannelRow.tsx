@@ -22,7 +22,7 @@ interface ChannelRowProps {
 
 /** One channel with its value and slot. A tap chooses the slot. */
 export function ChannelRow({ probeChannel, coilIndex, suggestedSlot }: ChannelRowProps): ReactElement {
-  const { channelId, channel } = probeChannel;
+  const { channelId, channel, probe } = probeChannel;
   const { t } = useTranslation();
   const { formatQuantity } = useUnitFormatter();
   const sheet = useDisclosure();
@@ -43,7 +43,7 @@ export function ChannelRow({ probeChannel, coilIndex, suggestedSlot }: ChannelRo
     }
     return suggestedSlot
       ? { color: 'primary', text: t('probes.suggestedSlot', { slot: formatSlot(suggestedSlot) }) }
-      : { text: formatSlot(null) };
+      : { text: t(probe.linkState === 'idle' ? 'probes.assignToConnect' : 'probes.notAssigned') };
   }
 
   const title = formatChannelName(t, t(`probes.channelKinds.${channel.kind}`), probeChannel);

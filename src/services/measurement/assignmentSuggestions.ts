@@ -11,9 +11,8 @@ function listCandidates(draft: MeasurementDraft, probeState: ProbeState): Sugges
     .flatMap(listProbeChannels)
     .flatMap(({ channelId, channel, probe }) => {
       const valueSI = getLiveValueSI(probeState, channelId);
-      // An idle probe connects once it is assigned, and a vacuum gauge is over range until the pump has run.
-      const isValuePending =
-        probe.linkState === 'idle' || (probe.linkState === 'live' && channel.kind === 'vacuum');
+      // A vacuum gauge is over range until the pump has run.
+      const isValuePending = probe.linkState === 'live' && channel.kind === 'vacuum';
       const isCandidate = (valueSI !== undefined || isValuePending) && !findAssignment(draft, channelId);
       return isCandidate ? { ...channel, channelId, valueSI, lastSlot: probe.lastSlots[channel.key] } : [];
     });

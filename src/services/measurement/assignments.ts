@@ -1,3 +1,4 @@
+import { REFRIGERANT_SLOTS } from './liveSignals';
 import type { MeasurementDraft, ProbeAssignment } from './measurementDraft';
 import { getExclusiveSlotKeys, getSlotKey, type SlotAddress } from './slotAddress';
 
@@ -44,5 +45,8 @@ export function markAssignedSamplesStale(draft: MeasurementDraft): MeasurementDr
       slotKey in draft.assignments ? { ...sample, isStale: true } : sample,
     ]),
   );
-  return { ...draft, samples };
+  const interruptedCoilKeys = Object.values(draft.assignments)
+    .filter(({ slot }) => REFRIGERANT_SLOTS.includes(slot))
+    .map(({ coilIndex }) => String(coilIndex));
+  return { ...draft, samples, steadyStates: omitKeys(draft.steadyStates, interruptedCoilKeys) };
 }

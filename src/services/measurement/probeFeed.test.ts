@@ -1,12 +1,15 @@
 import { createFakeBluetoothTransport } from '../../../dev/probes/fakeBluetoothTransport';
+import { createFakeThermaQ } from '../../../dev/probes/fakeGattProbes';
 import { createFakeTesto } from '../../../dev/probes/fakeTesto';
 import { registerCleanup } from '../../../tests/support/cleanup';
 import { createTestAdapters } from '../../../tests/support/createTestAdapters';
 import { openTestAccount } from '../../../tests/support/openTestAccount';
 import { createI18n } from '../i18n/createI18n';
 import { createProbeServices } from '../probes/probeServices';
+import { suggestAssignments } from './assignmentSuggestions';
 import { createSetup, hasUnsavedValues } from './measurementDraft';
 import { createMeasurementStore } from './measurementStore';
+import { selectSteadyState } from './probeSelectors';
 import { saveDraft } from './saveDraft';
 import { selectSample } from './selectors';
 
@@ -113,6 +116,34 @@ it('restores a live value as stale after the app is killed', async () => {
   const app = await previousApp.relaunch();
 
   expect(app.getSample(SUCTION)).toMatchObject({ valueSI: 815, isStale: true });
+});
+
+it('does not restore a steady state after the app is killed', async () => {
+  const previousApp = await startWithSuctionProbe();
+  previousApp.measurementStore.setManualValue(SUCTION_LINE, 11);
+  await jest.advanceTimersByTimeAsync(180_000);
+
+  const app = await previousApp.relaunch();
+
+  expect(selectSteadyState(app.measurementStore.state.getState(), 1)).toBeNull();
+});
+
+it('suggests no slot for a thermometer that has delivered no value', async () => {
+  const bluetooth = createFakeBluetoothTransport([
+    createFakeThermaQ(
+      () => null,
+      () => null,
+    ),
+  ]);
+  const { measurementStore, probeManager } = await launchServices(createTestAdapters({ bluetooth }));
+  measurementStore.startDraft(SETUP);
+
+  probeManager.acquireLinks('nearby');
+  await jest.advanceTimersByTimeAsync(1500);
+
+  expect(
+    suggestAssignments(measurementStore.state.getState().draft, probeManager.state.getState(), 1),
+  ).toEqual({});
 });
 
 it('flags a value as stale when the app enters the background', async () => {

@@ -5,7 +5,7 @@ import { COMPATIBLE_SLOTS, getProbeId, type Channel, type ChannelKind } from './
 /** Channel ids by slot. */
 type SlotAssignments = Partial<Record<Slot, string>>;
 
-/** An unassigned channel. `valueSI` is undefined until it has delivered a value. */
+/** An unassigned channel. `valueSI` is undefined for a vacuum gauge that is over range. */
 export interface SuggestionCandidate extends Pick<Channel, 'kind' | 'hardwareSlot'> {
   channelId: string;
   valueSI?: number;
@@ -69,28 +69,26 @@ function createComparisonRule(
 }
 
 function getDistanceFromTypical({ valueSI }: SuggestionCandidate, typicalValue: number | undefined): number {
-  return valueSI === undefined || typicalValue === undefined
-    ? Number.MAX_VALUE
-    : Math.abs(valueSI - typicalValue);
+  return valueSI === undefined || typicalValue === undefined ? 0 : Math.abs(valueSI - typicalValue);
 }
 
 /**
- * A measured value is proposed only for the slot that it resembles most: a second suction clamp must not become
- * the liquid line because that slot is free.
+ * A value is proposed only for the slot that it resembles most: a second suction clamp must not become the
+ * liquid line because that slot is free.
  */
 const proposeByTypicalValue: SuggestionRule = ({ candidates, mode }) =>
   candidates
     .filter(({ kind, hardwareSlot }) => kind !== 'humidity' && !hardwareSlot)
-    .flatMap((candidate) => {
-      const proposals = COMPATIBLE_SLOTS[candidate.kind]
+    .flatMap((candidate) =>
+      COMPATIBLE_SLOTS[candidate.kind]
         .map((slot) => ({
           candidate,
           slot,
           distance: getDistanceFromTypical(candidate, TYPICAL_VALUES[mode][slot]),
         }))
-        .sort((a, b) => a.distance - b.distance);
-      return candidate.valueSI === undefined ? proposals : proposals.slice(0, 1);
-    })
+        .sort((a, b) => a.distance - b.distance)
+        .slice(0, 1),
+    )
     .sort((a, b) => a.distance - b.distance);
 
 /** Relative humidity is meaningful only with the dry bulb of the same air. */

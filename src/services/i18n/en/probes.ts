@@ -7,6 +7,7 @@ export const probes = {
   unvalidatedSource: '{{name}} · not\u00a0validated',
   noReading: 'No reading',
   notAssigned: 'Not assigned',
+  assignToConnect: 'Tap to assign and connect',
   suggestedSlot: 'Suggested: {{slot}}',
   useSuggestions_one: 'Use the suggestion',
   useSuggestions_other: 'Use all {{count}} suggestions',
