@@ -35,5 +35,5 @@ export function SharingBar({ tone, icon, title, detail, children }: SharingBarPr
 
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: SPACING.md, borderRadius: CORNER_RADIUS },
-  labels: { flex: 1, rowGap: 0 },
+  labels: { flex: 1, paddingVertical: SPACING.sm },
 });

@@ -7,7 +7,6 @@ import type { ApiClient } from '../api/apiClient';
 import type { MeasurementDraft } from '../measurement/measurementDraft';
 import type { MeasurementStore } from '../measurement/measurementStore';
 import type { ProbeManager } from '../probes/probeManager';
-import type { SessionStore } from '../session/sessionStore';
 import { createStoredValue, type KeyValueStorage } from '../storage/storedValue';
 import { createShareFrame } from './createShareFrame';
 import { repeatRequest } from './repeatRequest';
@@ -48,11 +47,16 @@ export interface SharePublisher {
   close: () => void;
 }
 
+/** The part of the session store's state that sharing reads. */
+interface SessionApiState {
+  session: { crew: { api: ApiClient } | null } | null;
+}
+
 interface SharePublisherDependencies {
   keyValueStorage: KeyValueStorage;
   measurementStore: Pick<MeasurementStore, 'state'>;
   probeManager: Pick<ProbeManager, 'state'>;
-  sessionStore: Pick<SessionStore, 'state'>;
+  sessionStore: { state: Pick<StoreApi<SessionApiState>, 'getState' | 'subscribe'> };
 }
 
 export function createSharePublisher({
@@ -157,7 +161,7 @@ export function createSharePublisher({
     close: () => cancelRequests?.(),
     async load() {
       const restoredState = await storedState.read();
-      if (restoredState) {
+      if (restoredState && getApi()) {
         enterState(restoredState);
       }
     },

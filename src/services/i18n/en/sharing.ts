@@ -28,7 +28,7 @@ export const sharing = {
   status: {
     sharing: 'Sharing',
     code: 'Code {{code}}',
-    reconnecting: 'No connection. Retrying.',
+    reconnecting: 'No connection',
     unrevoked: 'Sharing stopped. The link shows the last values until you have coverage again.',
     ended: 'Sharing has ended',
   },
