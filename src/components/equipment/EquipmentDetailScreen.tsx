@@ -13,6 +13,7 @@ import { IconButton } from '../ui/IconButton';
 import { QueryContent } from '../ui/QueryContent';
 import { Screen } from '../ui/Screen';
 import { RecentReadingsSection } from '../work/RecentReadingsSection';
+import { RecordHeading } from '../work/RecordHeading';
 import { StartReadingsButton } from '../work/StartReadingsButton';
 import { NameplateSection } from './NameplateSection';
 import { TrendSection } from './TrendSection';
@@ -37,8 +38,7 @@ function EquipmentDetail({ equipment }: { equipment: Equipment }): ReactElement 
 
   return (
     <Screen
-      title={name}
-      subtitle={joinParts([t(`equipment.kinds.${equipment.kind}`), siteName])}
+      title={t('equipment.title')}
       headerActions={
         canEdit && (
           <IconButton
@@ -50,6 +50,7 @@ function EquipmentDetail({ equipment }: { equipment: Equipment }): ReactElement 
       }
       footer={<StartReadingsButton siteId={siteId} equipmentId={equipmentId} />}
     >
+      <RecordHeading name={name} details={joinParts([t(`equipment.kinds.${equipment.kind}`), siteName])} />
       <QueryContent query={trends}>
         {(unitTrends) =>
           unitTrends.map((trend) => <TrendSection key={trend.readingSets[0].id} trend={trend} />)

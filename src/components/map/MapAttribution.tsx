@@ -23,7 +23,12 @@ export function MapAttribution(): ReactElement {
     <Row justify="space-around" style={styles.links}>
       <Image source={mapboxLogo} alt={t('geo.map.attribution.logo')} style={styles.logo} />
       {ATTRIBUTION_LINKS.map(({ name, url }) => (
-        <Touchable key={name} role="link" onPress={() => void systemLinks.openUrl(url)} style={styles.link}>
+        <Touchable
+          key={name}
+          role="link"
+          onPress={() => void systemLinks.openUrl(url)}
+          style={[styles.link, name === 'improve' && styles.wrappingLink]}
+        >
           <Text size="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1}>
             {t(`geo.map.attribution.${name}`)}
           </Text>
@@ -35,6 +40,7 @@ export function MapAttribution(): ReactElement {
 
 const styles = StyleSheet.create({
   links: { paddingHorizontal: SPACING.sm },
-  link: { flexShrink: 1, justifyContent: 'center' },
+  link: { justifyContent: 'center' },
+  wrappingLink: { flexShrink: 1 },
   logo: { position: 'absolute', left: SPACING.sm, top: -31, width: 88, height: 23 },
 });

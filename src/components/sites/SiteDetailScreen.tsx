@@ -15,6 +15,7 @@ import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { Screen } from '../ui/Screen';
 import { RecentReadingsSection } from '../work/RecentReadingsSection';
+import { RecordHeading } from '../work/RecordHeading';
 import { VisitActions } from '../work/VisitActions';
 import { SitePinRow } from './SitePinRow';
 
@@ -36,8 +37,7 @@ function SiteDetail({ site }: { site: Site }): ReactElement {
 
   return (
     <Screen
-      title={name}
-      subtitle={site.address}
+      title={t('sites.site')}
       headerActions={
         canEdit && (
           <IconButton
@@ -49,6 +49,7 @@ function SiteDetail({ site }: { site: Site }): ReactElement {
       }
       footer={<VisitActions site={site} equipmentId={null} />}
     >
+      <RecordHeading name={name} details={site.address} />
       <ListGroup>
         <SitePinRow site={site} />
         {canEdit && (

@@ -26,8 +26,8 @@ export const geo = {
     failed: { title: 'The map could not load', message: 'Try it again later. The site list still works.' },
     attribution: {
       logo: 'Mapbox',
-      mapbox: '© Mapbox',
-      openStreetMap: '© OpenStreetMap',
+      mapbox: '©\u00a0Mapbox',
+      openStreetMap: '©\u00a0OpenStreetMap',
       improve: 'Improve this map',
     },
   },
