@@ -6,7 +6,7 @@ import { reportContentSchema } from '../reports/snapshot';
 import { emailSchema } from './auth';
 import type { PhotoVariant } from './photos';
 
-/** A report of the most sets that the app allows is about a quarter of this. */
+/** A report of the most sets that the app allows is less than half of this. */
 export const MAX_REPORT_BODY_BYTES = 1024 * 1024;
 
 /** The body of POST /reports. The server adds the branding, so that no caller can name another company. */

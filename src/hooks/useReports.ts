@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   useInfiniteQuery,
   useQuery,
@@ -17,7 +18,6 @@ import type { ReportDocument } from '../services/reports/reportPdf';
 import { fetchSentDocument } from '../services/reports/reportRequests';
 import { getSentReportStatus, listSentReports, REPORT_PAGE_SIZE } from '../services/reports/sentReports';
 import type { CrewServices } from '../services/session/crewServices';
-import { useIsFocused } from '@react-navigation/native';
 
 const DELIVERY_POLL_INTERVAL_MS = 3000;
 

@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { createUnitFormatter } from '../../common/units/formatter';
 import { DEFAULT_UNITS } from '../../common/units/units';
 import { reports } from '../../server/src/reports/tables';
-import { listQueuedReports, queueReport } from '../../src/services/reports/queuedReports';
+import { cancelQueuedReport, listQueuedReports, queueReport } from '../../src/services/reports/queuedReports';
 import { saveReportDraft } from '../../src/services/reports/reportDrafts';
 import { createReportPreview, createReportRequest } from '../../src/services/reports/reportPreview';
 import { sendReportLink } from '../../src/services/reports/sendReportLink';
@@ -88,6 +88,15 @@ it('makes one report of an email that is retried after a lost response', async (
 
   expect(await listServerReports()).toHaveLength(1);
   expect(phone.syncState.pendingCount).toBe(0);
+});
+
+it('does not claim to cancel an email that the server may have received', async () => {
+  const request = await createRequest('email');
+  await queueReport(phone.account, DRAFT_ID, request);
+  dropNextResponse();
+  await expect(phone.syncNow()).rejects.toThrow('unreachable');
+
+  expect(await cancelQueuedReport(phone.account, request)).toBe(false);
 });
 
 it('sends a queued email as it was when it was queued', async () => {

@@ -127,14 +127,12 @@ it.each([
 ] as const)('refuses a report past the limit %s', async (limitName, keyName) => {
   const { token, member } = await server.addMember();
   const { name, maxCount } = REPORT_LIMITS[limitName];
-  await server.database
-    .insert(rateLimitCounters)
-    .values({
-      limitName: name,
-      key: member[keyName],
-      count: maxCount,
-      expiresAt: sql`now() + interval '1 hour'`,
-    });
+  await server.database.insert(rateLimitCounters).values({
+    limitName: name,
+    key: member[keyName],
+    count: maxCount,
+    expiresAt: sql`now() + interval '1 hour'`,
+  });
 
   await expect(sendTestReport(server, token, { recipient: 'pat@home.example' })).rejects.toMatchObject({
     code: 'rate_limited',

@@ -6,7 +6,7 @@ import { createReportPage } from '../../../common/reports/createReportPage';
 import type { RoutesPlugin } from '../http/routesPlugin';
 import { handlePageError, SECRET_URL_HEADERS, sendPage } from '../pages/sendPage';
 import { readPhotoMedia } from '../photos/photoMedia';
-import { findPublicReport } from './reportQueries';
+import { findPublicReport, listPublicMediaKeys } from './reportQueries';
 
 const UNAVAILABLE_PAGE = createNoticePage(
   'This report is not available',
@@ -49,8 +49,7 @@ export const reportPageRoutes: RoutesPlugin = (server, { database, mediaStore },
       },
     },
     async ({ params, query }, reply) => {
-      const report = await findPublicReport(database, params.token);
-      const mediaKey = report?.mediaKeys[params.index];
+      const mediaKey = (await listPublicMediaKeys(database, params.token))[params.index];
       if (!mediaKey) {
         return sendPage(reply.status(404), UNAVAILABLE_PAGE);
       }

@@ -1,10 +1,10 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { idSchema } from '../../../common/records/recordFields';
 import type { Queryable } from '../database/database';
 import { ApiError } from '../http/ApiError';
-import { matchRecord } from '../photos/photoQueries';
 import { isPublicToken } from '../pages/publicToken';
+import { matchRecord } from '../photos/photoQueries';
 import { reports, type ReportRow } from './tables';
 
 export const reportKeySchema = z.object({ companyId: idSchema, id: idSchema });
@@ -23,14 +23,20 @@ export async function requireReport(database: Queryable, key: ReportKey): Promis
   return report;
 }
 
-/** Resolves to undefined alike for a malformed, an unknown and a revoked token. */
+/** Matches nothing for a malformed, an unknown or a revoked token. */
+function matchPublicToken(token: string): SQL | undefined {
+  return isPublicToken(token) ? and(eq(reports.publicToken, token), isNull(reports.revokedAt)) : sql`false`;
+}
+
 export async function findPublicReport(database: Queryable, token: string): Promise<ReportRow | undefined> {
-  if (!isPublicToken(token)) {
-    return undefined;
-  }
-  const [report] = await database
-    .select()
-    .from(reports)
-    .where(and(eq(reports.publicToken, token), isNull(reports.revokedAt)));
+  const [report] = await database.select().from(reports).where(matchPublicToken(token));
   return report;
+}
+
+export async function listPublicMediaKeys(database: Queryable, token: string): Promise<string[]> {
+  const [report] = await database
+    .select({ mediaKeys: reports.mediaKeys })
+    .from(reports)
+    .where(matchPublicToken(token));
+  return report?.mediaKeys ?? [];
 }

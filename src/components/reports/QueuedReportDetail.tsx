@@ -21,11 +21,11 @@ export function QueuedReportDetail({ queuedReport }: { queuedReport: QueuedRepor
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const account = useAccount();
-  const { request, queuedAt, refusal } = queuedReport;
+  const { request, queuedAt, refusal, postedAt } = queuedReport;
   const retry = useExclusiveMutation(() => retryQueuedReport(account, request.id));
   const cancellation = useExclusiveMutation(
     () => cancelQueuedReport(account, request),
-    () => navigation.replace('ReportComposer', { draftId: request.id }),
+    (isCancelled) => isCancelled && navigation.replace('ReportComposer', { draftId: request.id }),
   );
   const cancelAction = { label: t('reports.detail.cancelSending'), onPress: cancellation.mutate };
 
@@ -40,7 +40,11 @@ export function QueuedReportDetail({ queuedReport }: { queuedReport: QueuedRepor
           {...REPORT_STATUS_STYLES.rejected}
         />
       ) : (
-        <ReportStatusBanner status="pending" recipient={request.recipient} actions={[cancelAction]} />
+        <ReportStatusBanner
+          status="pending"
+          recipient={request.recipient}
+          actions={postedAt ? [] : [cancelAction]}
+        />
       )}
       <ReportErrorBanner error={retry.error ?? cancellation.error} />
       <LocalReportView preview={request} />

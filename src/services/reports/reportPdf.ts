@@ -1,3 +1,4 @@
+import { Semaphore } from 'async-mutex';
 import { fromByteArray } from 'base64-js';
 import dayjs from 'dayjs';
 import { PHOTO_CONTENT_TYPE } from '../../../common/api/photos';
@@ -11,6 +12,9 @@ import { loadPhotoUri, type PhotoSource } from '../photos/photoFiles';
 /** Above 300 dpi at the printed size. Full-size photos would make the PDF too large for an email. */
 const PDF_PHOTO_SIDE_PX = 800;
 
+/** Bounds the memory that decoded photos take. */
+const MAX_CONCURRENT_RESIZES = 4;
+
 /** A snapshot with its photos embedded, because expo-print cannot load local files on iOS. */
 export interface ReportDocument {
   snapshot: ReportSnapshot;
@@ -21,22 +25,23 @@ export function createPhotoDataUrl(jpeg: Uint8Array): string {
   return `data:${PHOTO_CONTENT_TYPE};base64,${fromByteArray(jpeg)}`;
 }
 
-/** Decodes one photo at a time, to bound memory. */
-export async function loadPdfPhotos(
+export function loadPdfPhotos(
   source: PhotoSource,
   imageResizer: ImageResizer,
   photoIds: string[],
 ): Promise<string[]> {
-  const photoDataUrls: string[] = [];
-  for (const photoId of photoIds) {
+  const semaphore = new Semaphore(MAX_CONCURRENT_RESIZES);
+
+  async function loadPhoto(photoId: string): Promise<string> {
     const uri = await loadPhotoUri(source, photoId, 'thumbnail');
     const jpeg = await imageResizer.resizeToJpeg(uri, PDF_PHOTO_SIDE_PX);
     if (!jpeg) {
       throw new Error(`The file of the photo ${photoId} cannot be decoded`);
     }
-    photoDataUrls.push(createPhotoDataUrl(jpeg));
+    return createPhotoDataUrl(jpeg);
   }
-  return photoDataUrls;
+
+  return Promise.all(photoIds.map((photoId) => semaphore.runExclusive(() => loadPhoto(photoId))));
 }
 
 export function renderPdfHtml({ snapshot, photoDataUrls }: ReportDocument): string {

@@ -12,16 +12,6 @@ export function createReportUploadQueue(
   { database, invalidateEntities }: AccountServices,
   { pdfExporter }: Pick<DeviceAdapters, 'pdfExporter'>,
 ): UploadQueue {
-  /** Reads the queue again for each report, so that one which the user has just cancelled is not sent. */
-  async function findNextRequest(): Promise<ReportRequest | undefined> {
-    for (const { request, refusal } of await listQueuedReports(database)) {
-      if (!refusal && !(await hasPendingSources(database, request))) {
-        return request;
-      }
-    }
-    return undefined;
-  }
-
   async function sendRequest(api: ApiClient, request: ReportRequest): Promise<void> {
     try {
       const report = await postReport(api, request);
@@ -36,13 +26,15 @@ export function createReportUploadQueue(
       }
       await setRefusal(database, request.id, refusal);
     }
-    invalidateEntities(['report']);
   }
 
   return {
     async sendPending(api) {
-      for (let request = await findNextRequest(); request; request = await findNextRequest()) {
-        await sendRequest(api, request);
+      for (const { request, refusal } of await listQueuedReports(database)) {
+        const isReady = !refusal && !(await hasPendingSources(database, request));
+        if (isReady && (await markPosted(database, request.id))) {
+          await sendRequest(api, request).finally(() => invalidateEntities(['report']));
+        }
       }
     },
     countPending: async () => (await database.getAll('SELECT id FROM queued_reports')).length,
