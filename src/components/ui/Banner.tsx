@@ -52,7 +52,7 @@ export function Banner({
         <Text>{message}</Text>
         {children}
         {actions.length > 0 && (
-          <Row wrap style={styles.actions}>
+          <Row wrap gap="xl" style={styles.actions}>
             {actions.map((action) => (
               <Button key={action.label} variant="text" {...action} />
             ))}
@@ -65,5 +65,5 @@ export function Banner({
 
 const styles = StyleSheet.create({
   banner: { padding: SPACING.md, borderRadius: CORNER_RADIUS },
-  actions: { columnGap: SPACING.xl, rowGap: 0, marginTop: -SPACING.xs, marginBottom: -SPACING.md },
+  actions: { rowGap: 0, marginTop: -SPACING.xs, marginBottom: -SPACING.md },
 });

@@ -71,9 +71,20 @@ const INITIAL_SCHEMA = `
   CREATE INDEX reports_by_time ON reports (sent_at, id);
   CREATE INDEX reports_by_site ON reports (site_id, sent_at, id);
 
-  CREATE TABLE report_drafts (id TEXT PRIMARY KEY, updated_at TEXT NOT NULL, draft TEXT NOT NULL, link_request TEXT);
+  CREATE TABLE report_drafts (
+    id TEXT PRIMARY KEY,
+    updated_at TEXT NOT NULL,
+    draft TEXT NOT NULL,
+    link_request TEXT
+  );
 
-  CREATE TABLE queued_reports (id TEXT PRIMARY KEY, queued_at TEXT NOT NULL, request TEXT NOT NULL, refusal TEXT);
+  CREATE TABLE queued_reports (
+    id TEXT PRIMARY KEY,
+    queued_at TEXT NOT NULL,
+    request TEXT NOT NULL,
+    posted_at TEXT,
+    refusal TEXT
+  );
 
   CREATE TABLE members (id TEXT PRIMARY KEY, deleted INTEGER NOT NULL, record TEXT NOT NULL);
 

@@ -78,7 +78,7 @@ export const history = {
     title: 'Notes',
     edit: 'Edit notes and label',
     placeholder: 'What you found, what you did, parts for next time',
-    hint: 'Notes are never shown in a customer report.',
+    hint: 'A customer report shows the label, but never the notes.',
     save: 'Save notes',
   },
 } as const;
