@@ -23,7 +23,7 @@ export function useDraftRestoration(): void {
     if (measurementStore.takeInterruptedDraft() && !isViewingShare(navigation)) {
       openDraft();
     }
-  }, [measurementStore]);
+  }, [measurementStore, navigation]);
 
   useEffect(() => {
     let backgroundedAtMs = Infinity;
