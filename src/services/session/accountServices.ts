@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type QueryFilters } from '@tanstack/react-query';
 import type { Entity } from '../../../common/records/entities';
 import { LOCAL_USER_ID } from '../../../common/records/recordFields';
 import type { DeviceAdapters } from '../device/deviceAdapters';
@@ -58,9 +58,11 @@ export async function createAccountServices(
   });
 
   function invalidateEntities(entities: Entity[]): void {
-    void queryClient.invalidateQueries({
+    const filters: QueryFilters = {
       predicate: ({ queryKey }) => entities.some((entity) => queryKey.includes(entity)),
-    });
+    };
+    // Invalidation does not restart a query's first fetch, which may have read the records before this change.
+    void queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters));
   }
 
   function notifySaved(entities: Entity[]): void {
