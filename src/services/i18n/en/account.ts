@@ -61,7 +61,7 @@ export const account = {
   historyScopes: { company: 'Company', local: 'On this phone' },
   copy: {
     action: 'Copy to company',
-    hint: 'Only you can see this set. A copy is shared with your crew, notes included.',
+    hint: 'This set is only on this phone. Copy it to share it with your crew, with its notes and photos.',
     done: 'The company has a copy. Changes that you make here stay on this phone.',
   },
   errors: {

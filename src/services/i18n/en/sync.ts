@@ -56,7 +56,7 @@ export const sync = {
     mine: 'Yours',
     theirs: 'Theirs',
     emptyValue: '(empty)',
-    otherDifferences: 'The versions differ in: {{fields}}',
+    otherDifferences: 'Differs: {{fields}}',
     textFields: {
       name: 'Name',
       address: 'Address',
