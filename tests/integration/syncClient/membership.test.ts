@@ -7,6 +7,9 @@ import { editRecord, saveReadingSet, saveSite, startCrew } from '../../support/p
 import { setUpTestServer } from '../../support/server/setUpTestServer';
 import { waitUntil } from '../../support/server/waitUntil';
 import { startSignedInPhone } from '../../support/startPhone';
+import { randomUUID } from 'node:crypto';
+import { buildReadingSet } from '../../support/buildReadingSet';
+import { copyToCompany } from '../../../src/services/session/copyToCompany';
 
 const server = setUpTestServer();
 
@@ -117,6 +120,34 @@ describe('a removed member', () => {
 
     expect(await phone.listRecords('photo')).toMatchObject([{ setId: readingSet.id }]);
     expect(notice.discardedChangeCount).toBe(0);
+  });
+
+  describe('with an unsynced copy of a signed-out set', () => {
+    async function copyPersonalSet() {
+      const phone = await startSignedInPhone(server);
+      const { localAccount } = phone.services.sessionStore.state.getState().session;
+      const original = await localAccount.records.create('reading_set', buildReadingSet({ notes: 'Copied' }));
+      await copyToCompany({ localAccount, companyAccount: phone.account }, original, randomUUID);
+      return { phone, localAccount, original };
+    }
+
+    it('gets no duplicate', async () => {
+      const { phone } = await copyPersonalSet();
+
+      await removeAndSync(phone);
+
+      expect(await phone.listRecords('reading_set')).toHaveLength(1);
+    });
+
+    it('keeps both versions if the original was edited since', async () => {
+      const { phone, localAccount, original } = await copyPersonalSet();
+      await localAccount.records.update('reading_set', original.id, () => ({ notes: 'Edited' }));
+
+      await removeAndSync(phone);
+
+      const readingSets = await phone.listRecords('reading_set');
+      expect(readingSets.map(({ notes }) => notes).sort()).toEqual(['Copied', 'Edited']);
+    });
   });
 
   it('finishes an interrupted erasure without a duplicate set', async () => {
