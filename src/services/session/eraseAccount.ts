@@ -3,8 +3,8 @@ import type { DeviceAdapters } from '../device/deviceAdapters';
 import { countPendingUploads } from '../sync/uploadQueue';
 import { createAccountServices, getDatabaseFileName, type AccountServices } from './accountServices';
 import type { Installation } from './installation';
-import { createUploadQueues } from './uploadQueues';
 import { keepNeverSyncedSets, SELECT_UNSYNCED_RECORD_IDS } from './keepNeverSyncedSets';
+import { createUploadQueues } from './uploadQueues';
 
 interface EraseOptions {
   member: CurrentMember;
@@ -21,7 +21,11 @@ export async function eraseAccount(
   const { accountId } = account;
   const uploadQueues = createUploadQueues(account, adapters);
   try {
-    const { keptSetCount, keptPhotoCount } = await keepNeverSyncedSets(account, localAccount, adapters.createId);
+    const { keptSetCount, keptPhotoCount } = await keepNeverSyncedSets(
+      account,
+      localAccount,
+      adapters.createId,
+    );
     const unsyncedRecords = await account.database.getAll(SELECT_UNSYNCED_RECORD_IDS);
     const discardedChangeCount =
       unsyncedRecords.length - keptSetCount + (await countPendingUploads(uploadQueues)) - keptPhotoCount;

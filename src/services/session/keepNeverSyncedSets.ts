@@ -5,11 +5,22 @@ import { copySetPhotos } from '../photos/copySetPhotos';
 import { findRecord, putRecords, selectRecords } from '../storage/recordTables';
 import type { AccountServices } from './accountServices';
 
-export const SELECT_UNSYNCED_RECORD_IDS = 'SELECT record_id FROM outbox UNION SELECT record_id FROM sync_issues';
+export const SELECT_UNSYNCED_RECORD_IDS =
+  'SELECT record_id FROM outbox UNION SELECT record_id FROM sync_issues';
 
 /** A set keeps its id, so repeating an interrupted erasure makes no duplicate. Returns the id. */
-async function saveLocalSet({ database }: AccountServices, readingSet: ReadingSet, createId: () => string): Promise<string> {
-  const localSet = { ...readingSet, companyId: null, createdBy: LOCAL_USER_ID, siteId: null, equipmentId: null };
+async function saveLocalSet(
+  { database }: AccountServices,
+  readingSet: ReadingSet,
+  createId: () => string,
+): Promise<string> {
+  const localSet = {
+    ...readingSet,
+    companyId: null,
+    createdBy: LOCAL_USER_ID,
+    siteId: null,
+    equipmentId: null,
+  };
   // A set that was copied to the company shares its id with the original, and either can have been edited.
   const original = await findRecord(database, 'reading_set', localSet.id);
   const hasDiverged = original && !dequal(original, { ...localSet, updatedAt: original.updatedAt });
@@ -34,7 +45,10 @@ export async function keepNeverSyncedSets(
   let keptPhotoCount = 0;
   for (const readingSet of readingSets) {
     const setId = await saveLocalSet(localAccount, readingSet, createId);
-    keptPhotoCount += await copySetPhotos({ account, setId: readingSet.id }, { account: localAccount, setId });
+    keptPhotoCount += await copySetPhotos(
+      { account, setId: readingSet.id },
+      { account: localAccount, setId },
+    );
   }
   localAccount.invalidateEntities(['reading_set']);
   return { keptSetCount: readingSets.length, keptPhotoCount };

@@ -21,7 +21,10 @@ interface Page extends Pick<PullResponse, 'cursor' | 'hasMore'> {
 
 async function fetchPage({ api }: SyncContext, cursor: string | null): Promise<Page> {
   const query = cursor === null ? undefined : { since: cursor };
-  const response = await api.requestJson('GET /sync/pull', responseSchema, { query, timeoutMs: TRANSFER_TIMEOUT_MS });
+  const response = await api.requestJson('GET /sync/pull', responseSchema, {
+    query,
+    timeoutMs: TRANSFER_TIMEOUT_MS,
+  });
   const changes = response.changes.flatMap((change) => compiledChangeSchema.safeParse(change).data ?? []);
   return {
     ...response,

@@ -1,15 +1,15 @@
+import { randomUUID } from 'node:crypto';
 import { readdirSync } from 'node:fs';
 import { createNodeDatabaseFiles } from '../../../dev/device/nodeDatabaseFiles';
 import { removeMember, updateMember } from '../../../server/src/companies/members';
 import { requestSignInCode } from '../../../src/services/auth/authRequests';
+import { copyToCompany } from '../../../src/services/session/copyToCompany';
+import { buildReadingSet } from '../../support/buildReadingSet';
 import { createTemporaryDirectory } from '../../support/cleanup';
 import { editRecord, saveReadingSet, saveSite, startCrew } from '../../support/phoneActions';
 import { setUpTestServer } from '../../support/server/setUpTestServer';
 import { waitUntil } from '../../support/server/waitUntil';
 import { startSignedInPhone } from '../../support/startPhone';
-import { randomUUID } from 'node:crypto';
-import { buildReadingSet } from '../../support/buildReadingSet';
-import { copyToCompany } from '../../../src/services/session/copyToCompany';
 
 const server = setUpTestServer();
 
