@@ -85,3 +85,12 @@ it('reports the failure of a download to onFailure', async () => {
 
   expect(onFailure).toHaveBeenCalledWith(errorBody);
 });
+
+it('fails with unreachable for a download that is shorter than its content-length', async () => {
+  const headers = { 'content-type': 'image/jpeg', 'content-length': '100' };
+  const client = createClient(async () => new Response(new Uint8Array(60), { headers }));
+
+  await expect(client.requestBytes('GET /photo', 'image/jpeg')).rejects.toMatchObject({
+    failure: { code: 'unreachable' },
+  });
+});

@@ -74,7 +74,13 @@ async function readBytes(response: Response, contentType: string): Promise<Uint8
     const message = `content-type must be ${contentType}, received ${receivedType}`;
     throw new ApiRequestError({ code: 'invalid_response', message });
   }
-  return new Uint8Array(await response.arrayBuffer());
+  const bytes = new Uint8Array(await response.arrayBuffer());
+  // On Android, expo/fetch resolves with the bytes received so far when the connection drops.
+  const contentLength = Number(response.headers.get('content-length'));
+  if (bytes.length < contentLength && !response.headers.has('content-encoding')) {
+    throw new Error(`The body must have ${contentLength} bytes, received ${bytes.length}`);
+  }
+  return bytes;
 }
 
 function encodeBody({ json, body }: RequestOptions): RequestOptions['body'] {
@@ -126,6 +132,8 @@ export function createApiClient({ apiUrl, fetch, signal, token, onFailure }: Api
       throw new ApiRequestError(failure);
     } finally {
       clearTimeout(timer);
+      // Expo's AbortSignal.any keeps its listener on the long-lived `signal` until one of its inputs aborts.
+      timeout.abort();
     }
   }
 
