@@ -16,6 +16,11 @@ export function createConnectivity(apiUrl: string): Connectivity {
 
   return {
     subscribe: (listener) =>
-      NetInfo.addEventListener(({ isInternetReachable }) => listener(isInternetReachable === true)),
+      NetInfo.addEventListener(({ isInternetReachable }) => {
+        // On iOS it is null until the reachability request completes, which is not an outage.
+        if (typeof isInternetReachable === 'boolean') {
+          listener(isInternetReachable);
+        }
+      }),
   };
 }
