@@ -17,14 +17,15 @@ function listPermissions(elementName) {
     .map(({ $: attributes }) => attributes['android:name'].replace('android.permission.', ''));
 }
 
-it.each(['BluetoothAlways', 'Camera', 'PhotoLibrary', 'LocationWhenInUse'])(
+// expo-location links the motion API, so App Store Connect rejects a build without its text (expo/expo#49319).
+it.each(['BluetoothAlways', 'Camera', 'PhotoLibrary', 'LocationWhenInUse', 'Motion'])(
   'explains the iOS permission %s',
   (permission) => {
     expect(infoPlist[`NS${permission}UsageDescription`]).toMatch(/^Sightglass /);
   },
 );
 
-it.each(['Microphone', 'LocationAlways', 'FaceID', 'Motion'])(
+it.each(['Microphone', 'LocationAlways', 'FaceID'])(
   'does not declare the iOS permission %s',
   (permission) => {
     expect(infoPlist).not.toHaveProperty(`NS${permission}UsageDescription`);
@@ -37,7 +38,7 @@ it('declares the Android permissions for probes, photos and location', () => {
   );
 });
 
-it.each(['RECORD_AUDIO', 'ACCESS_BACKGROUND_LOCATION'])(
+it.each(['RECORD_AUDIO', 'ACCESS_BACKGROUND_LOCATION', 'READ_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW'])(
   'does not declare the Android permission %s',
   (permission) => {
     expect(listPermissions('uses-permission')).not.toContain(permission);
@@ -50,4 +51,12 @@ it('does not declare the Android location permissions twice', () => {
 
 it('registers the URL scheme', () => {
   expect(infoPlist.CFBundleURLTypes.flatMap((urlType) => urlType.CFBundleURLSchemes)).toContain('sightglass');
+});
+
+it('adopts the scene life cycle, without which a build from Xcode 27 stops at launch', () => {
+  expect(infoPlist).toHaveProperty('UIApplicationSceneManifest');
+});
+
+it("uses the app's own Android backup rules", () => {
+  expect(manifest.application[0].$['android:dataExtractionRules']).toBe('@xml/data_extraction_rules');
 });
