@@ -36,6 +36,11 @@ function getEditTime({ updatedAt, clock }: PushItem, { sentAt, receivedAt }: Pus
   });
 }
 
+/** The sender, except that a record which the office or an admin requeues after a restore keeps its author. */
+function getAuthor({ clock, payload }: PushItem, { member }: PushContext): unknown {
+  return clock === 'server' && member.role !== 'tech' ? (payload.createdBy ?? member.userId) : member.userId;
+}
+
 /** Validates `item` and decides what it changes. */
 export function resolveItem(item: PushItem, context: PushContext): Resolution {
   const { entity, recordId } = item;
@@ -47,7 +52,7 @@ export function resolveItem(item: PushItem, context: PushContext): Resolution {
     id: recordId,
     companyId: context.member.companyId,
     createdAt: stored?.record.createdAt ?? item.payload.createdAt,
-    createdBy: stored?.record.createdBy ?? context.member.userId,
+    createdBy: stored?.record.createdBy ?? getAuthor(item, context),
     updatedAt: getEditTime(item, context),
     version: stored?.record.version ?? 0,
     deleted: item.op === 'delete' || item.payload.deleted === true,

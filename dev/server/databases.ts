@@ -44,5 +44,10 @@ export async function createDatabaseIfMissing(
 }
 
 export async function dropDatabase(databaseName: string): Promise<void> {
-  await runMaintenanceQuery(`drop database if exists ${escapeIdentifier(databaseName)} with (force)`);
+  // WITH (FORCE) fails for a role that is not a superuser while autovacuum works on the database.
+  await runMaintenanceQuery(
+    'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user',
+    [databaseName],
+  );
+  await runMaintenanceQuery(`drop database if exists ${escapeIdentifier(databaseName)}`);
 }

@@ -1,5 +1,6 @@
 import type { Command } from 'commander';
 import { companySchema } from '../../../common/records/company';
+import { idSchema } from '../../../common/records/recordFields';
 import { createCompany, listCompanies } from '../companies/companies';
 import { createArgumentParser } from './arguments';
 import { formatTable } from './formatTable';
@@ -14,8 +15,13 @@ export function addCompanyCommands(program: Command, runAction: RunAction): void
       'the name that its crew and customers see',
       createArgumentParser(companySchema.shape.name),
     )
-    .action((name: string) =>
-      runAction(async (database) => `Created ${name} with the id ${await createCompany(database, name)}`),
+    .option(
+      '--id <id>',
+      'the former id of a company that a restored backup lacks',
+      createArgumentParser(idSchema),
+    )
+    .action((name: string, { id }: { id?: string }) =>
+      runAction(async (database) => `Created ${name} with the id ${await createCompany(database, name, id)}`),
     );
 
   program

@@ -10,8 +10,11 @@ export const OPERATOR_ID = 'operator';
 const FIRST_VERSION = 1;
 
 /** Returns the company id. */
-export async function createCompany(database: Database, name: string): Promise<string> {
-  const companyId = randomUUID();
+export async function createCompany(
+  database: Database,
+  name: string,
+  companyId: string = randomUUID(),
+): Promise<string> {
   const fields = createInsertFields(
     { companyId, allocateVersion: () => FIRST_VERSION },
     { id: companyId, createdBy: OPERATOR_ID },

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { v5 as uuidV5 } from 'uuid';
 import type { Member } from '../../../common/records/member';
 import type { RecordContent } from '../../../common/records/recordFields';
 import { revokeMemberSessions } from '../auth/sessions';
@@ -14,6 +14,11 @@ export interface NewMember extends RecordContent<Member> {
   email: string;
 }
 
+/** A user who is added again after a restore gets the same id, under which their phone holds their work. */
+function deriveUserId(email: string): string {
+  return uuidV5(`mailto:${email}`, uuidV5.URL);
+}
+
 /** Adds a new or previously removed member. A user belongs to one company at a time. */
 export function addMember(
   database: Database,
@@ -25,7 +30,7 @@ export function addMember(
     if (previous && !previous.hasEnded) {
       throw new ApiError('invalid_request', `${email} is already a member of ${previous.companyName}`);
     }
-    const userId = previous?.userId ?? randomUUID();
+    const userId = previous?.userId ?? deriveUserId(email);
     if (!previous) {
       await transaction.insert(users).values({ id: userId, email });
     }

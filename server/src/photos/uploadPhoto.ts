@@ -1,11 +1,12 @@
 import { createHash } from 'node:crypto';
 import type { CurrentMember } from '../../../common/api/auth';
-import { photoVariantSchema, type PhotoUploadQuery } from '../../../common/api/photos';
+import type { PhotoUploadQuery } from '../../../common/api/photos';
 import type { Photo } from '../../../common/records/photo';
 import { withActiveSeatLock } from '../auth/withActiveSeatLock';
 import type { Queryable } from '../database/database';
 import type { ServerDependencies } from '../dependencies';
 import { ApiError } from '../http/ApiError';
+import type { MediaStore } from '../media/mediaStore';
 import { readingSets, sites } from '../records/tables';
 import { createInsertFields } from '../sync/companyLock';
 import { encodePhoto } from './encodePhoto';
@@ -55,6 +56,15 @@ async function requireQuota({ database, config }: ServerDependencies, companyId:
   }
 }
 
+/** Returns the stored byte count. */
+async function storeMedia(mediaStore: MediaStore, mediaKey: string, upload: Buffer): Promise<number> {
+  const images = await encodePhoto(upload);
+  // Phones ask for the thumbnail to learn whether a photo is stored, so it is written last.
+  await mediaStore.write(getVariantKey(mediaKey, 'full'), images.full);
+  await mediaStore.write(getVariantKey(mediaKey, 'thumbnail'), images.thumbnail);
+  return images.full.length + images.thumbnail.length;
+}
+
 /** Stores the media before the record, so that a pulled record never points to a missing file. */
 export async function uploadPhoto(
   dependencies: ServerDependencies,
@@ -65,19 +75,18 @@ export async function uploadPhoto(
   const { database, mediaStore } = dependencies;
   const { companyId, userId } = caller;
   requireChecksum(upload, query);
+  const mediaKey = createMediaKey(companyId, query);
   const earlierPhoto = await findEarlierUpload(database, companyId, query);
   if (earlierPhoto) {
+    // A restored media store can be older than the database.
+    if (!(await mediaStore.read(getVariantKey(mediaKey, 'thumbnail')))) {
+      await storeMedia(mediaStore, mediaKey, upload);
+    }
     return earlierPhoto;
   }
   await Promise.all([requireParent(database, companyId, query), requireQuota(dependencies, companyId)]);
 
-  const images = await encodePhoto(upload);
-  const mediaKey = createMediaKey(companyId, query);
-  await Promise.all(
-    photoVariantSchema.options.map((variant) =>
-      mediaStore.write(getVariantKey(mediaKey, variant), images[variant]),
-    ),
-  );
+  const byteCount = await storeMedia(mediaStore, mediaKey, upload);
 
   return withActiveSeatLock(database, caller, async (lock) => {
     const concurrentPhoto = await findEarlierUpload(lock.transaction, companyId, query);
@@ -93,7 +102,7 @@ export async function uploadPhoto(
       takenAt,
     };
     await lock.transaction.insert(photos).values({ ...photo, checksum });
-    await addUsedBytes(lock.transaction, companyId, images.full.length + images.thumbnail.length);
+    await addUsedBytes(lock.transaction, companyId, byteCount);
     return photo;
   });
 }

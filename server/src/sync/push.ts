@@ -1,3 +1,4 @@
+import { v5 as uuidV5 } from 'uuid';
 import type { CurrentMember } from '../../../common/api/auth';
 import { getPushCursor } from '../../../common/sync/getPushCursor';
 import { SYNC_SCHEMA_VERSION } from '../../../common/sync/limits';
@@ -17,7 +18,9 @@ export async function pushItems(
   request: PushRequest,
   receivedAt: Date,
 ): Promise<PushResponse> {
-  const { installationId, sentAt, schemaVersion, cursor } = request;
+  const { sentAt, schemaVersion, cursor } = request;
+  // Two members on one phone have separate databases, so their edits can conflict as those of two phones do.
+  const installationId = uuidV5(caller.userId, request.installationId);
   if (schemaVersion > SYNC_SCHEMA_VERSION) {
     // Accepting the items would drop the fields that this server does not know.
     const message = `schemaVersion must be at most ${SYNC_SCHEMA_VERSION}, received ${schemaVersion}`;

@@ -6,11 +6,20 @@ import type { ServerDependencies } from '../dependencies';
 import { sendReportEmailTask } from '../reports/sendReportEmailTask';
 import { deleteExpiredRowsTask } from './deleteExpiredRowsTask';
 import type { Task } from './task';
+import { unlockAbandonedTasksTask } from './unlockAbandonedTasksTask';
 import { createWorkerLogger } from './workerLogger';
 
-const TASKS: Task<unknown>[] = [sendSignInCodeTask, sendReportEmailTask, deleteExpiredRowsTask];
+const TASKS: Task<unknown>[] = [
+  sendSignInCodeTask,
+  sendReportEmailTask,
+  deleteExpiredRowsTask,
+  unlockAbandonedTasksTask,
+];
 
-const CRONTAB = `0 * * * * ${deleteExpiredRowsTask.name} ?max=${deleteExpiredRowsTask.maxAttempts}`;
+const CRONTAB = [
+  `0 * * * * ${deleteExpiredRowsTask.name} ?max=${deleteExpiredRowsTask.maxAttempts}`,
+  `* * * * * ${unlockAbandonedTasksTask.name} ?max=${unlockAbandonedTasksTask.maxAttempts}`,
+].join('\n');
 const TASK_CONCURRENCY = 3;
 
 function createTaskHandler(task: Task<unknown>, dependencies: ServerDependencies): TaskHandler {
@@ -41,6 +50,8 @@ export async function startWorker(dependencies: ServerDependencies): Promise<{ s
   return {
     async stop() {
       await runner.stop();
+      // The runner does not wait for the query that records a task's result. This one queues behind it.
+      await Promise.allSettled([pool.query('select')]);
       await pool.end();
     },
   };

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { MAX_NAME_LENGTH } from '../../../common/text';
 import { useAccount } from '../../contexts/AccountContext';
 import { useFormSave } from '../../hooks/useFormSave';
+import { useOpenedVersion } from '../../hooks/useOpenedVersion';
 import { equipmentFormSchema, type EquipmentValues } from '../../services/equipment/equipmentForm';
 import { FormTextField } from '../ui/FormTextField';
 import { SaveFooter } from '../ui/SaveFooter';
@@ -21,6 +22,7 @@ interface EquipmentFormProps {
 export function EquipmentForm({ equipmentId, defaultValues }: EquipmentFormProps): ReactElement {
   const { t } = useTranslation();
   const { records } = useAccount();
+  const openedVersion = useOpenedVersion('equipment', equipmentId);
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(equipmentFormSchema),
     defaultValues,
@@ -29,7 +31,7 @@ export function EquipmentForm({ equipmentId, defaultValues }: EquipmentFormProps
     isDirty: formState.isDirty,
     save: (values: EquipmentValues) =>
       equipmentId
-        ? records.update('equipment', equipmentId, () => values)
+        ? records.update('equipment', equipmentId, () => values, openedVersion)
         : records.create('equipment', values),
   });
   const submit = handleSubmit((values) => save.mutate(values));

@@ -6,6 +6,7 @@ import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '../../../common/text';
 import { useAccount } from '../../contexts/AccountContext';
 import type { RouteProps } from '../../hooks/useAppNavigation';
 import { useFormSave } from '../../hooks/useFormSave';
+import { useOpenedVersion } from '../../hooks/useOpenedVersion';
 import { RecordLoader } from '../records/RecordLoader';
 import { FormTextField } from '../ui/FormTextField';
 import { SaveFooter } from '../ui/SaveFooter';
@@ -27,10 +28,11 @@ export function NotesScreen({ route }: RouteProps<'Notes'>): ReactElement {
 function NotesForm({ readingSet: { id, label, notes } }: { readingSet: ReadingSet }): ReactElement {
   const { t } = useTranslation();
   const { records } = useAccount();
+  const openedVersion = useOpenedVersion('reading_set', id);
   const { control, formState, getValues } = useForm<NotesValues>({ defaultValues: { label, notes } });
   const save = useFormSave({
     isDirty: formState.isDirty,
-    save: (values: NotesValues) => records.update('reading_set', id, () => values),
+    save: (values: NotesValues) => records.update('reading_set', id, () => values, openedVersion),
   });
 
   return (

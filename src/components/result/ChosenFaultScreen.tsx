@@ -7,6 +7,7 @@ import { MAX_NAME_LENGTH } from '../../../common/text';
 import { useAccount } from '../../contexts/AccountContext';
 import type { RouteProps } from '../../hooks/useAppNavigation';
 import { useFormSave } from '../../hooks/useFormSave';
+import { useOpenedVersion } from '../../hooks/useOpenedVersion';
 import { faultChoiceSchema, listFaultOptions, type FaultChoice } from '../../services/diagnosis/faultChoice';
 import { formatFaultName } from '../../services/i18n/formatDiagnosis';
 import { RecordLoader } from '../records/RecordLoader';
@@ -30,6 +31,7 @@ export function ChosenFaultScreen({ route }: RouteProps<'ChosenFault'>): ReactEl
 function ChosenFaultForm({ readingSet }: { readingSet: ReadingSet }): ReactElement {
   const { t } = useTranslation();
   const { records } = useAccount();
+  const openedVersion = useOpenedVersion('reading_set', readingSet.id);
   const { id, chosenFault, chosenFaultText, systemType, evaluation } = readingSet;
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(faultChoiceSchema),
@@ -40,7 +42,7 @@ function ChosenFaultForm({ readingSet }: { readingSet: ReadingSet }): ReactEleme
   } = useController({ control, name: 'chosenFault' });
   const save = useFormSave({
     isDirty: formState.isDirty,
-    save: (choice: FaultChoice) => records.update('reading_set', id, () => choice),
+    save: (choice: FaultChoice) => records.update('reading_set', id, () => choice, openedVersion),
   });
   const submit = handleSubmit((choice) => save.mutate(choice));
 

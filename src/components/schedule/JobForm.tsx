@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { MAX_DESCRIPTION_LENGTH } from '../../../common/text';
 import { useAccount } from '../../contexts/AccountContext';
 import { useFormSave } from '../../hooks/useFormSave';
+import { useOpenedVersion } from '../../hooks/useOpenedVersion';
 import { jobFormSchema, type JobValues, type ValidJobValues } from '../../services/schedule/jobForm';
 import { FormTextField } from '../ui/FormTextField';
 import { ListGroup } from '../ui/ListGroup';
@@ -23,6 +24,7 @@ interface JobFormProps {
 export function JobForm({ jobId, defaultValues }: JobFormProps): ReactElement {
   const { t } = useTranslation();
   const { records } = useAccount();
+  const openedVersion = useOpenedVersion('job', jobId);
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(jobFormSchema),
     defaultValues,
@@ -31,7 +33,7 @@ export function JobForm({ jobId, defaultValues }: JobFormProps): ReactElement {
     isDirty: formState.isDirty,
     save: (values: ValidJobValues) =>
       jobId
-        ? records.update('job', jobId, () => values)
+        ? records.update('job', jobId, () => values, openedVersion)
         : records.create('job', { ...values, status: 'planned' }),
   });
   const submit = handleSubmit((values) => save.mutate(values));

@@ -7,6 +7,7 @@ import type { Site } from '../../../common/records/site';
 import { MAX_NAME_LENGTH } from '../../../common/text';
 import { useAccount } from '../../contexts/AccountContext';
 import { useFormSave } from '../../hooks/useFormSave';
+import { useOpenedVersion } from '../../hooks/useOpenedVersion';
 import { createSiteContent, createSiteValues, siteFormSchema } from '../../services/sites/siteForm';
 import { FormTextField } from '../ui/FormTextField';
 import { SaveFooter } from '../ui/SaveFooter';
@@ -17,6 +18,7 @@ import { SiteAddressFields } from './SiteAddressFields';
 export function SiteForm({ site }: { site?: Site }): ReactElement {
   const { t } = useTranslation();
   const { records } = useAccount();
+  const openedVersion = useOpenedVersion('site', site?.id);
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(siteFormSchema),
     defaultValues: createSiteValues(site),
@@ -24,7 +26,7 @@ export function SiteForm({ site }: { site?: Site }): ReactElement {
   const save = useFormSave({
     isDirty: formState.isDirty,
     save: (content: RecordContent<Site>) =>
-      site ? records.update('site', site.id, () => content) : records.create('site', content),
+      site ? records.update('site', site.id, () => content, openedVersion) : records.create('site', content),
   });
   const submit = handleSubmit((values) => save.mutate(createSiteContent(values)));
 

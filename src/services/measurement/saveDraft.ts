@@ -5,8 +5,9 @@ import type { RecordContent } from '../../../common/records/recordFields';
 import { resolveUnitFields } from '../equipment/resolveUnitFields';
 import { evaluateReadingSet } from '../grading/evaluateReadingSet';
 import { getSlotValues } from '../grading/slotValues';
+import type { SqlExecutor } from '../storage/database';
 import type { RecordStore } from '../storage/recordStore';
-import { findRecord } from '../storage/recordTables';
+import { findRecord, selectRecords } from '../storage/recordTables';
 import { getCompletedTest, INITIAL_EVACUATION } from '../vacuum/evacuation';
 import { createCoilInput } from './createCoilInput';
 import { measurementSetupSchema, type DraftCoil, type MeasurementSetup } from './measurementDraft';
@@ -42,8 +43,12 @@ export async function saveDraft(
       const content = createContent({ ...draft.setup, ...unitFields }, coil, state, createId);
       const previousSet =
         coil.savedReadingSetId && (await findRecord(transaction, 'reading_set', coil.savedReadingSetId));
-      if (previousSet && isSameMeasurement(previousSet, content)) {
-        savedSets.push(previousSet);
+      const savedSet =
+        previousSet && isSameMeasurement(previousSet, content)
+          ? previousSet
+          : await findInterruptedSave(transaction, content, draft.createdAt);
+      if (savedSet) {
+        savedSets.push(savedSet);
       } else if (content.readings.length > 0) {
         savedSets.push(await writer.create('reading_set', content));
       }
@@ -52,6 +57,26 @@ export async function saveDraft(
   });
   measurementStore.markSaved(readingSets);
   return readingSets;
+}
+
+/** Returns the set of these very samples, if the app stopped after its commit and before the draft recorded it. */
+async function findInterruptedSave(
+  executor: SqlExecutor,
+  content: ReadingSetContent,
+  draftCreatedAt: string,
+): Promise<ReadingSet | undefined> {
+  const listSampleTimes = ({ readings }: ReadingSetContent): string[] =>
+    readings.map(({ capturedAt }) => capturedAt);
+  const recentSets = await selectRecords(
+    executor,
+    'reading_set',
+    `WHERE deleted = 0 AND created_at >= ? AND record ->> 'coilIndex' = ?`,
+    [draftCreatedAt, content.coilIndex],
+  );
+  return recentSets.find(
+    (readingSet) =>
+      dequal(listSampleTimes(readingSet), listSampleTimes(content)) && isSameMeasurement(readingSet, content),
+  );
 }
 
 function createContent(

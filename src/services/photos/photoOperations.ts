@@ -72,12 +72,12 @@ export async function countOperations(executor: SqlExecutor): Promise<number> {
   return row?.operationCount ?? 0;
 }
 
-/** Queues the uploads and deletions of `userId` again, after the server was restored from a backup. */
+/** Queues every deletion and the uploads of `userId` again, after the server was restored from a backup. */
 export async function requeuePhotos(transaction: SqlExecutor, userId: string): Promise<void> {
   await transaction.run(
     `INSERT OR IGNORE INTO photo_operations (photo_id, op)
      SELECT id, iif(deleted, 'delete', 'upload') FROM photos
-     WHERE record ->> 'version' > 0 AND record ->> 'createdBy' = ?`,
+     WHERE record ->> 'version' > 0 AND (deleted OR record ->> 'createdBy' = ?)`,
     [userId],
   );
 }

@@ -77,7 +77,8 @@ export function createSessionStore(adapters: DeviceAdapters): SessionStore {
     openedCrew.membership.subscribe(
       (current) => void installation.saveMember(current.member).catch(console.error),
     );
-    await openedCrew.sync.refreshState();
+    // The counts are only displayed, and each sync reads them again.
+    await openedCrew.sync.refreshState().catch(console.error);
     return openedCrew;
   }
 

@@ -11,11 +11,15 @@ export interface RecordWriter {
     entity: TEntity,
     content: Content<TEntity>,
   ) => Promise<RecordByEntity[TEntity]>;
-  /** `getChanges` receives the stored record inside the transaction, so concurrent updates do not overwrite each other. */
+  /**
+   * `getChanges` receives the stored record inside the transaction, so concurrent updates do not overwrite each other.
+   * `baseVersion` is the version that the user saw. If a pull has replaced it, sync keeps that edit for review.
+   */
   update: <TEntity extends PushEntity>(
     entity: TEntity,
     id: string,
     getChanges: (record: RecordByEntity[TEntity]) => Partial<Content<TEntity>>,
+    baseVersion?: number,
   ) => Promise<RecordByEntity[TEntity]>;
   /** A soft delete. */
   remove: (entity: PushEntity, id: string) => Promise<void>;
@@ -60,11 +64,12 @@ export function createRecordStore({
     async function saveRecord<TEntity extends PushEntity>(
       entity: TEntity,
       fields: Omit<RecordFields, 'updatedAt'>,
+      baseVersion = fields.version,
     ): Promise<RecordByEntity[TEntity]> {
       const record = RECORD_SCHEMAS[entity].parse({ ...fields, updatedAt: new Date().toISOString() });
       await putRecords(transaction, entity, [record]);
       if (companyId !== null) {
-        await appendOutboxItem(transaction, createId(), entity, record);
+        await appendOutboxItem(transaction, createId(), entity, { ...record, version: baseVersion });
       }
       changedEntities.add(entity);
       return record;
@@ -81,9 +86,9 @@ export function createRecordStore({
           version: 0,
           deleted: false,
         }),
-      async update(entity, id, getChanges) {
+      async update(entity, id, getChanges, baseVersion) {
         const record = await getRecord(entity, id);
-        return saveRecord(entity, { ...record, ...getChanges(record) });
+        return saveRecord(entity, { ...record, ...getChanges(record) }, baseVersion);
       },
       async remove(entity, id) {
         await saveRecord(entity, { ...(await getRecord(entity, id)), deleted: true });

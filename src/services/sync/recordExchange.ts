@@ -1,5 +1,6 @@
 import { MAX_PUSH_ITEM_COUNT } from '../../../common/sync/limits';
 import { getApiFailure } from '../api/apiFailure';
+import { repeatRevocations } from '../reports/repeatRevocations';
 import { pullChanges } from './pullChanges';
 import { pushOutbox } from './pushOutbox';
 import { requeueRecords } from './requeueRecords';
@@ -10,7 +11,7 @@ const SLOW_CONNECTION_ITEM_COUNT = 20;
 
 /** Returns a function that pushes and then pulls. Its calls must not overlap. */
 export function createRecordExchange(context: SyncContext, userId: string): () => Promise<void> {
-  const { database, createId } = context;
+  const { api, database, createId } = context;
   let hasTimedOut = false;
 
   async function pushAndPull(): Promise<void> {
@@ -28,6 +29,7 @@ export function createRecordExchange(context: SyncContext, userId: string): () =
       if (code !== 'epoch_changed') {
         throw error;
       }
+      await repeatRevocations(api, database);
       await database.runTransaction((transaction) => requeueRecords(transaction, { userId, createId }));
       await pushAndPull();
     }

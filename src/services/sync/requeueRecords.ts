@@ -6,12 +6,19 @@ import { resetCursor } from './checkpoint';
 
 const OUTBOX_COLUMNS = 'id, entity, record_id, op, base_version, updated_at, clock, payload';
 
+/**
+ * The server makes a technician the author of a set that it lacks, so the technician ?2 leaves the sets of current
+ * colleagues to their phones.
+ */
+const EXCLUDED_AUTHOR_IDS = `
+  SELECT colleague.id FROM members AS colleague JOIN members AS sender ON sender.id = ?2
+  WHERE sender.record ->> 'role' = 'tech' AND colleague.id <> sender.id AND colleague.deleted = 0`;
+
 interface RequeueOptions {
   userId: string;
   createId: () => string;
 }
 
-/** The server makes the sender the author of a record that it lacks, so each user sends only their own sets. */
 async function appendSyncedRecords(
   transaction: SqlExecutor,
   entity: PushEntity,
@@ -21,7 +28,7 @@ async function appendSyncedRecords(
   const rows = await transaction.getAll<{ id: string }>(
     `SELECT id FROM ${tableName}
      WHERE record ->> 'version' > 0
-       AND (?1 <> 'reading_set' OR record ->> 'createdBy' = ?2)
+       AND (?1 <> 'reading_set' OR record ->> 'createdBy' NOT IN (${EXCLUDED_AUTHOR_IDS}))
        AND id NOT IN (SELECT record_id FROM outbox)`,
     [entity, userId],
   );

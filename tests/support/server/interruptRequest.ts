@@ -1,6 +1,6 @@
-import { sql } from 'drizzle-orm';
 import type { Database } from '../../../server/src/database/database';
 import { withCompanyLock, type CompanyLock } from '../../../server/src/sync/companyLock';
+import { findBlockedProcessId } from './findBlockedProcessId';
 import { waitUntil } from './waitUntil';
 
 /**
@@ -17,12 +17,7 @@ export async function interruptRequest<TResult>(
 ) {
   const { settlement } = await withCompanyLock(database, options.companyId, async (lock) => {
     const settlement = Promise.allSettled([options.request()]);
-    await waitUntil(async () => {
-      const { rowCount } = await database.execute(
-        sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
-      );
-      return rowCount;
-    });
+    await waitUntil(() => findBlockedProcessId(database));
     await options.whileBlocked(lock);
     return { settlement };
   });
