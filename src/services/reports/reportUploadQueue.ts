@@ -4,7 +4,7 @@ import type { DeviceAdapters } from '../device/deviceAdapters';
 import type { AccountServices } from '../session/accountServices';
 import type { UploadQueue } from '../sync/uploadQueue';
 import { hasPendingSources } from './hasPendingSources';
-import { listQueuedReports, removeQueuedReport, setRefusal } from './queuedReports';
+import { listQueuedReports, markPosted, removeQueuedReport, setRefusal } from './queuedReports';
 import { getReportRefusal, postReport } from './reportRequests';
 import { storeSentReport } from './sentReports';
 
