@@ -1,14 +1,14 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
+import { IconSet } from '../components/ui/IconSet';
 import { useServices } from '../contexts/ServicesContext';
 import type { Session } from '../services/session/sessionStore';
 
-const FONTS = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ...MaterialCommunityIcons.font };
+const FONTS = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ...IconSet.font };
 
 export type Launch =
   { status: 'loading' } | { status: 'failed'; retry: () => void } | { status: 'ready'; session: Session };
