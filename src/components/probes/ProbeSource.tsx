@@ -37,7 +37,7 @@ export function ProbeSource({ channelId, sample }: ProbeSourceProps): ReactEleme
   }
   // The mark stands for the word "validated", which a screen reader still needs.
   return (
-    <View aria-label={formatProvenance(t, sample)}>
+    <View collapsable={false} aria-label={formatProvenance(t, sample)}>
       <StatusLine {...getProvenanceIcon(sample)} text={name} />
     </View>
   );

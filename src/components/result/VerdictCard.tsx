@@ -25,7 +25,7 @@ export function VerdictCard({ readingSet }: { readingSet: ReadingSet }): ReactEl
   return (
     <Card>
       <VerdictHeading grade={evaluation.grade} />
-      <Text aria-live="polite">{formatNextStep(t, formatter, readingSet)}</Text>
+      <Text accessibilityLiveRegion="polite">{formatNextStep(t, formatter, readingSet)}</Text>
       {SIGNAL_ORDER[metering].map((signalName) => (
         <SignalRow key={signalName} signalName={signalName} evaluation={evaluation} />
       ))}

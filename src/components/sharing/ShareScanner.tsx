@@ -31,7 +31,11 @@ export function ShareScanner({ onToken, onClose }: ShareScannerProps): ReactElem
       closeLabel={t('common.cancel')}
       onClose={onClose}
       footer={
-        <Text aria-live="polite" align="center" color={hasScannedOtherCode ? 'warning' : 'textSecondary'}>
+        <Text
+          accessibilityLiveRegion="polite"
+          align="center"
+          color={hasScannedOtherCode ? 'warning' : 'textSecondary'}
+        >
           {t(hasScannedOtherCode ? 'sharing.scanner.otherCode' : 'sharing.scanner.hint')}
         </Text>
       }

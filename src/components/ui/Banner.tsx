@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { CORNER_RADIUS, SPACING, TONE_COLORS, type Tone } from '../../../common/theme';
 import { useTheme } from '../../contexts/ThemeContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Button, type ButtonAction } from './Button';
 import { Column } from './Column';
 import { Icon, type IconName } from './Icon';
@@ -35,6 +36,7 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = TONE_COLORS[tone];
+  useAnnouncement(tone === 'danger' ? message : undefined);
 
   return (
     <Row

@@ -9,7 +9,8 @@ export function LoadingState(): ReactElement {
   const { colors } = useTheme();
   return (
     <ActivityIndicator
-      aria-label={t('common.loading')}
+      accessible
+      accessibilityLabel={t('common.loading')}
       color={colors.primary}
       style={{ flexGrow: 1, padding: SPACING.xl }}
     />

@@ -1,10 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { SPACING } from '../../../common/theme';
 import { useTheme } from '../../contexts/ThemeContext';
 import { OverlayHeader } from './OverlayHeader';
+
+/** The keyboard covers the home bar, so the bottom padding is the larger of the two heights. */
+const SAFE_AREA_EDGES = { top: 'additive', bottom: 'maximum' } as const;
 
 interface ModalScreenProps {
   title: string;
@@ -18,11 +22,15 @@ interface ModalScreenProps {
 export function ModalScreen({ title, closeLabel, onClose, children }: ModalScreenProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
 
   return (
     <Modal animationType="slide" presentationStyle="pageSheet" allowSwipeDismissal onRequestClose={onClose}>
       <SafeAreaProvider>
-        <SafeAreaView style={[styles.content, { backgroundColor: colors.background }]}>
+        <SafeAreaView
+          edges={SAFE_AREA_EDGES}
+          style={[styles.content, { backgroundColor: colors.background, paddingBottom: keyboardHeight }]}
+        >
           <OverlayHeader
             title={title}
             action={{ label: closeLabel ?? t('common.cancel'), onPress: onClose }}

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ColorName } from '../../../common/theme';
 import { useTheme } from '../../contexts/ThemeContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useNumberEntry, type NumberField } from '../../hooks/useNumberEntry';
 import { useUnitFormatter } from '../../hooks/useUnitFormatter';
 import { Card } from './Card';
@@ -40,6 +41,8 @@ export function NumberSheet({
   const { formatLimits, getUnitSymbol } = useUnitFormatter();
   const entry = useNumberEntry(field);
 
+  const rangeError = t('keypad.outOfRange', { range: formatLimits(field.limits, field.quantity) });
+  useAnnouncement(entry.isRefused ? rangeError : undefined);
   const doneAction = { label: t('common.done'), onPress: () => entry.submit(onClose) };
   const nextAction = onNext && { label: t('keypad.next'), onPress: () => entry.submit(onNext) };
   const cancelAction = { label: t('common.cancel'), onPress: onClose };
@@ -70,11 +73,7 @@ export function NumberSheet({
           color={entry.isEdited ? 'text' : 'textSecondary'}
         />
         {entry.isRefused ? (
-          <StatusLine
-            icon="alert-circle"
-            color="danger"
-            text={t('keypad.outOfRange', { range: formatLimits(field.limits, field.quantity) })}
-          />
+          <StatusLine icon="alert-circle" color="danger" text={rangeError} />
         ) : (
           <StatusLine text={getHint?.(entry.valueSI) ?? ' '} />
         )}

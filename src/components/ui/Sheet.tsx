@@ -53,7 +53,7 @@ export function Sheet({ title, titleColor, action, onClose, children }: SheetPro
   }
   return (
     <Portal>
-      <View aria-modal style={StyleSheet.absoluteFill}>
+      <View accessibilityViewIsModal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
         <BottomSheet
           accessible={false}
           backdropComponent={Backdrop}

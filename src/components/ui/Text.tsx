@@ -30,6 +30,7 @@ export function Text({
   const { colors } = useTheme();
   const fontSize = FONT_SIZES[size];
   const isLarge = fontSize >= FONT_SIZES.value;
+  const lineHeight = Math.round(fontSize * (isLarge ? 1.2 : 1.35));
 
   return (
     <NativeText
@@ -40,7 +41,8 @@ export function Text({
           color: colors[color],
           fontFamily: FONT_FAMILIES[weight],
           fontSize,
-          lineHeight: Math.round(fontSize * (isLarge ? 1.2 : 1.35)),
+          // With a fixed line height, a rounding error shrinks fitted text to 4 pt (react-native#52642).
+          lineHeight: textProps.adjustsFontSizeToFit ? undefined : lineHeight,
           textAlign: align,
         },
         isTabular && { fontVariant: ['tabular-nums'] },
