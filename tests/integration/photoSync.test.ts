@@ -174,6 +174,15 @@ describe('deletion', () => {
     expect(await findListedPhoto(phone.account, photo)).toBeUndefined();
   });
 
+  it('leaves nothing pending for a photo that the server never had', async () => {
+    const photo = await addSitePhoto();
+
+    await phone.account.photos.remove(photo.id);
+    await phone.syncNow();
+
+    expect(phone.syncState.pendingCount).toBe(0);
+  });
+
   it('reaches a photo whose upload was not acknowledged', async () => {
     const photo = await addSitePhoto();
     await syncWithLostUploadResponse();

@@ -141,6 +141,14 @@ describe('POST /photos', () => {
     expect(await getUsedByteCount(server.database, member.companyId)).toBe(expectedByteCount);
   });
 
+  it('refuses the 601st request of a minute', async () => {
+    for (let index = 0; index < 600; index += 1) {
+      await server.request('POST /photos', { token });
+    }
+
+    expect(await postPhoto({ siteId: site.id })).toMatchObject({ code: 'rate_limited' });
+  });
+
   it('publishes no record when the media store fails', async () => {
     jest.spyOn(server.dependencies.mediaStore, 'write').mockRejectedValue(new Error('ENOSPC'));
 

@@ -29,7 +29,7 @@ export const photos = {
     hint: 'Each photo is saved as you take it',
     addedCount_one: '{{count}} photo added',
     addedCount_other: '{{count}} photos added',
-    denied: { title: 'Camera access is off', message: 'Allow the camera in Settings to use it here.' },
+    denied: { title: 'Camera access is off', message: 'You can allow it in the phone’s Settings.' },
     failed: { title: 'The camera did not start', message: 'Close other apps that use it, then try again.' },
   },
   addFailed: {
