@@ -3,6 +3,7 @@ import {
   backdatePendingEdits,
   editRecord,
   invalidatePendingSite,
+  readIssues,
   readRecord,
   saveSite,
   startCrew,
@@ -11,7 +12,7 @@ import {
 import { renderPhone } from '../support/renderSignedInApp';
 import { setUpApi } from '../support/setUpApi';
 import { startSignedInPhone } from '../support/startPhone';
-import { openTab, pressButton } from '../support/userActions';
+import { openTab, pressButton, selectOption, typeText } from '../support/userActions';
 
 const api = setUpApi();
 
@@ -48,6 +49,24 @@ it('gives the crew my notes after "Use mine"', async () => {
   expect(await readRecord(colleague, 'reading_set', readingSet)).toMatchObject({
     notes: 'Replaced the capacitor',
   });
+});
+
+it("keeps for review a colleague's edit that arrives while the form is open", async () => {
+  const { phone, colleague, site } = await startCrew(api);
+  const app = await renderPhone(phone);
+  await openTab('Work');
+  await selectOption('Sites');
+  await pressButton(/^Harbor Dental/);
+  await pressButton('Edit site');
+  await typeText('Site name', 'Harbor Dental Group');
+  await editRecord(colleague, 'site', site, { address: '9 Pier Street' });
+  await syncInOrder(colleague, app);
+
+  await pressButton('Save site');
+  await screen.findByRole('button', { name: 'Edit site' });
+  await app.syncNow();
+
+  expect(await readIssues(app)).toMatchObject([{ payload: { address: '9 Pier Street' } }]);
 });
 
 it('deletes a rejected site from the phone after "Discard"', async () => {

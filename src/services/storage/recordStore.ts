@@ -108,7 +108,7 @@ export function createRecordStore({
   return {
     runTransaction,
     create: (entity, content) => runTransaction((writer) => writer.create(entity, content)),
-    update: (entity, id, getChanges) => runTransaction((writer) => writer.update(entity, id, getChanges)),
+    update: (...parameters) => runTransaction((writer) => writer.update(...parameters)),
     remove: (entity, id) => runTransaction((writer) => writer.remove(entity, id)),
   };
 }
