@@ -2,7 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 
 /** Only a hint for when to sync: the result of a request decides whether the API is reachable. */
 export interface Connectivity {
-  /** Calls `listener` when the network changes. Returns the unsubscribe function. */
+  /** Calls `listener` when the connection is gained or lost. Returns the unsubscribe function. */
   subscribe: (listener: (isConnected: boolean) => void) => () => void;
 }
 
@@ -15,12 +15,16 @@ export function createConnectivity(apiUrl: string): Connectivity {
   });
 
   return {
-    subscribe: (listener) =>
-      NetInfo.addEventListener(({ isInternetReachable }) => {
-        // On iOS it is null until the reachability request completes, which is not an outage.
-        if (typeof isInternetReachable === 'boolean') {
-          listener(isInternetReachable);
+    subscribe(listener) {
+      let wasConnected = false;
+      // NetInfo also reports changes of details, such as the signal strength on Android.
+      return NetInfo.addEventListener(({ isInternetReachable }) => {
+        const isConnected = isInternetReachable === true;
+        if (isConnected !== wasConnected) {
+          wasConnected = isConnected;
+          listener(isConnected);
         }
-      }),
+      });
+    },
   };
 }
