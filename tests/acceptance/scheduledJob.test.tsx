@@ -54,6 +54,7 @@ it('shows the finished job, its graded set and its photo to a second technician 
 
   app.setConnected(true);
   await screen.findByRole('button', { name: 'Synced' });
+  await app.closeApp();
   await renderSignedInApp(api, { colleagueOf: app, member: { name: 'Dana Okafor' } });
 
   await openTab('Work');
