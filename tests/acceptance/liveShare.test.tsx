@@ -95,6 +95,19 @@ describe('the technician', () => {
     expect(await screen.findByLabelText('Work email')).toBeVisible();
   });
 
+  it('keeps the readings through the sign-in that sharing asks for', async () => {
+    const { services } = await renderApp(createConnectedAdapters(api));
+    await pressButton('Start readings');
+    await enterNumber('Suction pressure', 118);
+    await pressButton('Share live readings');
+    await pressButton('Sign in');
+
+    await act(async () => services.sessionStore.startSession(await api.addMember()));
+    await pressButton('Resume');
+
+    expect(await screen.findByText('118')).toBeVisible();
+  });
+
   it('is told that sharing needs an active seat', async () => {
     await renderSignedInApp(api, { member: { seatActive: false } });
 

@@ -6,16 +6,18 @@ import { setSuctionPressure, startSharingPhone } from '../support/shareActions';
 import { clickButton, expectVisible, fillField } from './support/pageActions';
 import { setUpBrowser } from './support/setUpBrowser';
 
-const browser = setUpBrowser();
-const publisherInstance = setUpTestServer();
 /** A second process, which has only the database in common with the publisher's instance. */
 let viewerInstance;
 let phone;
 
+// Hooks run in the order of their declaration, and this one must precede the drop of the database.
+afterAll(() => viewerInstance?.stop());
+const publisherInstance = setUpTestServer();
+const browser = setUpBrowser();
+
 beforeAll(async () => {
   viewerInstance = await startServerProcess(publisherInstance.environment);
 });
-afterAll(() => viewerInstance?.stop());
 
 beforeEach(async () => {
   phone = await startSharingPhone(publisherInstance);
