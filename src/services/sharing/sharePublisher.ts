@@ -13,7 +13,7 @@ import { repeatRequest } from './repeatRequest';
 import { createShare, isShareEndedError, revokeShare, sendFrame } from './shareRequests';
 
 /** With the viewer's poll interval of 1 s, this leaves 0.5 s of the 2 s target for the network. */
-const FRAME_DELAY_MS = 500;
+export const FRAME_DELAY_MS = 500;
 const REVOCATION_RETRY_DELAY_MS = 3000;
 
 const activeShareSchema = shareSchema.extend({ draftCreatedAt: z.string() });

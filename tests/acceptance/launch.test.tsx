@@ -4,7 +4,7 @@ import { createDeviceServices } from '../../src/services/deviceServices';
 import { registerCleanup } from '../support/cleanup';
 import { createTestAdapters } from '../support/createTestAdapters';
 import { renderApp } from '../support/renderApp';
-import { pressButton } from '../support/userActions';
+import { openTab, pressButton } from '../support/userActions';
 
 beforeEach(() => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation();
@@ -35,4 +35,18 @@ it('recovers from an error in a screen', async () => {
   await pressButton('Try again');
 
   expect(await screen.findByRole('button', { name: 'Start readings' })).toBeOnTheScreen();
+});
+
+it('queries no reading set until History is opened', async () => {
+  const adapters = createTestAdapters();
+  const connection = await adapters.databaseFiles.open('local.db');
+  const getAllAsync = jest.spyOn(connection, 'getAllAsync');
+  const hasQueriedSets = () => getAllAsync.mock.calls.some(([sql]) => sql.includes('reading_sets'));
+
+  await renderApp({ ...adapters, databaseFiles: { open: async () => connection } });
+  expect(hasQueriedSets()).toBe(false);
+
+  await openTab('History');
+  await screen.findByText('No readings yet');
+  expect(hasQueriedSets()).toBe(true);
 });
