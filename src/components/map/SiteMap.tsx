@@ -7,18 +7,17 @@ import { useTheme } from '../../contexts/ThemeContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePositionLookup } from '../../hooks/usePositionLookup';
 import type { MapViewHandle, MapViewProps } from '../../services/device/createMapView';
-import { getMapBounds } from '../../services/geo/mapBounds';
+import { canSeparateByZoom, getMapBounds } from '../../services/geo/mapBounds';
 import type { SitePin } from '../../services/sites/listSitePins';
-import { AddressSuggestions } from '../sites/AddressSuggestions';
 import { PositionFailureBanner } from '../sites/PositionFailureBanner';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
-import { SearchField } from '../ui/SearchField';
 import { Sheet } from '../ui/Sheet';
 import { StatusLine } from '../ui/StatusLine';
 import { MapAttribution } from './MapAttribution';
+import { MapSearchField } from './MapSearchField';
 
 /** Up to this many sites under one tap are listed. For more, the map zooms in on them. */
 const MAX_LISTED_PIN_COUNT = 25;
@@ -35,12 +34,10 @@ export function SiteMap({ MapView, pins, onLoadError }: SiteMapProps): ReactElem
   const { colors, isDark } = useTheme();
   const navigation = useAppNavigation();
   const map = useRef<MapViewHandle>(null);
-  const [searchText, setSearchText] = useState('');
   const [listedPins, setListedPins] = useState<SitePin[]>([]);
   const position = usePositionLookup(centerMap);
 
   function centerMap(coordinates: Coordinates): void {
-    setSearchText('');
     map.current?.fitBounds(getMapBounds([coordinates]));
   }
 
@@ -52,7 +49,7 @@ export function SiteMap({ MapView, pins, onLoadError }: SiteMapProps): ReactElem
   function handlePinsPress(siteIds: string[]): void {
     const pressedIds = new Set(siteIds);
     const pressedPins = pins.filter(({ id }) => pressedIds.has(id));
-    if (pressedPins.length > MAX_LISTED_PIN_COUNT) {
+    if (pressedPins.length > MAX_LISTED_PIN_COUNT && canSeparateByZoom(pressedPins)) {
       map.current?.fitBounds(getMapBounds(pressedPins));
     } else if (pressedPins.length > 1) {
       setListedPins(pressedPins);
@@ -63,8 +60,7 @@ export function SiteMap({ MapView, pins, onLoadError }: SiteMapProps): ReactElem
 
   return (
     <>
-      <SearchField label={t('geo.addressSearch.label')} value={searchText} onChange={setSearchText} />
-      <AddressSuggestions searchText={searchText} onSelect={centerMap} />
+      <MapSearchField onSelect={centerMap} />
       <PositionFailureBanner failure={position.failure} />
       {pins.length === 0 && <StatusLine icon="map-marker-question-outline" text={t('geo.map.noPins')} />}
       <Card style={styles.frame}>

@@ -7,8 +7,8 @@ import {
 } from '@maplibre/maplibre-react-native';
 import { useImperativeHandle, useMemo, useRef, type ComponentType, type ReactElement, type Ref } from 'react';
 import type { Colors } from '../../../common/theme';
-import { createMapboxStyle } from '../geo/mapbox';
 import type { MapBounds } from '../geo/mapBounds';
+import { createMapboxStyle } from '../geo/mapbox';
 import type { SitePin } from '../sites/listSitePins';
 
 export interface MapViewHandle {
@@ -29,16 +29,16 @@ export interface MapViewProps {
 const CAMERA_PADDING = { top: 48, right: 48, bottom: 48, left: 48 };
 const CAMERA_ANIMATION_MS = 600;
 
-function serializePins(pins: readonly SitePin[]): string {
-  const features = pins.map(({ id, name, lat, lng }) => ({
+function createPinCollection(pins: readonly SitePin[]): GeoJSON.FeatureCollection {
+  const features = pins.map(({ id, name, lat, lng }): GeoJSON.Feature => ({
     type: 'Feature',
     geometry: { type: 'Point', coordinates: [lng, lat] },
     properties: { siteId: id, name },
   }));
-  return JSON.stringify({ type: 'FeatureCollection', features });
+  return { type: 'FeatureCollection', features };
 }
 
-/** The pins are a map layer and not views, so thousands of them cost no more to pan than a few. */
+/** The pins are a map layer and not views, because a company can have thousands of sites. */
 export function createMapView(mapboxToken: string): ComponentType<MapViewProps> {
   return function MapView({
     ref,
@@ -51,7 +51,7 @@ export function createMapView(mapboxToken: string): ComponentType<MapViewProps> 
   }: MapViewProps): ReactElement {
     const camera = useRef<CameraRef>(null);
     const mapStyle = useMemo(() => createMapboxStyle(mapboxToken, isDark), [isDark]);
-    const pinGeoJson = useMemo(() => serializePins(pins), [pins]);
+    const pinGeoJson = useMemo(() => createPinCollection(pins), [pins]);
     useImperativeHandle(ref, () => ({
       fitBounds: (bounds) =>
         camera.current?.fitBounds(bounds, { padding: CAMERA_PADDING, duration: CAMERA_ANIMATION_MS }),
@@ -86,7 +86,7 @@ export function createMapView(mapboxToken: string): ComponentType<MapViewProps> 
             }}
           />
         </GeoJSONSource>
-        {/* A source is drawn only once its glyphs have loaded, so the names must not share the pins' source. */}
+        {/* The names have their own source, so that the pins do not depend on the font download. */}
         <GeoJSONSource id="names" data={pinGeoJson}>
           <Layer
             id="names"

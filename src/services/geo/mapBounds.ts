@@ -27,3 +27,10 @@ export function getMapBounds(points: readonly Coordinates[]): MapBounds {
     [Infinity, Infinity, -Infinity, -Infinity],
   );
 }
+
+/** False for points in one building or block, which still overlap when the map is fitted to them. */
+export function canSeparateByZoom(points: readonly Coordinates[]): boolean {
+  const [west, south, east, north] = getMapBounds(points);
+  const extentDegrees = Math.max(east - west, north - south) - 2 * MARGIN_DEGREES;
+  return extentDegrees > MARGIN_DEGREES;
+}
