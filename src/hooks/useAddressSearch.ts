@@ -1,3 +1,4 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
 import { useDebounce } from 'use-debounce';
 import { addressQuerySchema, type GeoSearchResponse } from '../../common/api/geo';
 import { useAccount } from '../contexts/AccountContext';
@@ -7,7 +8,6 @@ import {
   type AddressSearchFailure,
 } from '../services/geo/searchAddresses';
 import { useCrew } from './useCrew';
-import { skipToken, useQuery } from '@tanstack/react-query';
 
 const DEBOUNCE_MS = 400;
 

@@ -1,3 +1,4 @@
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildReadingSet } from '../support/buildReadingSet';
 import { renderSignedInApp } from '../support/renderSignedInApp';
 import { setUpApi } from '../support/setUpApi';
@@ -12,7 +13,6 @@ import {
 } from '../support/userActions';
 import { openSite } from '../support/workActions';
 import { saveUnit, saveUnitReadingSet } from '../support/workRecords';
-import { screen, waitFor } from '@testing-library/react-native';
 
 const api = setUpApi();
 const READINGS = { 'Liquid pressure': 390, 'Liquid line': 104, 'Outdoor air': 95 };
@@ -32,7 +32,7 @@ async function saveHealthySets(setCount, overrides = {}) {
 
 async function openUnit() {
   await openSite();
-  await pressButton(/^Front office condenser/);
+  await pressButton(/^Front office condenser,/);
   await screen.findByRole('heading', { name: 'Nameplate' });
 }
 
@@ -103,7 +103,7 @@ it('attaches a graded set to a unit and marks it as healthy', async () => {
   await pressButton('Site, None');
   await pressButton(/^Harbor Dental/);
   await pressButton('Equipment, None');
-  await pressButton(/^Front office condenser/);
+  await pressButton(/^Front office condenser,/);
 
   await toggleSwitch(/^Mark as healthy/);
 

@@ -1,11 +1,10 @@
-import type { Schedule } from '../../src/hooks/useSchedule';
+import { screen, waitFor } from '@testing-library/react-native';
 import { addWeeks, getDefaultStartTime, getLocalDay } from '../../src/services/schedule/scheduleDates';
 import { renderSignedInApp } from '../support/renderSignedInApp';
 import { setUpApi } from '../support/setUpApi';
 import { openTab, pressButton, selectOption, typeText } from '../support/userActions';
 import { openSite } from '../support/workActions';
 import { saveJob, saveSite } from '../support/workRecords';
-import { screen, waitFor } from '@testing-library/react-native';
 
 const api = setUpApi();
 let app;

@@ -1,10 +1,10 @@
+import { screen, waitFor } from '@testing-library/react-native';
 import { startFakePhotonServer } from '../../dev/server/FakePhotonServer';
 import { renderSignedInApp } from '../support/renderSignedInApp';
 import { setUpApi } from '../support/setUpApi';
 import { pressButton, typeText } from '../support/userActions';
 import { openSite, openWorkView } from '../support/workActions';
 import { saveSite } from '../support/workRecords';
-import { screen, waitFor } from '@testing-library/react-native';
 
 const environment = {};
 let photon;

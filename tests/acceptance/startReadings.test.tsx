@@ -1,9 +1,9 @@
+import { screen } from '@testing-library/react-native';
 import { renderSignedInApp } from '../support/renderSignedInApp';
 import { setUpApi } from '../support/setUpApi';
 import { openTab, pressButton, selectOption } from '../support/userActions';
 import { getDraftSetup } from '../support/workActions';
 import { saveJob, saveSite, saveUnit } from '../support/workRecords';
-import { screen } from '@testing-library/react-native';
 
 const api = setUpApi();
 let app;
@@ -86,7 +86,7 @@ it('fills the Measure setup from an attached unit', async () => {
   await pressButton('Site, None');
   await pressButton(/^Harbor Dental/);
   await pressButton('Equipment, None');
-  await pressButton(/^Front office condenser/);
+  await pressButton(/^Front office condenser,/);
 
   await pressButton('Start readings');
 

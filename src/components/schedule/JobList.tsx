@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../contexts/AccountContext';
+import { useIsSeatActive } from '../../hooks/useCrew';
 import type { ScheduleScope } from '../../hooks/useSchedule';
 import { useSyncRefreshControl } from '../../hooks/useSyncRefreshControl';
 import type { ScheduleEntry } from '../../services/schedule/listJobs';
@@ -17,6 +18,7 @@ interface JobListProps {
 export function JobList({ entries, scope, onShowCrew }: JobListProps): ReactElement {
   const { t } = useTranslation();
   const { userId } = useAccount();
+  const canEdit = useIsSeatActive();
   const refreshControl = useSyncRefreshControl();
   const nextEntry = entries.find(({ job }) => job.status === 'planned' && job.assignee === userId);
 
@@ -32,7 +34,7 @@ export function JobList({ entries, scope, onShowCrew }: JobListProps): ReactElem
         <EmptyState
           icon="calendar-blank-outline"
           title={t(`schedule.empty.${scope}`)}
-          message={t('schedule.empty.message')}
+          message={t(canEdit ? 'schedule.empty.message' : 'work.readOnlyEmpty')}
           action={scope === 'mine' ? { label: t('schedule.empty.showCrew'), onPress: onShowCrew } : undefined}
         />
       }

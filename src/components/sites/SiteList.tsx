@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Site } from '../../../common/records/site';
+import { useIsSeatActive } from '../../hooks/useCrew';
 import { useSites } from '../../hooks/useSites';
 import { useSyncRefreshControl } from '../../hooks/useSyncRefreshControl';
 import { CardList } from '../ui/CardList';
@@ -20,6 +21,7 @@ export function SiteList({ selectedSiteId, onSelect }: SiteListProps): ReactElem
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const query = useSites(searchText);
+  const canEdit = useIsSeatActive();
   const refreshControl = useSyncRefreshControl();
   const emptyReason = searchText.trim() === '' ? 'empty' : 'noMatch';
 
@@ -40,7 +42,9 @@ export function SiteList({ selectedSiteId, onSelect }: SiteListProps): ReactElem
               <EmptyState
                 icon="office-building-marker-outline"
                 title={t(`sites.${emptyReason}.title`)}
-                message={t(`sites.${emptyReason}.message`)}
+                message={t(
+                  emptyReason === 'empty' && !canEdit ? 'work.readOnlyEmpty' : `sites.${emptyReason}.message`,
+                )}
               />
             }
           />

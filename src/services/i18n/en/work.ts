@@ -1,6 +1,7 @@
 export const work = {
   views: { schedule: 'Schedule', sites: 'Sites', map: 'Map' },
   none: 'None',
+  readOnlyEmpty: 'New records reach this phone once your seat is active.',
   removedName: '{{name}} (removed)',
   attachment: 'Site and equipment',
   readings: {
