@@ -22,13 +22,14 @@ export function useLaunch(): Launch {
   const isLoading = !(areFontsLoaded || fontError) || !(session || hasFailed);
 
   useEffect(() => {
-    if (!hasFailed) {
+    // Android mounts the app again, with its services still loaded, when it recreates the activity.
+    if (!hasFailed && !sessionStore.state.getState().session) {
       load().catch((error: unknown) => {
         console.error(error);
         setHasFailed(true);
       });
     }
-  }, [load, hasFailed]);
+  }, [load, sessionStore, hasFailed]);
 
   useEffect(() => {
     if (!isLoading) {
