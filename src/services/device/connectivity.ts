@@ -2,7 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 
 /** Only a hint for when to sync: the result of a request decides whether the API is reachable. */
 export interface Connectivity {
-  /** Calls `listener` when the connection is gained or lost. Returns the unsubscribe function. */
+  /** Calls `listener` with the first known state and with each change. Returns the unsubscribe function. */
   subscribe: (listener: (isConnected: boolean) => void) => () => void;
 }
 
@@ -16,11 +16,11 @@ export function createConnectivity(apiUrl: string): Connectivity {
 
   return {
     subscribe(listener) {
-      let wasConnected = false;
+      let wasConnected: boolean | undefined;
       // NetInfo also reports changes of details, such as the signal strength on Android.
-      return NetInfo.addEventListener(({ isInternetReachable }) => {
-        const isConnected = isInternetReachable === true;
-        if (isConnected !== wasConnected) {
+      return NetInfo.addEventListener(({ isInternetReachable: isConnected }) => {
+        // On iOS it is null until the reachability request completes, which is not an outage.
+        if (typeof isConnected === 'boolean' && isConnected !== wasConnected) {
           wasConnected = isConnected;
           listener(isConnected);
         }
