@@ -4,11 +4,11 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
-import { IconSet } from '../components/ui/IconSet';
+import iconFont from '../../assets/icons/icons.ttf';
 import { useServices } from '../contexts/ServicesContext';
 import type { Session } from '../services/session/sessionStore';
 
-const FONTS = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ...IconSet.font };
+const FONTS = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, SightglassIcons: iconFont };
 
 export type Launch =
   { status: 'loading' } | { status: 'failed'; retry: () => void } | { status: 'ready'; session: Session };

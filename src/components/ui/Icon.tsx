@@ -1,7 +1,12 @@
+import createIconSet from '@expo/vector-icons/createIconSet';
 import type { ReactElement } from 'react';
+import glyphMap from '../../../assets/icons/glyphMap.json';
+import iconFont from '../../../assets/icons/icons.ttf';
 import type { ColorName } from '../../../common/theme';
 import { useTheme } from '../../contexts/ThemeContext';
-import { IconSet } from './IconSet';
+
+/** A subset of Material Design Icons. To add an icon, use its name and run `npm run icons`. */
+const IconSet = createIconSet(glyphMap, 'SightglassIcons', iconFont);
 
 export type IconName = keyof typeof IconSet.glyphMap;
 
