@@ -1,9 +1,11 @@
 import { z } from 'zod';
 import { RECORD_SCHEMAS, type Entity, type RecordByEntity } from '../records/entities';
 import { cursorSchema } from './cursor';
+import { PULL_PAGE_SIZE } from './limits';
 
 export const pullQuerySchema = z.object({
   since: cursorSchema.optional().describe('The cursor of the previous response. Omit it to pull everything.'),
+  limit: z.coerce.number().int().min(1).max(PULL_PAGE_SIZE).default(PULL_PAGE_SIZE).describe('The page size'),
 });
 export type PullQuery = z.infer<typeof pullQuerySchema>;
 

@@ -3,7 +3,6 @@ import type { CurrentMember } from '../../common/api/auth';
 import type { Entity, RecordByEntity } from '../../common/records/entities';
 import type { RecordContent, RecordFields } from '../../common/records/recordFields';
 import { formatCursor, type SyncPosition } from '../../common/sync/cursor';
-import { PULL_PAGE_SIZE } from '../../common/sync/limits';
 import { parseItems } from '../../common/sync/parseItems';
 import { planPush } from '../../common/sync/planPush';
 import type { PushRequest, PushResult } from '../../common/sync/push';
@@ -52,15 +51,15 @@ export class FakeCompanyStore {
     return plan.results;
   }
 
-  pull(sinceVersion: number): { changes: StoredChange[]; cursor: string; hasMore: boolean } {
+  pull(sinceVersion: number, limit: number): { changes: StoredChange[]; cursor: string; hasMore: boolean } {
     const changes = [...this.serverRecords.values(), ...this.pushedRecords.values()]
       .filter(({ record }) => record.version > sinceVersion)
       .sort((first, second) => first.record.version - second.record.version)
-      .slice(0, PULL_PAGE_SIZE)
+      .slice(0, limit)
       .map(({ entity, record }) => ({ entity, record }));
     const version = changes.at(-1)?.record.version ?? sinceVersion;
     const cursor = formatCursor({ epoch: this.counter.epoch, version });
-    return { changes, cursor, hasMore: changes.length === PULL_PAGE_SIZE };
+    return { changes, cursor, hasMore: changes.length === limit };
   }
 
   /** Acts as a restore from a backup that was made before the first push. */

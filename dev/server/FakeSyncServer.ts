@@ -140,8 +140,8 @@ export class FakeSyncServer {
       return handlePush(session, await new Response(body).text());
     }
     if (route === 'GET /sync/pull') {
-      const { since = null } = parseInput(pullQuerySchema, Object.fromEntries(url.searchParams));
-      return session.store.pull(requireCursorVersion(session.store, since));
+      const { since = null, limit } = parseInput(pullQuerySchema, Object.fromEntries(url.searchParams));
+      return session.store.pull(requireCursorVersion(session.store, since), limit);
     }
     throw new ApiError('not_found', `The stand-in has no route ${route}`);
   }

@@ -19,6 +19,7 @@ export function createInterceptedFetch(fetch) {
     },
     async fetch(url, init) {
       const request = {
+        url,
         path: new URL(url).pathname,
         body: init.body,
         forward: (changes) => fetch(url, { ...init, ...changes }),

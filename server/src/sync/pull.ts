@@ -1,6 +1,6 @@
 import { eq, sql, type SQL } from 'drizzle-orm';
 import { formatCursor } from '../../../common/sync/cursor';
-import { PULL_PAGE_SIZE } from '../../../common/sync/limits';
+import type { PullQuery } from '../../../common/sync/pull';
 import type { Database } from '../database/database';
 import { ApiError } from '../http/ApiError';
 import { requireCurrentEpoch } from './epoch';
@@ -11,7 +11,7 @@ import { companyCounters } from './tables';
 type ChangeRow = { entity: string; version: string; recordJson: string };
 
 /** One statement reads all tables in one snapshot, so no commit can fall between two of them. */
-function buildPageQuery(companyId: string, sinceVersion: number): SQL {
+function buildPageQuery(companyId: string, sinceVersion: number, limit: number): SQL {
   const tableQueries = Object.entries(SYNCED_TABLES).map(([entity, syncedTable]) => {
     const { table } = syncedTable;
     // With the limit in a subquery, the planner always reads the index in order. With a constant and outdated
@@ -20,17 +20,17 @@ function buildPageQuery(companyId: string, sinceVersion: number): SQL {
       select ${entity}::text as entity, ${table.version}, ${buildRecordJson(syncedTable)}::text as "recordJson"
       from ${table}
       where ${table.companyId} = ${companyId} and ${table.version} > ${sinceVersion}
-      order by version limit (select ${PULL_PAGE_SIZE}::integer)
+      order by version limit (select ${limit}::integer)
     )`;
   });
-  return sql`${sql.join(tableQueries, sql` union all `)} order by version limit ${PULL_PAGE_SIZE}`;
+  return sql`${sql.join(tableQueries, sql` union all `)} order by version limit ${limit}`;
 }
 
 /** Returns a PullResponse as JSON text. Records were validated when written, so they are not parsed again. */
 export async function pullChanges(
   database: Database,
   companyId: string,
-  since: string | null,
+  { since, limit }: PullQuery,
 ): Promise<string> {
   const [counter] = await database
     .select()
@@ -39,13 +39,13 @@ export async function pullChanges(
   if (!counter) {
     throw new ApiError('not_found', `No company has the id ${companyId}`);
   }
-  const sinceVersion = requireCurrentEpoch(since, counter);
+  const sinceVersion = requireCurrentEpoch(since ?? null, counter);
   const rows =
     sinceVersion < counter.version
-      ? (await database.execute<ChangeRow>(buildPageQuery(companyId, sinceVersion))).rows
+      ? (await database.execute<ChangeRow>(buildPageQuery(companyId, sinceVersion, limit))).rows
       : [];
 
-  const hasMore = rows.length === PULL_PAGE_SIZE;
+  const hasMore = rows.length === limit;
   const lastVersion = Number(rows.at(-1)?.version ?? sinceVersion);
   // The counter was read first, so the last page covers every version up to it, unused ones included.
   const version = hasMore ? lastVersion : Math.max(lastVersion, counter.version);

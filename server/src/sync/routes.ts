@@ -38,7 +38,7 @@ export const syncRoutes: RoutesPlugin = (server, { database }, done) => {
       },
     },
     async (request, reply) => {
-      const json = await pullChanges(database, getCaller(request).companyId, request.query.since ?? null);
+      const json = await pullChanges(database, getCaller(request).companyId, request.query);
       return reply.type('application/json').send(json);
     },
   );

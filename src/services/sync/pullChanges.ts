@@ -19,8 +19,8 @@ interface Page extends Pick<PullResponse, 'cursor' | 'hasMore'> {
   hasUnreadableRecords: boolean;
 }
 
-async function fetchPage({ api }: SyncContext, cursor: string | null): Promise<Page> {
-  const query = cursor === null ? undefined : { since: cursor };
+async function fetchPage({ api }: SyncContext, cursor: string | null, pageSize: number): Promise<Page> {
+  const query = { limit: String(pageSize), ...(cursor !== null && { since: cursor }) };
   const response = await api.requestJson('GET /sync/pull', responseSchema, {
     query,
     timeoutMs: TRANSFER_TIMEOUT_MS,
@@ -55,22 +55,22 @@ async function storePage({ database, onCommit }: SyncContext, page: Page): Promi
 }
 
 /** The next page is downloaded and validated while the current one is written. */
-async function pullPages(context: SyncContext, cursor: string | null): Promise<void> {
-  let page = await fetchPage(context, cursor);
+async function pullPages(context: SyncContext, cursor: string | null, pageSize: number): Promise<void> {
+  let page = await fetchPage(context, cursor, pageSize);
   while (page.hasMore) {
-    [page] = await Promise.all([fetchPage(context, page.cursor), storePage(context, page)]);
+    [page] = await Promise.all([fetchPage(context, page.cursor, pageSize), storePage(context, page)]);
   }
   await storePage(context, page);
 }
 
 /** Stores every change after the cursor. */
-export async function pullChanges(context: SyncContext): Promise<void> {
+export async function pullChanges(context: SyncContext, pageSize: number): Promise<void> {
   const { cursor, schemaVersion } = await readCheckpoint(context.database);
-  await pullPages(context, cursor);
+  await pullPages(context, cursor, pageSize);
 
   // An older app dropped the fields that it did not know. Its cursor is used first, for the epoch check.
   if (schemaVersion !== SYNC_SCHEMA_VERSION) {
     await context.database.runTransaction(resetCursor);
-    await pullPages(context, null);
+    await pullPages(context, null, pageSize);
   }
 }

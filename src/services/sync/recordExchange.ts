@@ -1,4 +1,4 @@
-import { MAX_PUSH_ITEM_COUNT } from '../../../common/sync/limits';
+import { MAX_PUSH_ITEM_COUNT, PULL_PAGE_SIZE } from '../../../common/sync/limits';
 import { getApiFailure } from '../api/apiFailure';
 import { repeatRevocations } from '../reports/repeatRevocations';
 import { pullChanges } from './pullChanges';
@@ -6,7 +6,7 @@ import { pushOutbox } from './pushOutbox';
 import { requeueRecords } from './requeueRecords';
 import type { SyncContext } from './syncContext';
 
-/** About 60 kB, which a connection that timed out on a full batch can still upload. */
+/** About 60 kB, which a connection that timed out on a full batch can still transfer. */
 const SLOW_CONNECTION_ITEM_COUNT = 20;
 
 /** Returns a function that pushes and then pulls. Its calls must not overlap. */
@@ -16,8 +16,8 @@ export function createRecordExchange(context: SyncContext, userId: string): () =
 
   async function pushAndPull(): Promise<void> {
     await pushOutbox(context, hasTimedOut ? SLOW_CONNECTION_ITEM_COUNT : MAX_PUSH_ITEM_COUNT);
+    await pullChanges(context, hasTimedOut ? SLOW_CONNECTION_ITEM_COUNT : PULL_PAGE_SIZE);
     hasTimedOut = false;
-    await pullChanges(context);
   }
 
   return async function exchangeRecords() {

@@ -59,6 +59,18 @@ it('sends smaller batches after a timeout', async () => {
   expect(listBatchSizes()).toEqual([30, 20, 10]);
 });
 
+it('requests smaller pages after a timeout', async () => {
+  const { sync, interceptor } = await createSync();
+  interceptor.interceptOnce('/sync/pull', () =>
+    Promise.reject(new ApiRequestError({ code: 'timeout', message: '' })),
+  );
+  await sync.trySync();
+
+  await sync.syncNow();
+
+  expect(interceptor.requests.at(-1).url).toContain('limit=20');
+});
+
 it('adds the items of an upload queue to the pending count', async () => {
   const { sync, saveSite } = await createSync([createQueue()]);
   await saveSite();

@@ -72,6 +72,14 @@ describe.each(SYNC_BACKENDS)('pull from $name', ({ setUpBackend }) => {
     expect(pulledSites.map(({ id }) => id)).toEqual(sites.map(({ id }) => id));
   });
 
+  it('returns at most the requested number of records', async () => {
+    const phone = await backend.addPhone();
+
+    const page = await phone.sendRequest('/sync/pull?limit=1');
+
+    expect(page).toMatchObject({ changes: [{ entity: 'company' }], hasMore: true });
+  });
+
   it('returns a deleted record as a tombstone', async () => {
     const phone = await backend.addPhone();
     const site = await phone.save('site', buildSite());
