@@ -1,8 +1,8 @@
 import { cpSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { Client } from 'pg';
-import { createNodeDatabaseFiles } from '../../dev/device/nodeDatabaseFiles';
 import { RECORD_SCHEMAS } from '../../common/records/entities';
+import { createNodeDatabaseFiles } from '../../dev/device/nodeDatabaseFiles';
 import { createSession } from '../../server/src/auth/sessions';
 import { reports } from '../../server/src/reports/tables';
 import { listReportDrafts, reportDraftSchema } from '../../src/services/reports/reportDrafts';
