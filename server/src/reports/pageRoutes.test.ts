@@ -5,6 +5,7 @@ import { buildImage, uploadTestPhoto } from '../../../tests/support/server/photo
 import { sendTestReport } from '../../../tests/support/server/reportRequests';
 import { setUpTestServer } from '../../../tests/support/server/setUpTestServer';
 import { encodeLogo, setCompanyLogo } from '../companies/logo';
+import { updateMember } from '../companies/members';
 
 const server = setUpTestServer();
 
@@ -34,6 +35,14 @@ it("shows the company's name and logo", async () => {
 
   expect(body).toContain('Test Heating &amp; Air');
   expect(body).toContain(logoUrl);
+});
+
+it("stays readable after its sender's seat lapses", async () => {
+  const { path, member } = await sendBrandedReport();
+
+  await updateMember(server.database, member, { seatActive: false });
+
+  expect((await server.request(`GET ${path}`)).statusCode).toBe(200);
 });
 
 it('serves the same page and photo after the photo is deleted and the logo replaced', async () => {
