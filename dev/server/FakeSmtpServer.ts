@@ -12,6 +12,8 @@ export interface FakeSmtpServer {
   emails: ReceivedEmail[];
   /** While unavailable, the server refuses every connection. */
   setAvailable: (isAvailable: boolean) => void;
+  /** Answers RCPT TO for `address` with `responseCode`, in a reply that quotes the address as Postfix does. */
+  rejectRecipient: (address: string, responseCode: number) => void;
   close: () => Promise<void>;
 }
 
@@ -24,6 +26,7 @@ async function parseEmail(stream: Readable, to: string): Promise<ReceivedEmail> 
 /** An SMTP sink on a free loopback port. It keeps every email and delivers none. */
 export async function startFakeSmtpServer(onEmail?: (email: ReceivedEmail) => void): Promise<FakeSmtpServer> {
   const emails: ReceivedEmail[] = [];
+  const responseCodesByAddress = new Map<string, number>();
   let acceptsConnections = true;
 
   const smtpServer = new SMTPServer({
@@ -31,6 +34,10 @@ export async function startFakeSmtpServer(onEmail?: (email: ReceivedEmail) => vo
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     onConnect: (_session, callback) => callback(acceptsConnections ? null : new Error('Service unavailable')),
+    onRcptTo: ({ address }, _session, callback) => {
+      const responseCode = responseCodesByAddress.get(address);
+      callback(responseCode ? Object.assign(new Error(`<${address}>: rejected`), { responseCode }) : null);
+    },
     onData: (stream, { envelope }, callback) => {
       parseEmail(stream, envelope.rcptTo.map(({ address }) => address).join(', ')).then((email) => {
         emails.unshift(email);
@@ -50,6 +57,7 @@ export async function startFakeSmtpServer(onEmail?: (email: ReceivedEmail) => vo
     setAvailable: (isAvailable) => {
       acceptsConnections = isAvailable;
     },
+    rejectRecipient: (address, responseCode) => void responseCodesByAddress.set(address, responseCode),
     close: () => new Promise((resolve) => smtpServer.close(() => resolve())),
   };
 }

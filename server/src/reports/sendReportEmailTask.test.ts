@@ -1,14 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import { sql } from 'drizzle-orm';
-import { SMTPServer } from 'smtp-server';
 import type { Report } from '../../../common/records/report';
-import { findFreePort } from '../../../tests/support/server/findFreePort';
 import { sendTestReport } from '../../../tests/support/server/reportRequests';
 import { setUpTestServer } from '../../../tests/support/server/setUpTestServer';
 import { waitUntil } from '../../../tests/support/server/waitUntil';
 import { createCompany } from '../companies/companies';
-import { createSmtpMailer } from '../email/mailer';
 import { reportKeySchema, requireReport } from './reportQueries';
 import { sendReportEmailTask } from './sendReportEmailTask';
 
@@ -20,10 +16,10 @@ async function sendEmailReport({
   companyName = 'Northside Air',
   senderName = 'Sam Rivera',
   text = 'Text',
+  recipient = `${randomUUID()}@home.example`,
 } = {}) {
   const companyId = await createCompany(server.database, companyName);
   const { token } = await server.addMember({ companyId, name: senderName });
-  const recipient = `${randomUUID()}@home.example`;
   return { token, recipient, report: await sendTestReport(server, token, { recipient, text }) };
 }
 
@@ -96,21 +92,21 @@ it('records a failure after the last attempt', async () => {
 });
 
 it('records a failure at once when the SMTP server rejects the recipient', async () => {
-  server.smtpServer.setAvailable(false);
-  const { report } = await sendEmailReport();
-  const rejectingServer = new SMTPServer({
-    authOptional: true,
-    disabledCommands: ['STARTTLS'],
-    disableReverseLookup: true,
-    onRcptTo: (_address, _session, callback) => callback(new Error('No such user')),
-  });
-  const port = await findFreePort();
-  await once(rejectingServer.listen(port, '127.0.0.1'), 'listening');
-  const mailer = createSmtpMailer({ url: `smtp://127.0.0.1:${port}`, senderAddress: 'sender@shop.example' });
+  const recipient = 'unknown@home.example';
+  server.smtpServer.rejectRecipient(recipient, 550);
+  const { report } = await sendEmailReport({ recipient });
 
-  await runTask(report, { mailer }).finally(() => rejectingServer.close());
+  await runTask(report);
 
   expect(await getDeliveryState(report)).toBe('failed');
+});
+
+it("omits the recipient's address from the error that is logged", async () => {
+  const recipient = 'greylisted@home.example';
+  server.smtpServer.rejectRecipient(recipient, 450);
+  const { report } = await sendEmailReport({ recipient });
+
+  await expect(runTask(report)).rejects.toThrow(/^The SMTP server refused RCPT TO with the code 450$/);
 });
 
 it('does not email a link that was revoked while it was queued', async () => {

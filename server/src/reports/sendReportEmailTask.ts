@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import type { Report } from '../../../common/records/report';
 import { listMemberships, matchMember } from '../companies/membership';
 import type { Database } from '../database/database';
@@ -8,12 +7,6 @@ import type { Task } from '../tasks/task';
 import { createReportEmail } from './createReportEmail';
 import { reportKeySchema, requireReport, type ReportKey } from './reportQueries';
 import { reports } from './tables';
-
-/** nodemailer's error for a permanent refusal of the address, which no retry changes. */
-const rejectedRecipientSchema = z.object({
-  command: z.literal('RCPT TO'),
-  responseCode: z.number().min(500),
-});
 
 function setDeliveryState(
   database: Database,
@@ -44,17 +37,13 @@ export const sendReportEmailTask: Task<ReportKey> = {
       return setDeliveryState(database, key, 'failed');
     }
 
-    try {
-      await mailer.sendEmail(createReportEmail(report, report.recipient, sender));
-    } catch (error) {
-      if (rejectedRecipientSchema.safeParse(error).success) {
-        return setDeliveryState(database, key, 'failed');
-      }
+    const email = createReportEmail(report, report.recipient, sender);
+    const outcome = await mailer.sendEmail(email).catch(async (error: unknown) => {
       if (attempt.isLast) {
         await setDeliveryState(database, key, 'failed');
       }
       throw error;
-    }
-    await setDeliveryState(database, key, 'sent');
+    });
+    await setDeliveryState(database, key, outcome === 'sent' ? 'sent' : 'failed');
   },
 };
