@@ -27,6 +27,17 @@ it.each([
   expect(response.json()).toEqual({ code, message: expect.stringContaining(cause) });
 });
 
+it('limits the requests without a valid token from one address', async () => {
+  const remoteAddress = '192.0.2.9';
+  for (let index = 0; index < 6000; index += 1) {
+    await server.request('GET /auth/member', { remoteAddress });
+  }
+
+  const response = await server.request('GET /auth/member', { remoteAddress, token: 'unknown' });
+
+  expect(response.json().code).toBe('rate_limited');
+});
+
 describe('the log', () => {
   function buildLoggedServer() {
     const lines: string[] = [];

@@ -12,7 +12,7 @@ import { registerOpenApi } from './http/openApi';
 import type { RoutesPlugin } from './http/routesPlugin';
 import { fontRoutes } from './pages/routes';
 import { photoRoutes } from './photos/routes';
-import { registerRequestRateLimit } from './rateLimits/requestRateLimit';
+import { limitUnauthorizedRequests, registerRequestRateLimit } from './rateLimits/requestRateLimit';
 import { reportPageRoutes } from './reports/pageRoutes';
 import { reportRoutes } from './reports/routes';
 import { sharePageRoutes } from './shares/pageRoutes';
@@ -59,6 +59,7 @@ export function buildServer(dependencies: ServerDependencies): FastifyInstance {
   registerOpenApi(server);
 
   server.register(async (api) => {
+    limitUnauthorizedRequests(api);
     enforceRouteAccess(api, database);
     for (const routes of FEATURE_ROUTES) {
       await api.register(routes, dependencies);

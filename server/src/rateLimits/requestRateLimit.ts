@@ -9,13 +9,33 @@ export function getClientAddress(request: FastifyRequest): string {
   return normalizeIP(request.ip);
 }
 
-/** Stops a runaway client on every route. It counts in memory, per instance, so it adds no database write. */
+function createRateLimitError({ max, ttl }: { max: number; ttl: number }): ApiError {
+  return new ApiError('rate_limited', `Requests are limited to ${max} a minute`, Math.ceil(ttl / 1000));
+}
+
+/** Limits each client on every route. It counts in memory, per instance, so it adds no database write. */
 export function registerRequestRateLimit(server: FastifyInstance): void {
   server.register(rateLimit, {
     max: MAX_REQUESTS_PER_MINUTE,
     timeWindow: '1 minute',
     keyGenerator: (request) => request.caller?.userId ?? getClientAddress(request),
-    errorResponseBuilder: (_request, { max, ttl }) =>
-      new ApiError('rate_limited', `Requests are limited to ${max} a minute`, Math.ceil(ttl / 1000)),
+    errorResponseBuilder: (_request, context) => createRateLimitError(context),
+  });
+}
+
+/** An invalid token costs a database query and fails before the request limit. Call before enforceRouteAccess. */
+export function limitUnauthorizedRequests(server: FastifyInstance): void {
+  const applyLimit = server.createRateLimit({ keyGenerator: getClientAddress });
+
+  server.addHook('onRequest', async (request) => {
+    const status = await applyLimit(request, { increment: false });
+    if (!status.isAllowed && status.isExceeded) {
+      throw createRateLimitError(status);
+    }
+  });
+  server.addHook('onResponse', async (request, reply) => {
+    if (reply.statusCode === 401) {
+      await applyLimit(request);
+    }
   });
 }
