@@ -17,7 +17,7 @@ export const photoUploadQuerySchema = z
     id: idSchema.describe('Chosen by the client. Repeating an upload returns the stored record.'),
     siteId: idSchema.optional(),
     setId: idSchema.optional(),
-    takenAt: timestampSchema,
+    takenAt: timestampSchema.refine((time) => Date.parse(time) >= 0, 'must be in 1970 or later'),
     checksum: z.hash('sha256').toLowerCase().describe('The SHA-256 digest of the body, in hexadecimal'),
   })
   .refine(

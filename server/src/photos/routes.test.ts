@@ -103,6 +103,13 @@ describe('POST /photos', () => {
     expect((await postPhoto({})).message).toMatch('Exactly one of siteId and setId');
   });
 
+  it('refuses a takenAt that PostgreSQL cannot store', async () => {
+    expect(await postPhoto({ siteId: site.id, takenAt: '0000-01-01T00:00:00.000Z' })).toEqual({
+      code: 'invalid_request',
+      message: 'querystring.takenAt: must be in 1970 or later',
+    });
+  });
+
   it('refuses a file that is not an image', async () => {
     expect(await postPhoto({ siteId: site.id }, Buffer.from('%PDF-1.7'))).toEqual({
       code: 'unsupported_media_type',
