@@ -1,20 +1,11 @@
 import { buildSite } from '../../../tests/support/buildCompanyRecords';
 import { createProtocolClient } from '../../../tests/support/server/createProtocolClient';
+import { runAdminCommand } from '../../../tests/support/server/runAdminCommand';
 import { setUpTestServer } from '../../../tests/support/server/setUpTestServer';
-import { createAdminProgram } from './createAdminProgram';
 
 const server = setUpTestServer();
 
-/** Returns the command's output. A usage error is thrown instead of ending the process. */
-async function runAdmin(...args: string[]) {
-  let output = '';
-  const program = createAdminProgram(async (action) => {
-    output = await action(server.database);
-  });
-  program.commands.forEach((command) => command.exitOverride().configureOutput({ writeErr: jest.fn() }));
-  await program.parseAsync(args, { from: 'user' });
-  return output;
-}
+const runAdmin = (...commandArguments: string[]) => runAdminCommand(server.database, commandArguments);
 
 it('lists a member who was added to a new company', async () => {
   await runAdmin('create-company', 'Polar Air');
@@ -76,6 +67,14 @@ it('refuses a second company for one user', async () => {
 
   await expect(runAdmin('add-member', 'Second Shop', member.email, 'Sam')).rejects.toThrow(
     `already a member of ${member.companyName}`,
+  );
+});
+
+it('refuses a company id that is in use', async () => {
+  const { companyId } = (await server.addMember()).member;
+
+  await expect(runAdmin('create-company', 'Copy', '--id', companyId)).rejects.toThrow(
+    `A company with the id ${companyId} already exists.`,
   );
 });
 

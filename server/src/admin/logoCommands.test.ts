@@ -5,9 +5,9 @@ import { companySchema } from '../../../common/records/company';
 import { createTemporaryDirectory } from '../../../tests/support/cleanup';
 import { createProtocolClient } from '../../../tests/support/server/createProtocolClient';
 import { buildImage } from '../../../tests/support/server/photoRequests';
+import { runAdminCommand } from '../../../tests/support/server/runAdminCommand';
 import { setUpTestServer } from '../../../tests/support/server/setUpTestServer';
 import { decodeLogo, MAX_LOGO_SIZE_PX } from '../companies/logo';
-import { createAdminProgram } from './createAdminProgram';
 
 const server = setUpTestServer();
 let companyId: string, token: string;
@@ -18,10 +18,7 @@ beforeEach(async () => {
   token = credentials.token;
 });
 
-function runAdmin(...commandArguments: string[]) {
-  const program = createAdminProgram(async (action) => void (await action(server.database)));
-  return program.parseAsync(commandArguments, { from: 'user' });
-}
+const runAdmin = (...commandArguments: string[]) => runAdminCommand(server.database, commandArguments);
 
 async function setLogo(content: Buffer | string) {
   const filePath = path.join(createTemporaryDirectory(), 'logo');

@@ -20,7 +20,13 @@ export async function createCompany(
     { id: companyId, createdBy: OPERATOR_ID },
   );
   await runTransaction(database, async (transaction) => {
-    await transaction.insert(companies).values({ ...fields, name });
+    const { rowCount } = await transaction
+      .insert(companies)
+      .values({ ...fields, name })
+      .onConflictDoNothing();
+    if (rowCount === 0) {
+      throw new Error(`A company with the id ${companyId} already exists.`);
+    }
     await transaction.insert(companyCounters).values({ companyId, version: FIRST_VERSION });
   });
   return companyId;
