@@ -13,6 +13,7 @@ import type { NewJobOptions } from '../services/schedule/jobForm';
 export type StackParamList = {
   MeasureSetup: undefined;
   DraftSetup: undefined;
+  SavedSetup: { readingSetId: string };
   LiveReadings: { coilIndex: number };
   MultiCoil: undefined;
   CoilResults: { readingSetIds: string[] };

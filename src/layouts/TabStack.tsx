@@ -25,6 +25,7 @@ import { JobFormScreen } from '../components/schedule/JobFormScreen';
 import { SettingsScreen } from '../components/settings/SettingsScreen';
 import { DraftSetupScreen } from '../components/setup/DraftSetupScreen';
 import { MeasureSetupScreen } from '../components/setup/MeasureSetupScreen';
+import { SavedSetupScreen } from '../components/setup/SavedSetupScreen';
 import { ShareCodeScreen } from '../components/sharing/ShareCodeScreen';
 import { ShareViewerScreen } from '../components/sharing/ShareViewerScreen';
 import { SiteDetailScreen } from '../components/sites/SiteDetailScreen';
@@ -48,6 +49,7 @@ export function TabStack({ initialRouteName }: { initialRouteName: keyof StackPa
       <Stack.Group navigationKey={accountId}>
         <Stack.Screen name="MeasureSetup" component={MeasureSetupScreen} />
         <Stack.Screen name="DraftSetup" component={DraftSetupScreen} />
+        <Stack.Screen name="SavedSetup" component={SavedSetupScreen} />
         <Stack.Screen name="LiveReadings" component={LiveReadingsScreen} />
         <Stack.Screen name="MultiCoil" component={MultiCoilScreen} />
         <Stack.Screen name="CoilResults" component={CoilResultsScreen} />

@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 import type { ReadingSet } from '../../../common/records/readingSet';
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '../../../common/text';
 import { useAccount } from '../../contexts/AccountContext';
+import { useServices } from '../../contexts/ServicesContext';
 import type { RouteProps } from '../../hooks/useAppNavigation';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useOpenedVersion } from '../../hooks/useOpenedVersion';
+import { copySetupToDraft } from '../../services/measurement/draftCorrections';
 import { RecordLoader } from '../records/RecordLoader';
 import { FormTextField } from '../ui/FormTextField';
 import { SaveFooter } from '../ui/SaveFooter';
@@ -28,11 +30,17 @@ export function NotesScreen({ route }: RouteProps<'Notes'>): ReactElement {
 function NotesForm({ readingSet: { id, label, notes } }: { readingSet: ReadingSet }): ReactElement {
   const { t } = useTranslation();
   const { records } = useAccount();
+  const { measurementStore } = useServices();
   const openedVersion = useOpenedVersion('reading_set', id);
   const { control, formState, getValues } = useForm<NotesValues>({ defaultValues: { label, notes } });
   const save = useFormSave({
     isDirty: formState.isDirty,
-    save: (values: NotesValues) => records.update('reading_set', id, () => values, openedVersion),
+    async save(values: NotesValues) {
+      await records.update('reading_set', id, () => values, openedVersion);
+      if (values.label !== label) {
+        copySetupToDraft(measurementStore, id, { label: values.label });
+      }
+    },
   });
 
   return (

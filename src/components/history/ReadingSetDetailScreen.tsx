@@ -13,6 +13,7 @@ import { CreateReportButton } from '../reports/CreateReportButton';
 import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
 import { AttachmentSection } from '../work/AttachmentSection';
+import { CorrectSetupRow } from './CorrectSetupRow';
 import { NotesSection } from './NotesSection';
 import { ReadingsSection } from './ReadingsSection';
 import { RecordSection } from './RecordSection';
@@ -33,26 +34,30 @@ function ReadingSetDetail({ readingSet }: { readingSet: ReadingSet }): ReactElem
   const navigation = useAppNavigation();
   const { records } = useAccount();
   const canEdit = useCanEditReadingSet(readingSet);
+  const isVacuumTest = readingSet.vacuumTest !== null;
 
   return (
     <Screen
       title={formatReadingSetTitle(t, readingSet)}
-      subtitle={formatSetup(t, readingSet)}
+      subtitle={isVacuumTest ? readingSet.refrigerantId : formatSetup(t, readingSet)}
       headerActions={<CreateReportButton readingSetId={readingSet.id} />}
     >
       <ResultSummaryCard readingSet={readingSet} />
       <CopyToCompanySection readingSet={readingSet} />
+      {canEdit && !isVacuumTest && <CorrectSetupRow readingSetId={readingSet.id} />}
       <ReadingsSection readingSet={readingSet} />
       <NotesSection readingSet={readingSet} />
       <PhotosSection parent={{ setId: readingSet.id }} />
       <AttachmentSection readingSet={readingSet} />
       <RecordSection readingSet={readingSet} />
-      <Button
-        variant="secondary"
-        icon="compare-horizontal"
-        label={t('history.compare.action')}
-        onPress={() => navigation.navigate('Compare', { readingSetId: readingSet.id })}
-      />
+      {!isVacuumTest && (
+        <Button
+          variant="secondary"
+          icon="compare-horizontal"
+          label={t('history.compare.action')}
+          onPress={() => navigation.navigate('Compare', { readingSetId: readingSet.id })}
+        />
+      )}
       {canEdit && (
         <DeleteButton
           label={t('history.detail.delete')}

@@ -15,7 +15,8 @@ import { ReadingRow } from './ReadingRow';
 
 export function ReadingsSection({ readingSet }: { readingSet: ReadingSet }): ReactElement {
   const { t } = useTranslation();
-  const canEdit = useCanEditReadingSet(readingSet);
+  // The outcome of a decay test comes from its timed points, which a revised reading would contradict.
+  const canEdit = useCanEditReadingSet(readingSet) && !readingSet.vacuumTest;
   const revision = useReviseReading(readingSet.id);
   const [editedSlot, setEditedSlot] = useState<Slot | null>(null);
 

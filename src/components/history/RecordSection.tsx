@@ -22,10 +22,12 @@ export function RecordSection({ readingSet }: { readingSet: ReadingSet }): React
         <ListRow title={t('history.detail.savedAt')} value={formatDateTime(readingSet.createdAt)} />
         <RecordSyncRow entity="reading_set" id={readingSet.id} />
         <ListRow title={t('history.detail.system')} value={t(`terms.systemTypes.${readingSet.systemType}`)} />
-        <ListRow
-          title={t('measure.elevation.title')}
-          value={formatElevation(t, formatter, readingSet.elevationM)}
-        />
+        {!readingSet.vacuumTest && (
+          <ListRow
+            title={t('measure.elevation.title')}
+            value={formatElevation(t, formatter, readingSet.elevationM)}
+          />
+        )}
       </ListGroup>
     </Section>
   );

@@ -6,6 +6,7 @@ import { useCanEditReadingSet } from '../../hooks/useCanEditReadingSet';
 import { Section } from '../ui/Section';
 import { AnswerSheet } from './AnswerSheet';
 import { DiagnosisConditions } from './DiagnosisConditions';
+import { EfficiencyPrompt } from './EfficiencyPrompt';
 import { FaultCard } from './FaultCard';
 import { NoFaultCard } from './NoFaultCard';
 
@@ -21,6 +22,7 @@ export function DiagnosisSection({ readingSet }: { readingSet: ReadingSet }): Re
   return (
     <Section title={t('result.faults.title')}>
       <DiagnosisConditions readingSet={readingSet} />
+      {canEdit && <EfficiencyPrompt readingSet={readingSet} />}
       {diagnosisStatus === 'no_fault' && <NoFaultCard grade={grade} />}
       {faultRanks.map((faultRank) => (
         <FaultCard

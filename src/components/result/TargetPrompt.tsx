@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { ReadingSet } from '../../../common/records/readingSet';
 import { useCanEditReadingSet } from '../../hooks/useCanEditReadingSet';
-import { useReviseSetup } from '../../hooks/useReviseSetup';
+import { useUpdateUnitFields } from '../../hooks/useUpdateUnitFields';
 import { findRequiredEdit } from '../../services/grading/findRequiredEdit';
 import { TargetRow } from '../setup/TargetRow';
 import { ListGroup } from '../ui/ListGroup';
@@ -10,7 +10,7 @@ import { SaveErrorBanner } from '../ui/SaveErrorBanner';
 /** Asks for the unit's own target. It stays after an entry, so that a mistyped target can be corrected. */
 export function TargetPrompt({ readingSet }: { readingSet: ReadingSet }): ReactElement | null {
   const canEdit = useCanEditReadingSet(readingSet);
-  const revision = useReviseSetup(readingSet.id);
+  const revision = useUpdateUnitFields(readingSet.id);
   const isTargetRequired = findRequiredEdit(readingSet.evaluation) === 'enterTarget';
 
   if (!canEdit || (!isTargetRequired && revision.isIdle)) {

@@ -1,18 +1,18 @@
 import type { ReadingSet } from '../../../common/records/readingSet';
 import { evaluateReadingSet } from '../grading/evaluateReadingSet';
+import type { MeasurementSetup } from '../measurement/measurementDraft';
 import type { RecordStore } from '../storage/recordStore';
 import { findRecord } from '../storage/recordTables';
 import { findUnitBaseline } from './healthySets';
-import type { UnitSetup } from './unitSetup';
 
 /**
- * Changes a saved set's site, equipment or unit details, and evaluates it with the baseline that then applies.
+ * Changes a saved set's site, equipment or setup, and evaluates it with the baseline that then applies.
  * A healthy mark describes one unit, so it does not move to another.
  */
 export function updateUnitFields(
   records: RecordStore,
   readingSetId: string,
-  changes: Partial<UnitSetup>,
+  changes: Partial<MeasurementSetup>,
 ): Promise<ReadingSet> {
   return records.runTransaction(async (writer, transaction) => {
     const storedSet = await findRecord(transaction, 'reading_set', readingSetId);

@@ -6,6 +6,7 @@ import type { ReadingSet } from '../../../common/records/readingSet';
 import { MINUS_SIGN, type UnitFormatter } from '../../../common/units/formatter';
 import type { Quantity } from '../../../common/units/units';
 import { formatChosenFault, formatFaultName } from '../i18n/formatDiagnosis';
+import { formatDecaySummary } from '../i18n/formatVacuum';
 
 export interface CsvRow {
   readingSet: ReadingSet;
@@ -93,13 +94,19 @@ export function createCsvColumns(t: TFunction, formatter: UnitFormatter): CsvCol
     createSetColumn(t('history.csv.targetSource'), ({ evaluation }) =>
       evaluation.subcooling?.isTargetAssumed ? t('history.csv.assumed') : '',
     ),
-    createSetColumn(t('history.csv.charge'), ({ evaluation: { grade } }) =>
-      t(`history.charge.${grade.chargeGraded ? grade.chargeDirection : 'not_graded'}`),
+    createSetColumn(t('history.csv.charge'), ({ evaluation: { grade }, vacuumTest }) =>
+      vacuumTest ? '' : t(`history.charge.${grade.chargeGraded ? grade.chargeDirection : 'not_graded'}`),
     ),
     createSetColumn(t('history.csv.likelyFaults'), ({ evaluation, systemType }) =>
       evaluation.faultRanks.map(({ faultCode }) => formatFaultName(t, faultCode, systemType)).join(', '),
     ),
     createSetColumn(t('history.chosenFault'), (readingSet) => formatChosenFault(t, readingSet)),
+    createSetColumn(t('vacuum.testTitle'), ({ vacuumTest }) =>
+      vacuumTest ? t(`vacuum.outcomes.${vacuumTest.outcome}.title`) : '',
+    ),
+    createSetColumn(t('history.csv.decay'), ({ vacuumTest }) =>
+      vacuumTest ? formatDecaySummary(t, formatter, vacuumTest) : '',
+    ),
     createSetColumn(t('history.notes.title'), ({ notes }) => notes),
   ];
 }

@@ -3,6 +3,7 @@ import { createUnitFormatter } from '../../../common/units/formatter';
 import { DEFAULT_UNITS } from '../../../common/units/units';
 import { buildReadingSet } from '../../../tests/support/buildReadingSet';
 import { openAccountWithHistory } from '../../../tests/support/openTestAccount';
+import { PASSED_VACUUM_TEST } from '../../../tests/support/passedVacuumTest';
 import { createI18n } from '../i18n/createI18n';
 import { exportCsv } from './exportCsv';
 
@@ -39,6 +40,16 @@ it('separates cells with semicolons where the decimal separator is a comma', asy
   const [row] = await exportRows([{ values: { outdoor_dry_bulb: -8.5 } }], { units, delimiter: ';' });
 
   expect(row['Outdoor air (°C)']).toBe('-8,5');
+});
+
+it('writes the outcome of a vacuum decay test in place of a charge grade', async () => {
+  const [row] = await exportRows([{ vacuumTest: PASSED_VACUUM_TEST }]);
+
+  expect(row).toMatchObject({
+    Charge: '',
+    'Vacuum decay test': 'Vacuum held',
+    'Vacuum decay': '400 to 620\u00a0microns in 10 min',
+  });
 });
 
 it('exports only the sets that match the filter', async () => {

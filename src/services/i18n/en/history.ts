@@ -31,6 +31,9 @@ export const history = {
     readings: 'Readings',
     editableReadings: 'Readings · tap one to correct it',
     addReading: 'Add a reading',
+    correctSetup: 'Correct the setup',
+    correctSetupHint: 'Refrigerant, system or target',
+    saveSetup: 'Save setup',
     earlierValue: 'Was {{value}}',
     record: 'Record',
     system: 'System',
@@ -73,6 +76,7 @@ export const history = {
     assumed: 'Assumed',
     charge: 'Charge',
     likelyFaults: 'Likely faults',
+    decay: 'Vacuum decay',
   },
   notes: {
     title: 'Notes',
