@@ -1,7 +1,11 @@
 import { useState } from 'react';
 import { useServices } from '../contexts/ServicesContext';
 import type { PtInput, PtQuantity } from '../services/refrigerants/ptConversion';
-import { getRefrigerant } from '../services/refrigerants/refrigerants';
+import {
+  DEFAULT_REFRIGERANT_ID,
+  findRefrigerant,
+  getRefrigerant,
+} from '../services/refrigerants/refrigerants';
 import { useSettings } from './useSettings';
 
 interface PtCalculator {
@@ -26,9 +30,13 @@ export function usePtCalculator(): PtCalculator {
     temperature: null,
   });
 
+  // Measure setup can hold a refrigerant that is not bundled, from a unit that a later version of the app saved.
+  const refrigerant =
+    findRefrigerant(refrigerantId ?? rememberedSetup.refrigerantId) ?? getRefrigerant(DEFAULT_REFRIGERANT_ID);
+
   return {
     input: {
-      refrigerant: getRefrigerant(refrigerantId ?? rememberedSetup.refrigerantId),
+      refrigerant,
       elevationM: rememberedSetup.elevationM,
       quantity,
       valueSI: valuesSI[quantity],

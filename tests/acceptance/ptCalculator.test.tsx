@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createTestAdapters, METRIC_REGION } from '../support/createTestAdapters';
 import { chooseRefrigerant, renderPtTab } from '../support/ptActions';
 import { renderApp } from '../support/renderApp';
@@ -114,6 +114,15 @@ describe('refrigerant', () => {
     await openTab('PT');
 
     expect(await screen.findByLabelText('Refrigerant, R-22, safety class A1')).toBeOnTheScreen();
+  });
+
+  it('starts as R-410A when the one in Measure setup is not bundled', async () => {
+    const { services } = await renderApp();
+    act(() => services.settingsStore.rememberSetup({ refrigerantId: 'R-999' }));
+
+    await openTab('PT');
+
+    expect(await screen.findByLabelText('Refrigerant, R-410A, safety class A1')).toBeOnTheScreen();
   });
 
   it('leaves Measure setup unchanged', async () => {

@@ -35,6 +35,7 @@ export interface Refrigerant {
 }
 
 export const GLIDE_DEW_TEMPERATURE_C = 5;
+export const DEFAULT_REFRIGERANT_ID = 'R-410A';
 
 /** Written by scripts/refrigerants/generate_refrigerants.py, the most common first. */
 export const REFRIGERANTS = refrigerantData as readonly Refrigerant[];
