@@ -212,6 +212,17 @@ describe('saving', () => {
     expect(await saveAfterThreeMinutes(app)).toMatchObject({ isSteadyState: null });
   });
 
+  it('counts the values as unsaved once the system settles at another pressure', async () => {
+    let pressureKPa = 700;
+    const app = await startWithSuctionProbe(() => pressureKPa);
+    await saveAfterThreeMinutes(app);
+
+    pressureKPa = 815;
+    await jest.advanceTimersByTimeAsync(180_000);
+
+    expect(hasUnsavedValues(app.measurementStore.state.getState().draft)).toBe(true);
+  });
+
   it('leaves nothing unsaved while the probe keeps sending', async () => {
     const app = await startWithSuctionProbe();
     await saveAfterThreeMinutes(app);

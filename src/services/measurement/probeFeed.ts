@@ -41,15 +41,17 @@ export function createProbeFeed(probeManager: ProbeManager, measurementStore: Me
     const slotKey = getSlotKey(address);
     measurementStore.updateLiveValues((draft) => {
       const samples = { ...draft.samples, [slotKey]: sample };
+      const steadyStates = REFRIGERANT_SLOTS.includes(slot)
+        ? detectSteadyStates({ ...draft, samples }, coilIndex)
+        : draft.steadyStates;
+      const isNewSteadyState =
+        steadyStates[coilIndex]?.isSteadyState && !draft.steadyStates[coilIndex]?.isSteadyState;
+      // If every sample counted as unsaved, a streaming draft could never be fully saved.
+      const isUnsaved = !draft.samples[slotKey] || isNewSteadyState;
       return {
         samples,
-        // Only a slot's first sample counts as unsaved. Otherwise a streaming draft could never be fully saved.
-        coils: draft.samples[slotKey]
-          ? draft.coils
-          : updateCoil(draft.coils, coilIndex, { hasUnsavedValues: true }),
-        steadyStates: REFRIGERANT_SLOTS.includes(slot)
-          ? detectSteadyStates({ ...draft, samples }, coilIndex)
-          : draft.steadyStates,
+        steadyStates,
+        coils: isUnsaved ? updateCoil(draft.coils, coilIndex, { hasUnsavedValues: true }) : draft.coils,
       };
     });
   }
