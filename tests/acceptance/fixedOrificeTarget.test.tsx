@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp } from '../support/renderApp';
-import { gradeReadings, selectOption } from '../support/userActions';
+import { enterReadings, gradeReadings, pressButton, selectOption } from '../support/userActions';
 
 // The wet bulb is 66.7 °F, so the target is (3 × 66.7 − 80 − 95) / 2 = 12.5 °F.
 const AIR_READINGS = { 'Return air': 80, 'Return humidity': 50, 'Outdoor air': 95 };
@@ -14,6 +14,14 @@ it('shows the target superheat from the three air readings', async () => {
   await gradeReadings(AIR_READINGS);
 
   expect(screen.getByText('target 12.5 °F')).toBeOnTheScreen();
+});
+
+it('shows the target superheat before Grade', async () => {
+  await pressButton('Start readings');
+
+  await enterReadings(AIR_READINGS);
+
+  expect(screen.getByText('Target superheat 12.5 °F')).toBeOnTheScreen();
 });
 
 it('reads superheat far above the target as a low charge', async () => {

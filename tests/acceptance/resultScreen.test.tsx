@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildReadingSet } from '../support/buildReadingSet';
+import { buildReading, buildReadingSet } from '../support/buildReadingSet';
 import { buildReadingSetFromSignals } from '../support/buildReadingSetFromSignals';
 import { openResult } from '../support/openResult';
 import { enterNumber, pressButton } from '../support/userActions';
@@ -58,6 +58,12 @@ it("says when the unit's own baseline set the bands", async () => {
   await openResult(buildReadingSet({ unitBaseline }));
 
   expect(screen.getByText(/own baseline of 4 healthy/)).toBeOnTheScreen();
+});
+
+it('names a stale reading that the grade did not use', async () => {
+  await openResult(buildReadingSet({ readings: [buildReading('liquid_pressure', 2689, { isStale: true })] }));
+
+  expect(screen.getByText(/probe had dropped out: liquid pressure/)).toBeOnTheScreen();
 });
 
 it('grades again with a nameplate target entered on Result', async () => {

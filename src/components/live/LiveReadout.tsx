@@ -9,6 +9,7 @@ import { selectCoilSamples } from '../../services/measurement/selectors';
 import { SteadyStateIndicator } from '../probes/SteadyStateIndicator';
 import { Grid } from '../ui/Grid';
 import { ReadoutPanel } from '../ui/ReadoutPanel';
+import { StatusLine } from '../ui/StatusLine';
 import { ReadoutValue } from './ReadoutValue';
 
 interface LiveReadoutProps {
@@ -20,7 +21,7 @@ export function LiveReadout({ setup, coilIndex }: LiveReadoutProps): ReactElemen
   const { t } = useTranslation();
   const formatter = useUnitFormatter();
   const samples = useMeasurement((state) => selectCoilSamples(state, coilIndex));
-  const { signals } = useLiveEvaluation(setup, coilIndex);
+  const { signals, targetSuperheatK } = useLiveEvaluation(setup, coilIndex);
 
   function getCaption(slot: 'suction_pressure' | 'liquid_pressure'): string {
     const valueSI = samples[slot]?.isStale ? undefined : samples[slot]?.valueSI;
@@ -41,6 +42,14 @@ export function LiveReadout({ setup, coilIndex }: LiveReadoutProps): ReactElemen
           caption={getCaption('liquid_pressure')}
         />
       </Grid>
+      {targetSuperheatK !== null && (
+        <StatusLine
+          color="readoutText"
+          text={t('measure.live.targetSuperheat', {
+            target: formatter.formatQuantity(targetSuperheatK, 'temperature_difference'),
+          })}
+        />
+      )}
       <SteadyStateIndicator coilIndex={coilIndex} />
     </ReadoutPanel>
   );

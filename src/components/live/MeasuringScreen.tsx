@@ -24,6 +24,7 @@ export function MeasuringScreen({ title, footer, children }: MeasuringScreenProp
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const setup = useMeasurement((state) => state.draft?.setup);
+  const isVacuum = useMeasurement((state) => state.draft?.kind === 'vacuum');
   useProbeLinks();
   useWakeLock();
 
@@ -33,7 +34,7 @@ export function MeasuringScreen({ title, footer, children }: MeasuringScreenProp
   return (
     <Screen
       title={title}
-      subtitle={formatSetup(t, setup)}
+      subtitle={isVacuum ? setup.refrigerantId : formatSetup(t, setup)}
       headerActions={
         <>
           <IconButton

@@ -1,4 +1,6 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useUnitFormatter } from '../../hooks/useUnitFormatter';
 import { Column } from '../ui/Column';
 import { Text } from '../ui/Text';
@@ -16,6 +18,7 @@ interface ReadoutValueProps {
 
 export function ReadoutValue({ label, valueK, caption, isStale = false }: ReadoutValueProps): ReactElement {
   const { formatValue, getUnitSymbol } = useUnitFormatter();
+  const isNarrowWindow = useIsNarrowWindow();
   const valueText = valueK === null ? null : formatValue(valueK, 'temperature_difference');
 
   return (
@@ -23,16 +26,25 @@ export function ReadoutValue({ label, valueK, caption, isStale = false }: Readou
       <Text size="caption" weight="semibold" color="readoutTextSecondary">
         {label}
       </Text>
-      <ValueWithUnit
-        size={valueText && valueText.length > MAX_FULL_SIZE_LENGTH ? 'heading' : 'readout'}
-        valueText={valueText}
-        unitSymbol={getUnitSymbol('temperature_difference')}
-        color={isStale ? 'readoutTextSecondary' : 'readoutText'}
-        unitColor="readoutTextSecondary"
-      />
+      <View style={styles.value}>
+        <ValueWithUnit
+          size={
+            isNarrowWindow && valueText && valueText.length > MAX_FULL_SIZE_LENGTH ? 'heading' : 'readout'
+          }
+          valueText={valueText}
+          unitSymbol={getUnitSymbol('temperature_difference')}
+          color={isStale ? 'readoutTextSecondary' : 'readoutText'}
+          unitColor="readoutTextSecondary"
+        />
+      </View>
       <Text size="caption" color="readoutTextSecondary">
         {caption}
       </Text>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  // The height of a full-size value, which keeps the captions of both columns level.
+  value: { minHeight: 53, justifyContent: 'center' },
+});

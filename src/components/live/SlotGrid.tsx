@@ -4,6 +4,7 @@ import type { SystemSetup } from '../../../common/measurement/systemSetup';
 import { useMeasurement } from '../../hooks/useMeasurement';
 import { selectHumiditySlot } from '../../services/measurement/selectors';
 import { getEntryOrder } from '../../services/measurement/slotAddress';
+import { Column } from '../ui/Column';
 import { Grid } from '../ui/Grid';
 import { SlotEntrySheet } from './SlotEntrySheet';
 import { SlotTile } from './SlotTile';
@@ -17,7 +18,7 @@ interface SlotGridProps {
 /** The tiles of one coil, and the keypad that a tap on a tile opens. */
 export function SlotGrid({ setup, coilIndex, visibleSlots = SLOTS }: SlotGridProps): ReactElement {
   const [editedSlot, setEditedSlot] = useState<Slot | null>(null);
-  const slots: Slot[] = [...getEntryOrder(useMeasurement(selectHumiditySlot)), 'vacuum'];
+  const slots = getEntryOrder(useMeasurement(selectHumiditySlot));
 
   return (
     <>
@@ -28,6 +29,11 @@ export function SlotGrid({ setup, coilIndex, visibleSlots = SLOTS }: SlotGridPro
             <SlotTile key={slot} coilIndex={coilIndex} slot={slot} onPress={() => setEditedSlot(slot)} />
           ))}
       </Grid>
+      {visibleSlots.includes('vacuum') && (
+        <Column>
+          <SlotTile coilIndex={coilIndex} slot="vacuum" onPress={() => setEditedSlot('vacuum')} />
+        </Column>
+      )}
       {editedSlot && (
         <SlotEntrySheet setup={setup} coilIndex={coilIndex} slot={editedSlot} onSlotChange={setEditedSlot} />
       )}

@@ -33,7 +33,7 @@ export function SlotTile({ coilIndex, slot, onPress }: SlotTileProps): ReactElem
       <Text size="caption" weight="semibold" color={SLOT_COLORS[slot] ?? 'textSecondary'}>
         {t(`terms.slots.${slot}`)}
       </Text>
-      <Row gap="xs" justify="space-between">
+      <Row wrap gap="xs" justify="space-between">
         <ValueWithUnit
           size="value"
           valueText={sample ? formatSample(sample.valueSI, quantity) : null}

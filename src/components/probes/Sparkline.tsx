@@ -5,6 +5,7 @@ import { SLOT_COLORS } from '../../../common/measurement/slotColors';
 import type { Slot } from '../../../common/measurement/slots';
 import { SPARKLINE, SPARKLINE_VIEW_BOX } from '../../../common/sparkline';
 import { useTheme } from '../../contexts/ThemeContext';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 
 interface SparklineProps {
   /** From getSparklinePoints. */
@@ -12,11 +13,13 @@ interface SparklineProps {
   slot: Slot;
 }
 
+/** Follows a value in a wrapping row. A narrow window leaves no width beside the value. */
 export function Sparkline({ points, slot }: SparklineProps): ReactElement {
   const { colors } = useTheme();
+  const isNarrowWindow = useIsNarrowWindow();
 
   return (
-    <View aria-hidden style={styles.frame}>
+    <View aria-hidden style={isNarrowWindow && points ? styles.belowValue : styles.besideValue}>
       {points !== undefined && (
         <Svg width="100%" height="100%" viewBox={SPARKLINE_VIEW_BOX} preserveAspectRatio="none">
           <Polyline
@@ -24,6 +27,7 @@ export function Sparkline({ points, slot }: SparklineProps): ReactElement {
             fill="none"
             stroke={colors[SLOT_COLORS[slot] ?? 'textSecondary']}
             strokeWidth={SPARKLINE.strokeWidth}
+            vectorEffect="non-scaling-stroke"
             strokeLinecap="round"
             strokeLinejoin="round"
           />
@@ -34,6 +38,6 @@ export function Sparkline({ points, slot }: SparklineProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // It takes the width that the value leaves.
-  frame: { flex: 1, maxWidth: SPARKLINE.width, height: SPARKLINE.height },
+  belowValue: { width: '100%', height: SPARKLINE.height },
+  besideValue: { flex: 1, maxWidth: SPARKLINE.width, height: SPARKLINE.height },
 });

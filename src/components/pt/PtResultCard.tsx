@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING, type ColorName } from '../../../common/theme';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useUnitFormatter } from '../../hooks/useUnitFormatter';
 import { formatInchesOfMercury } from '../../services/i18n/formatPt';
 import { joinParts } from '../../services/i18n/joinParts';
@@ -13,6 +14,9 @@ import { StatusLine } from '../ui/StatusLine';
 import { ValueWithUnit } from '../ui/ValueWithUnit';
 
 const POINT_COLORS: Record<SaturationPoint, ColorName> = { dew: 'suction', bubble: 'liquid' };
+
+/** A longer value, such as "1018.4", does not fit half of a narrow window at the heading size. */
+const MAX_FULL_SIZE_LENGTH = 5;
 
 interface PtResultCardProps {
   point: SaturationPoint;
@@ -31,7 +35,9 @@ export function PtResultCard({
 }: PtResultCardProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useUnitFormatter();
+  const isNarrowWindow = useIsNarrowWindow();
   const hasValue = valueSI !== undefined;
+  const valueText = hasValue ? formatter.formatValue(valueSI, quantity) : null;
   const title = t(`pt.points.${point}`);
   const caption = t(`pt.pointUses.${point}`);
   const vacuumText = hasValue && quantity === 'pressure' && formatInchesOfMercury(t, formatter, valueSI);
@@ -56,8 +62,8 @@ export function PtResultCard({
         {vacuumText ? <StatusLine text={vacuumText} /> : null}
       </Row>
       <ValueWithUnit
-        size="heading"
-        valueText={hasValue ? formatter.formatValue(valueSI, quantity) : null}
+        size={isNarrowWindow && valueText && valueText.length > MAX_FULL_SIZE_LENGTH ? 'value' : 'heading'}
+        valueText={valueText}
         unitSymbol={formatter.getUnitSymbol(quantity)}
       />
       <StatusLine text={caption} />

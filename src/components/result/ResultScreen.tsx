@@ -4,7 +4,6 @@ import type { ReadingSet } from '../../../common/records/readingSet';
 import { useAppNavigation, type RouteProps } from '../../hooks/useAppNavigation';
 import { useCanEditReadingSet } from '../../hooks/useCanEditReadingSet';
 import { formatTimeOnDay } from '../../services/i18n/formatDates';
-import { formatSetup } from '../../services/i18n/formatReadingSet';
 import { joinParts } from '../../services/i18n/joinParts';
 import { LastHealthySection } from '../equipment/LastHealthySection';
 import { NotesSection } from '../history/NotesSection';
@@ -44,7 +43,7 @@ function Result({ readingSet }: { readingSet: ReadingSet }): ReactElement {
   return (
     <Screen
       title={t('terms.result')}
-      subtitle={joinParts([readingSet.coilName, formatSetup(t, readingSet), savedAt])}
+      subtitle={joinParts([readingSet.coilName, readingSet.refrigerantId, savedAt])}
       headerActions={
         <>
           <IconButton

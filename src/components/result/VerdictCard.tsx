@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Metering } from '../../../common/measurement/systemSetup';
 import type { ReadingSet } from '../../../common/records/readingSet';
 import { useUnitFormatter } from '../../hooks/useUnitFormatter';
 import { formatNextStep } from '../../services/i18n/formatVerdict';
@@ -9,24 +8,27 @@ import { StatusLine } from '../ui/StatusLine';
 import { Text } from '../ui/Text';
 import { EditReadingsButton } from './EditReadingsButton';
 import { SignalRow, type GradedSignalName } from './SignalRow';
+import { StaleReadingsLine } from './StaleReadingsLine';
 import { VerdictHeading } from './VerdictHeading';
 
-/** The signal that judges the charge comes first. */
-const SIGNAL_ORDER: Record<Metering, GradedSignalName[]> = {
-  txv: ['subcooling', 'superheat'],
-  fixed_orifice: ['superheat', 'subcooling'],
-};
+/** Subcooling comes first only where it judges the charge. */
+function getSignalOrder({ metering, systemType }: ReadingSet): GradedSignalName[] {
+  return metering === 'txv' && systemType !== 'refrigeration'
+    ? ['subcooling', 'superheat']
+    : ['superheat', 'subcooling'];
+}
 
 export function VerdictCard({ readingSet }: { readingSet: ReadingSet }): ReactElement {
   const { t } = useTranslation();
   const formatter = useUnitFormatter();
-  const { evaluation, metering, isSteadyState } = readingSet;
+  const { evaluation, isSteadyState } = readingSet;
 
   return (
     <Card>
       <VerdictHeading grade={evaluation.grade} />
       <Text accessibilityLiveRegion="polite">{formatNextStep(t, formatter, readingSet)}</Text>
-      {SIGNAL_ORDER[metering].map((signalName) => (
+      <StaleReadingsLine readings={readingSet.readings} />
+      {getSignalOrder(readingSet).map((signalName) => (
         <SignalRow key={signalName} signalName={signalName} evaluation={evaluation} />
       ))}
       {evaluation.grade.chargeGraded && isSteadyState === false && (

@@ -23,7 +23,7 @@ export function SharedTile({ tile, isFrameStale }: SharedTileProps): ReactElemen
       <Text size="caption" weight="semibold" color={SLOT_COLORS[slot] ?? 'textSecondary'}>
         {label}
       </Text>
-      <Row gap="xs" justify="space-between">
+      <Row wrap gap="xs" justify="space-between">
         <ValueWithUnit
           size="value"
           valueText={valueText}

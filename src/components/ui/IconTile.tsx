@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SPACING } from '../../../common/theme';
 import { useTheme } from '../../contexts/ThemeContext';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-
-/** In a narrower window a word such as "Refrigeration" does not fit beside the icon. */
-const MIN_INLINE_ICON_WIDTH = 360;
 
 interface IconTileProps {
   icon: IconName;
@@ -20,7 +18,8 @@ interface IconTileProps {
 /** A large button for a Grid. */
 export function IconTile({ icon, label, onPress, isSelected }: IconTileProps): ReactElement {
   const { colors } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
+  // In a narrow window a word such as "Refrigeration" does not fit beside the icon.
+  const isNarrowWindow = useIsNarrowWindow();
 
   return (
     <Card
@@ -31,7 +30,7 @@ export function IconTile({ icon, label, onPress, isSelected }: IconTileProps): R
       onPress={onPress}
       style={[
         styles.tile,
-        width / fontScale >= MIN_INLINE_ICON_WIDTH && styles.inline,
+        !isNarrowWindow && styles.inline,
         isSelected && { backgroundColor: colors.primaryContainer },
       ]}
     >

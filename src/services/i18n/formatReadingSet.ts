@@ -17,14 +17,14 @@ export function formatSetup(t: TFunction, { refrigerantId, systemType, metering 
   ]);
 }
 
-/** The label, else the site's name, else the kind of measurement; then the coil's name. */
+/** The label, else the site's name; then the coil's name. Without any of them, the kind of measurement. */
 export function formatReadingSetTitle(
   t: TFunction,
   { label, coilName, systemType, vacuumTest }: ReadingSet,
   siteName?: string,
 ): string {
   const kindName = vacuumTest ? t('vacuum.testTitle') : t(`terms.systemTypes.${systemType}`);
-  return joinParts([label || siteName || kindName, coilName]);
+  return joinParts([label || siteName, coilName]) || kindName;
 }
 
 /** "Manual" or "Blue 549i · validated" */

@@ -51,6 +51,7 @@ export const measure = {
     title: 'Live readings',
     saturation: { suction: 'Evaporating {{temperature}}', liquid: 'Condensing {{temperature}}' },
     needsPressure: { suction_pressure: 'Needs suction pressure', liquid_pressure: 'Needs liquid pressure' },
+    targetSuperheat: 'Target superheat {{target}}',
     tapToAdd: 'Tap to add',
     grade: 'Grade',
     humidityInputs: { return_rh: 'RH', return_wet_bulb: 'Wet bulb' },

@@ -46,9 +46,9 @@ export const result = {
     reversed_pressures:
       'Suction pressure is above liquid pressure. The probes or values are probably swapped.',
     negative_superheat:
-      'A running system cannot have this much negative superheat. Check the refrigerant, the suction clamp and the gauge zero.',
+      'A running system cannot have this much negative superheat. Check the refrigerant, the suction clamp, and the gauge’s unit and zero.',
     negative_subcooling:
-      'A running system cannot have this much negative subcooling. Check the refrigerant, the liquid clamp and the gauge zero.',
+      'A running system cannot have this much negative subcooling. Check the refrigerant, the liquid clamp, and the gauge’s unit and zero.',
     transcritical:
       'The high side is transcritical, so there is no subcooling. Follow the maker’s charging procedure.',
     inverter_outside_test_mode:
@@ -99,6 +99,7 @@ export const result = {
     ratio: '{{ratio}} : 1',
   },
   steadyStateReminder: 'A grade assumes 15 minutes of steady running with every fan on.',
+  staleReadings: 'Not used, because its probe had dropped out: {{slots}}.',
   provisionalGrade: 'Provisional: saved while the probe readings were still moving.',
   faults: {
     title: 'Likely faults · you decide',
