@@ -3,8 +3,9 @@ import { canDeletePhoto, type Photo } from '../../../common/records/photo';
 import { withActiveSeatLock } from '../auth/withActiveSeatLock';
 import type { Database } from '../database/database';
 import { ApiError } from '../http/ApiError';
+import { matchRecord } from '../records/recordLookups';
 import { createUpdateFields } from '../sync/companyLock';
-import { createPhotoNotFoundError, findPhoto, matchRecord } from './photoQueries';
+import { createPhotoNotFoundError, findPhoto } from './photoQueries';
 import { photos } from './tables';
 
 /** Returns the tombstone. The media stays in the store, because a sent report can show it. */

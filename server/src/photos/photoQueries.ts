@@ -1,20 +1,11 @@
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Queryable } from '../database/database';
 import { ApiError } from '../http/ApiError';
-import type { RecordColumns } from '../sync/recordColumns';
+import { matchRecord, type RowKey } from '../records/recordLookups';
 import { photos, photoUsage, type PhotoRow } from './tables';
 
-interface RecordKey {
-  companyId: string;
-  id: string;
-}
-
-export function matchRecord(table: RecordColumns, { companyId, id }: RecordKey): SQL | undefined {
-  return and(eq(table.id, id), eq(table.companyId, companyId));
-}
-
 /** Finds tombstones too. */
-export async function findPhoto(database: Queryable, key: RecordKey): Promise<PhotoRow | undefined> {
+export async function findPhoto(database: Queryable, key: RowKey): Promise<PhotoRow | undefined> {
   const [photo] = await database.select().from(photos).where(matchRecord(photos, key));
   return photo;
 }

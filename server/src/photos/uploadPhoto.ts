@@ -7,11 +7,12 @@ import type { Queryable } from '../database/database';
 import type { ServerDependencies } from '../dependencies';
 import { ApiError } from '../http/ApiError';
 import type { MediaStore } from '../media/mediaStore';
+import { requireRecords } from '../records/recordLookups';
 import { readingSets, sites } from '../records/tables';
 import { createInsertFields } from '../sync/companyLock';
 import { encodePhoto } from './encodePhoto';
 import { createMediaKey, getVariantKey } from './photoMedia';
-import { addUsedBytes, findPhoto, getUsedByteCount, matchRecord } from './photoQueries';
+import { addUsedBytes, findPhoto, getUsedByteCount } from './photoQueries';
 import { photos } from './tables';
 
 const BYTES_PER_GB = 1e9;
@@ -36,17 +37,15 @@ async function findEarlierUpload(
   return photo;
 }
 
-/** A tombstone counts, so a photo that was taken offline survives the deletion of its site. */
-async function requireParent(database: Queryable, companyId: string, query: PhotoUploadQuery): Promise<void> {
-  const parents = [
-    { field: 'siteId', table: sites, id: query.siteId },
-    { field: 'setId', table: readingSets, id: query.setId },
-  ];
-  for (const { field, table, id } of parents) {
-    if (id && (await database.$count(table, matchRecord(table, { companyId, id }))) === 0) {
-      throw new ApiError('not_found', `${field}: the company has no record with the id ${id}`);
-    }
-  }
+function requireParent(
+  database: Queryable,
+  companyId: string,
+  { siteId, setId }: PhotoUploadQuery,
+): Promise<void> {
+  return requireRecords(database, companyId, [
+    { fieldName: 'siteId', table: sites, ids: siteId ? [siteId] : [] },
+    { fieldName: 'setId', table: readingSets, ids: setId ? [setId] : [] },
+  ]);
 }
 
 /** Checked before anything is stored. Uploads in progress can exceed the quota by their own size. */

@@ -1,21 +1,16 @@
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
-import { z } from 'zod';
-import { idSchema } from '../../../common/records/recordFields';
 import type { Queryable } from '../database/database';
 import { ApiError } from '../http/ApiError';
 import { isPublicToken } from '../pages/publicToken';
-import { matchRecord } from '../photos/photoQueries';
+import { matchRecord, type RowKey } from '../records/recordLookups';
 import { reports, type ReportRow } from './tables';
 
-export const reportKeySchema = z.object({ companyId: idSchema, id: idSchema });
-export type ReportKey = z.infer<typeof reportKeySchema>;
-
-export async function findReport(database: Queryable, key: ReportKey): Promise<ReportRow | undefined> {
+export async function findReport(database: Queryable, key: RowKey): Promise<ReportRow | undefined> {
   const [report] = await database.select().from(reports).where(matchRecord(reports, key));
   return report;
 }
 
-export async function requireReport(database: Queryable, key: ReportKey): Promise<ReportRow> {
+export async function requireReport(database: Queryable, key: RowKey): Promise<ReportRow> {
   const report = await findReport(database, key);
   if (!report) {
     throw new ApiError('not_found', `The company has no report with the id ${key.id}`);

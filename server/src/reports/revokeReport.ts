@@ -2,7 +2,7 @@ import type { CurrentMember } from '../../../common/api/auth';
 import { canRevokeReport, type Report } from '../../../common/records/report';
 import type { Database } from '../database/database';
 import { ApiError } from '../http/ApiError';
-import { matchRecord } from '../photos/photoQueries';
+import { matchRecord } from '../records/recordLookups';
 import { createUpdateFields, withCompanyLock } from '../sync/companyLock';
 import { requireReport } from './reportQueries';
 import { reports } from './tables';

@@ -5,7 +5,8 @@ import { sendTestReport } from '../../../tests/support/server/reportRequests';
 import { setUpTestServer } from '../../../tests/support/server/setUpTestServer';
 import { waitUntil } from '../../../tests/support/server/waitUntil';
 import { createCompany } from '../companies/companies';
-import { reportKeySchema, requireReport } from './reportQueries';
+import { rowKeySchema } from '../records/recordLookups';
+import { requireReport } from './reportQueries';
 import { sendReportEmailTask } from './sendReportEmailTask';
 
 const server = setUpTestServer();
@@ -24,15 +25,11 @@ async function sendEmailReport({
 }
 
 async function getDeliveryState(report: Report) {
-  return (await requireReport(server.database, reportKeySchema.parse(report))).deliveryState;
+  return (await requireReport(server.database, rowKeySchema.parse(report))).deliveryState;
 }
 
 function runTask(report: Report, { isLast = false, mailer = server.dependencies.mailer } = {}) {
-  return sendReportEmailTask.run(
-    reportKeySchema.parse(report),
-    { ...server.dependencies, mailer },
-    { isLast },
-  );
+  return sendReportEmailTask.run(rowKeySchema.parse(report), { ...server.dependencies, mailer }, { isLast });
 }
 
 it("emails the link in the company's name", async () => {

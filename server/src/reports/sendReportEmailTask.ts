@@ -1,16 +1,16 @@
 import type { Report } from '../../../common/records/report';
 import { listMemberships, matchMember } from '../companies/membership';
 import type { Database } from '../database/database';
-import { matchRecord } from '../photos/photoQueries';
+import { matchRecord, rowKeySchema, type RowKey } from '../records/recordLookups';
 import { createUpdateFields, withCompanyLock } from '../sync/companyLock';
 import type { Task } from '../tasks/task';
 import { createReportEmail } from './createReportEmail';
-import { reportKeySchema, requireReport, type ReportKey } from './reportQueries';
+import { requireReport } from './reportQueries';
 import { reports } from './tables';
 
 function setDeliveryState(
   database: Database,
-  key: ReportKey,
+  key: RowKey,
   deliveryState: Report['deliveryState'],
 ): Promise<void> {
   return withCompanyLock(database, key.companyId, async (lock) => {
@@ -22,9 +22,9 @@ function setDeliveryState(
 }
 
 /** A failure between sending and recording it sends the email again, with the same link. */
-export const sendReportEmailTask: Task<ReportKey> = {
+export const sendReportEmailTask: Task<RowKey> = {
   name: 'send_report_email',
-  payloadSchema: reportKeySchema,
+  payloadSchema: rowKeySchema,
   // The attempts span about 22 hours.
   maxAttempts: 13,
   async run(key, { database, mailer }, attempt) {
