@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { roleSchema } from '../records/member';
 import { idSchema } from '../records/recordFields';
+import { typedCodeSchema } from './typedCode';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
@@ -11,12 +12,7 @@ const MAX_EMAIL_LENGTH = 254;
 /** Parsing normalizes the address: " Sam@Shop.com " becomes "sam@shop.com". */
 export const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH).check(z.email());
 
-/** Parsing removes separators and converts full-width digits: "123 456" becomes "123456". */
-export const signInCodeSchema = z
-  .string()
-  .normalize('NFKC')
-  .overwrite((code) => code.replace(/[\s-]/g, ''))
-  .regex(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`));
+export const signInCodeSchema = typedCodeSchema.regex(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`));
 
 /** The body of POST /auth/code. */
 export const codeRequestSchema = z.object({ email: emailSchema });

@@ -26,6 +26,4 @@ export const photoUploadQuerySchema = z
   );
 export type PhotoUploadQuery = z.infer<typeof photoUploadQuerySchema>;
 
-export const photoParamsSchema = z.object({ id: idSchema });
-
 export const photoDownloadQuerySchema = z.object({ variant: photoVariantSchema.default('full') });

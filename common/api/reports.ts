@@ -29,8 +29,6 @@ export const reportRequestSchema = z
   });
 export type ReportRequest = z.infer<typeof reportRequestSchema>;
 
-export const reportParamsSchema = z.object({ id: idSchema });
-
 export function getReportPath(publicToken: string): string {
   return `/r/${publicToken}`;
 }

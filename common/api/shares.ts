@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from '../records/recordFields';
 import { shareFrameSchema } from '../sharing/frame';
+import { typedCodeSchema } from './typedCode';
 
 export const SHARE_LIFETIME_HOURS = 2;
 export const SHARE_CODE_LENGTH = 6;
@@ -9,11 +10,8 @@ export const SHARE_CODE_LENGTH = 6;
 export const SHARE_CODE_ALPHABET = '23456789ACDEFGHJKMNPQRTVWXY';
 
 /** Parsing normalizes case and removes separators: "k7m 4xq" becomes "K7M4XQ". */
-export const shareCodeSchema = z
-  .string()
-  .normalize('NFKC')
+export const shareCodeSchema = typedCodeSchema
   .toUpperCase()
-  .overwrite((code) => code.replace(/[\s-]/g, ''))
   .regex(new RegExp(`^[${SHARE_CODE_ALPHABET}]{${SHARE_CODE_LENGTH}}$`));
 
 /** The body of POST /shares. */
@@ -27,8 +25,6 @@ export const shareSchema = z.object({
   expiresAt: timestampSchema,
 });
 export type Share = z.infer<typeof shareSchema>;
-
-export const shareParamsSchema = shareSchema.pick({ id: true });
 
 /** The body of PUT /shares/:id/frame. */
 export const frameUpdateSchema = shareRequestSchema.extend({

@@ -3,11 +3,11 @@ import {
   MAX_PHOTO_BYTES,
   PHOTO_CONTENT_TYPE,
   photoDownloadQuerySchema,
-  photoParamsSchema,
   photoUploadQuerySchema,
 } from '../../../common/api/photos';
 import { photoSchema } from '../../../common/records/photo';
 import { getCaller } from '../auth/access';
+import { idParamsSchema } from '../http/idParams';
 import type { RoutesPlugin } from '../http/routesPlugin';
 import { deletePhoto } from './deletePhoto';
 import { readPhotoMedia } from './photoMedia';
@@ -50,7 +50,7 @@ export const photoRoutes: RoutesPlugin = (server, dependencies, done) => {
       config: { access: 'member' },
       schema: {
         summary: 'Download a photo or its thumbnail',
-        params: photoParamsSchema,
+        params: idParamsSchema,
         querystring: photoDownloadQuerySchema,
         response: { 200: { content: { [PHOTO_CONTENT_TYPE]: { schema: jpegSchema } } } },
       },
@@ -72,7 +72,7 @@ export const photoRoutes: RoutesPlugin = (server, dependencies, done) => {
       config: { access: 'active_seat' },
       schema: {
         summary: 'Delete a photo. Reports that were sent with it keep it.',
-        params: photoParamsSchema,
+        params: idParamsSchema,
         response: { 200: photoSchema },
       },
     },

@@ -1,7 +1,8 @@
-import { MAX_REPORT_BODY_BYTES, reportParamsSchema, reportRequestSchema } from '../../../common/api/reports';
+import { MAX_REPORT_BODY_BYTES, reportRequestSchema } from '../../../common/api/reports';
 import { reportSchema } from '../../../common/records/report';
 import { reportSnapshotSchema } from '../../../common/reports/snapshot';
 import { getCaller } from '../auth/access';
+import { idParamsSchema } from '../http/idParams';
 import type { RoutesPlugin } from '../http/routesPlugin';
 import { createReport } from './createReport';
 import { requireReport } from './reportQueries';
@@ -32,7 +33,7 @@ export const reportRoutes: RoutesPlugin = (server, dependencies, done) => {
       config: { access: 'member' },
       schema: {
         summary: 'Get a report as it was sent, also after its link is revoked',
-        params: reportParamsSchema,
+        params: idParamsSchema,
         response: { 200: reportSnapshotSchema },
       },
     },
@@ -48,7 +49,7 @@ export const reportRoutes: RoutesPlugin = (server, dependencies, done) => {
       config: { access: 'member' },
       schema: {
         summary: "Revoke a report's link permanently",
-        params: reportParamsSchema,
+        params: idParamsSchema,
         response: { 200: reportSchema },
       },
     },

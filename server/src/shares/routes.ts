@@ -3,7 +3,6 @@ import {
   frameUpdateResponseSchema,
   frameUpdateSchema,
   latestFrameSchema,
-  shareParamsSchema,
   shareRequestSchema,
   shareSchema,
   stopShareResponseSchema,
@@ -12,6 +11,7 @@ import {
 import { getSharePath } from '../../../common/sharing/links';
 import { getBearerToken } from '../auth/access';
 import { ApiError } from '../http/ApiError';
+import { idParamsSchema } from '../http/idParams';
 import type { RoutesPlugin } from '../http/routesPlugin';
 import { getClientAddress } from '../rateLimits/requestRateLimit';
 import { createShare, deleteShare, storeFrame } from './publisherQueries';
@@ -46,7 +46,7 @@ export const shareRoutes: RoutesPlugin = (server, { config, database }, done) =>
       config: { access: 'active_seat' },
       schema: {
         summary: "Replace a share's values",
-        params: shareParamsSchema,
+        params: idParamsSchema,
         body: frameUpdateSchema,
         response: { 200: frameUpdateResponseSchema },
       },
@@ -62,7 +62,7 @@ export const shareRoutes: RoutesPlugin = (server, { config, database }, done) =>
       config: { access: 'member' },
       schema: {
         summary: 'Stop a share and delete its values',
-        params: shareParamsSchema,
+        params: idParamsSchema,
         response: { 200: stopShareResponseSchema },
       },
     },
