@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { migrateDatabase } from './database/migrate';
 import type { ServerDependencies } from './dependencies';
-import { closeUnusedConnectionsOnShutdown } from './http/closeUnusedConnections';
+import { closeConnectionsOnShutdown } from './http/closeConnectionsOnShutdown';
 import { startWorker } from './tasks/worker';
 
 /** Migrates, starts the task worker and listens. `server.close()` waits for running requests and tasks. */
@@ -10,12 +10,7 @@ export async function startServer(server: FastifyInstance, dependencies: ServerD
   await migrateDatabase(config.DATABASE_URL, logger);
 
   const worker = await startWorker(dependencies);
-  closeUnusedConnectionsOnShutdown(server);
-  server.addHook('preClose', (done) => {
-    // Otherwise the connection of each running request stays open for 72 s after its response.
-    server.server.keepAliveTimeout = 1;
-    done();
-  });
+  closeConnectionsOnShutdown(server);
   server.addHook('onClose', async () => {
     await worker.stop();
     await database.$client.end();
