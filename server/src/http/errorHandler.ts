@@ -32,7 +32,12 @@ function createErrorBody(error: FastifyError, request: FastifyRequest): ErrorBod
     : { code: 'internal_error', message: `Request ${request.id} failed. The server log has the cause.` };
 }
 
-export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+/** Sets the status and Retry-After of `reply`, logs a server error, and returns the JSON body. */
+export function prepareErrorReply(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): ErrorBody {
   const body = createErrorBody(error, request);
   const statusCode = HTTP_STATUS_BY_ERROR_CODE[body.code];
   if (statusCode >= 500) {
@@ -41,7 +46,13 @@ export function handleError(error: FastifyError, request: FastifyRequest, reply:
   if (body.retryAfterSeconds !== undefined) {
     reply.header('retry-after', body.retryAfterSeconds);
   }
-  reply.status(statusCode).type('application/json').send(body);
+  reply.status(statusCode);
+  return body;
+}
+
+export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  const body = prepareErrorReply(error, request, reply);
+  reply.type('application/json').send(body);
 }
 
 /** Replaces Fastify's handler, which writes the URL to the log. */

@@ -1,8 +1,7 @@
 import { createHash } from 'node:crypto';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { HTTP_STATUS_BY_ERROR_CODE } from '../../../common/api/errors';
 import { createNoticePage, getStyleSheet, renderPage, type Page } from '../../../common/html/renderPage';
-import { ApiError } from '../http/ApiError';
+import { prepareErrorReply } from '../http/errorHandler';
 import { FONT_FACE_STYLES } from './fonts';
 
 /** The URL of a public resource is its only credential, so it must reach no index, cache or other site. */
@@ -37,13 +36,9 @@ export function sendPage(reply: FastifyReply, page: Page): FastifyReply {
 
 /** The `errorHandler` of a route that a browser opens, where the API's JSON error body would be unreadable. */
 export function handlePageError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
-  const statusCode =
-    error instanceof ApiError ? HTTP_STATUS_BY_ERROR_CODE[error.code] : (error.statusCode ?? 500);
-  if (statusCode >= 500) {
-    request.log.error({ err: error }, 'Request failed');
-  }
+  prepareErrorReply(error, request, reply);
   sendPage(
-    reply.status(statusCode),
+    reply,
     createNoticePage('This page could not be loaded', 'Wait a minute, then open the link again.'),
   );
 }
