@@ -1,6 +1,6 @@
-import { buildServer } from '../buildServer';
-import { parseConfig, serverConfigSchema } from '../config';
-import { createDependencies } from '../dependencies';
+import { buildServer } from '../../server/src/buildServer';
+import { parseConfig, serverConfigSchema } from '../../server/src/config';
+import { createDependencies } from '../../server/src/dependencies';
 
 /** The server is only built to list its routes, so nothing connects to these addresses. */
 const UNUSED_ENVIRONMENT = {

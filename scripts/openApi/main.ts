@@ -1,9 +1,9 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { format, resolveConfig } from 'prettier';
-import { generateOpenApiDocument } from '../server/src/http/generateOpenApiDocument';
+import { generateOpenApiDocument } from './generateOpenApiDocument';
 
-const OUTPUT_PATH = path.join(__dirname, '../docs/openapi.json');
+const OUTPUT_PATH = path.join(__dirname, '../../docs/openapi.json');
 
 async function main(): Promise<void> {
   const json = JSON.stringify(await generateOpenApiDocument());
