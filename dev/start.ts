@@ -1,19 +1,21 @@
 /** Usage: npm run dev [-- <expo start options>] */
 import { fork } from 'node:child_process';
 import path from 'node:path';
-import { z } from 'zod';
 import { spawnExpo } from '../scripts/spawnExpo';
-import { DEFAULT_API_PORT } from './server/devApi';
+import { parseConfig } from '../server/src/config';
+import { devConfigSchema } from './server/devConfig';
 
-const previewPort = z.string().default('8081').parse(process.env.PREVIEW_PORT);
-const apiHost = z.string().default('localhost').parse(process.env.DEV_API_HOST);
-const apiPort = z.coerce.number().default(DEFAULT_API_PORT).parse(process.env.DEV_API_PORT);
+const {
+  PREVIEW_PORT: previewPort,
+  DEV_API_HOST: apiHost,
+  DEV_API_PORT: apiPort,
+} = parseConfig(devConfigSchema, process.env);
 
 // The API is its own process, so Metro keeps serving the offline app if the API cannot start.
 const api = fork(path.join(__dirname, 'server/main.ts'));
 process.on('exit', () => api.kill());
 
-const metro = spawnExpo(['start', 'dev', '--dev-client', '--port', previewPort, ...process.argv.slice(2)], {
+const metro = spawnExpo(['start', 'dev', '--dev-client', `--port=${previewPort}`, ...process.argv.slice(2)], {
   EXPO_PUBLIC_API_URL: `http://${apiHost}:${apiPort}`,
 });
 metro.on('exit', (exitCode) => process.exit(exitCode));

@@ -2,12 +2,10 @@ import { z } from 'zod';
 
 // The dev app imports this module, so it must not import Node or server code.
 
-export const DEFAULT_API_PORT = 3000;
-
 /** GET returns the emails in the SMTP sink, newest first. */
 export const DEV_EMAILS_PATH = '/dev/emails';
 
-export const receivedEmailSchema = z.object({
+const receivedEmailSchema = z.object({
   to: z.string(),
   subject: z.string(),
   text: z.string(),

@@ -1,18 +1,10 @@
-import { z } from 'zod';
 import { parseConfig } from '../../server/src/config';
 import { describeError } from '../../server/src/database/errors';
 import { closeOnSignal } from '../../server/src/processLifecycle';
 import { TEST_LOGINS } from '../testLogins';
-import { DEFAULT_API_PORT, type ReceivedEmail } from './devApi';
+import type { ReceivedEmail } from './devApi';
+import { devConfigSchema } from './devConfig';
 import { startDevServer } from './startDevServer';
-
-const devConfigSchema = z.object({
-  DEV_DATABASE_NAME: z.string().default('sightglass_dev'),
-  // Anyone who reaches the dev API can read its sign-in codes, so it is on loopback unless this says otherwise.
-  DEV_API_HOST: z.string().default('localhost'),
-  DEV_API_PORT: z.coerce.number().int().default(DEFAULT_API_PORT),
-  PREVIEW_PORT: z.coerce.number().int().default(8081),
-});
 
 function printEmail({ to, subject, text, signInCode }: ReceivedEmail): void {
   console.log(signInCode ? `Sign-in code for ${to}: ${signInCode}` : `Email to ${to}: ${subject}\n${text}`);
