@@ -6,8 +6,8 @@ import { startServer } from '../../server/src/startServer';
 import { createLocalEnvironment } from './createLocalEnvironment';
 import { createDatabaseIfMissing, getDatabaseUrl } from './databases';
 import { DEV_EMAILS_PATH, type ReceivedEmail } from './devApi';
-import { startFakePhotonServer } from './FakePhotonServer';
-import { startFakeSmtpServer } from './FakeSmtpServer';
+import { startFakePhotonServer } from './fakePhotonServer';
+import { startFakeSmtpServer } from './fakeSmtpServer';
 import { seedDemoData } from './seedDemoData';
 
 export interface DevServerOptions {

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { startFakePhotonServer } from '../../dev/server/FakePhotonServer';
+import { startFakePhotonServer } from '../../dev/server/fakePhotonServer';
 import { renderSignedInApp } from '../support/renderSignedInApp';
 import { setUpApi } from '../support/setUpApi';
 import { pressButton, typeText } from '../support/userActions';

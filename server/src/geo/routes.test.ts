@@ -1,4 +1,4 @@
-import { startFakePhotonServer } from '../../../dev/server/FakePhotonServer';
+import { startFakePhotonServer } from '../../../dev/server/fakePhotonServer';
 import { startTestServer } from '../../../tests/support/server/startTestServer';
 import { ADDRESS_SEARCH_LIMIT } from './routes';
 import { searchPhoton } from './searchPhoton';

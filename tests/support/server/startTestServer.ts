@@ -5,7 +5,7 @@ import path from 'node:path';
 import type { InjectOptions } from 'fastify';
 import { currentMemberSchema } from '../../../common/api/auth';
 import { createLocalEnvironment } from '../../../dev/server/createLocalEnvironment';
-import { startFakeSmtpServer } from '../../../dev/server/FakeSmtpServer';
+import { startFakeSmtpServer } from '../../../dev/server/fakeSmtpServer';
 import { createSession } from '../../../server/src/auth/sessions';
 import { buildServer } from '../../../server/src/buildServer';
 import { createCompany } from '../../../server/src/companies/companies';
