@@ -24,7 +24,7 @@ export const geoSearchRequestSchema = z
   });
 export type GeoSearchRequest = z.infer<typeof geoSearchRequestSchema>;
 
-export const addressResultSchema = coordinatesSchema.extend({
+const addressResultSchema = coordinatesSchema.extend({
   label: z.string(),
   precision: z.enum(['address', 'street', 'area']).describe('What the coordinates point to'),
 });

@@ -42,7 +42,7 @@ export const chosenFaultSchema = z
   .describe("The technician's decision. With `other`, chosenFaultText names the fault.");
 export type ChosenFault = z.infer<typeof chosenFaultSchema>;
 
-export const signalStateSchema = createCodeSchema('A signal against its normal band', {
+const signalStateSchema = createCodeSchema('A signal against its normal band', {
   superheat_low: 'Superheat is below its band',
   superheat_normal: 'Superheat is inside its band',
   superheat_high: 'Superheat is above its band',

@@ -22,7 +22,7 @@ export const signalsSchema = z
   .describe('Values derived from the readings. null: an input is missing, stale or outside the PT table.');
 export type Signals = z.infer<typeof signalsSchema>;
 
-export const measurementGradeSchema = createCodeSchema('A value against its target or normal range', {
+const measurementGradeSchema = createCodeSchema('A value against its target or normal range', {
   low: 'More than 3.3 K below the target, or below a range that has no target',
   slightly_low: 'More than 1.7 K and at most 3.3 K below the target',
   on_target: 'Within 1.7 K of the target, or inside a range that has no target',
@@ -40,7 +40,7 @@ export const gradedSignalSchema = z.object({
 });
 export type GradedSignal = z.infer<typeof gradedSignalSchema>;
 
-export const chargeDirectionSchema = measurementGradeSchema.describe(
+const chargeDirectionSchema = measurementGradeSchema.describe(
   'The amount of refrigerant that the grade implies: low is too little, high is too much',
 );
 export type ChargeDirection = z.infer<typeof chargeDirectionSchema>;

@@ -11,7 +11,6 @@ const probeIdentitySchema = z.object({
   model: createTextSchema(MAX_NAME_LENGTH),
   firmware: createTextSchema(MAX_NAME_LENGTH).nullable(),
 });
-export type ProbeIdentity = z.infer<typeof probeIdentitySchema>;
 
 /** One typed value or probe sample with its provenance. */
 export const sampleSchema = z.object({

@@ -13,8 +13,7 @@ export const pushEntitySchema = z.enum(['site', 'equipment', 'job', 'reading_set
 export type PushEntity = z.infer<typeof pushEntitySchema>;
 
 /** The entities that a pull returns. */
-export const entitySchema = z.enum([...pushEntitySchema.options, 'photo', 'report', 'member', 'company']);
-export type Entity = z.infer<typeof entitySchema>;
+export type Entity = PushEntity | 'photo' | 'report' | 'member' | 'company';
 
 export interface RecordByEntity {
   site: Site;

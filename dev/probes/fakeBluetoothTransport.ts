@@ -8,7 +8,7 @@ import { completeAdvertisement, type FakeProbe } from './fakeProbe';
 export const REPORT_INTERVAL_MS = 500;
 const CONNECT_DELAY_MS = 200;
 
-export interface FakeBluetoothState {
+interface FakeBluetoothState {
   status: BluetoothStatus;
   poweredOffDeviceIds: readonly string[];
 }

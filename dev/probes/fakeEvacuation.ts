@@ -4,7 +4,7 @@ import { calculateStepResponse } from './fakeSystem';
 
 /** In each `decay_` phase the pump is valved off. */
 export const EVACUATION_PHASES = ['pumping', 'decay_pass', 'decay_moisture', 'decay_leak'] as const;
-export type EvacuationPhase = (typeof EVACUATION_PHASES)[number];
+type EvacuationPhase = (typeof EVACUATION_PHASES)[number];
 
 const INITIAL_MICRONS = 20_000;
 const PUMP_LIMIT_MICRONS = 280;

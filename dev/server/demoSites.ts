@@ -3,7 +3,7 @@ import type { RecordContent } from '../../common/records/recordFields';
 import type { Site } from '../../common/records/site';
 import { TEST_LOGINS, type TestLogin } from '../testLogins';
 
-export interface DemoJob {
+interface DemoJob {
   /** 'today', or a day of this week from 0 (Monday). A weekday that is today is left out. */
   day: 'today' | number;
   time: string;

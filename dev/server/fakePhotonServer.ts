@@ -4,7 +4,7 @@ import { normalizeSearchText } from '../../common/text';
 import type { PhotonFeature } from '../../server/src/geo/photonResponse';
 import { DEMO_ADDRESSES } from './demoAddresses';
 
-export type FakePhotonResponse = { statusCode: number; body: unknown } | 'no_response';
+type FakePhotonResponse = { statusCode: number; body: unknown } | 'no_response';
 
 export interface FakePhotonServer {
   url: string;
