@@ -11,6 +11,6 @@ it.each(['', 'K7M4X', 'K7M4XQQ', 'K7M4XO'])('refuses the code "%s"', (typedCode)
   expect(shareCodeSchema.safeParse(typedCode).success).toBe(false);
 });
 
-it.each(['0O', '1IL', '2Z', '5S', '8B', 'UV'])('uses at most one of the look-alikes %s', (lookAlikes) => {
-  expect([...lookAlikes].filter((symbol) => SHARE_CODE_ALPHABET.includes(symbol)).length).toBeLessThan(2);
+it.each(['0O', '1IL', '2Z', '5S', '8B', 'UV'])('uses at most one of the confusable symbols %s', (symbols) => {
+  expect([...symbols].filter((symbol) => SHARE_CODE_ALPHABET.includes(symbol)).length).toBeLessThan(2);
 });

@@ -59,7 +59,7 @@ it('keeps the units that the viewer chose when a value changes', async () => {
   await expectSuctionPressure(page, '10 bar');
 });
 
-it("turns stale when the technician's coverage fails", async () => {
+it("turns stale when the technician's phone goes offline", async () => {
   const page = await openShare();
 
   phone.setConnected(false);

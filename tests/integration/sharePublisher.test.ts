@@ -17,7 +17,7 @@ beforeEach(async () => {
   phone = await startSharingPhone(server);
 });
 
-/** Returns the first thing that the viewer receives instead of `pressureKPa`. */
+/** Returns the first value that the viewer receives instead of `pressureKPa`. */
 function waitForChangeFrom(pressureKPa) {
   return waitUntil(async () => {
     const received = await fetchSharedPressure(phone.share);
@@ -25,13 +25,13 @@ function waitForChangeFrom(pressureKPa) {
   });
 }
 
-async function loseCoverage() {
+async function disconnectPhone() {
   phone.setConnected(false);
   await waitUntil(() => getSharingState(phone).hasLastRequestFailed);
 }
 
-it('sends a value that was typed without coverage when coverage returns', async () => {
-  await loseCoverage();
+it('sends a value that was typed offline after reconnecting', async () => {
+  await disconnectPhone();
   setSuctionPressure(phone, 900);
 
   phone.setConnected(true);
@@ -39,8 +39,8 @@ it('sends a value that was typed without coverage when coverage returns', async 
   expect(await waitForChangeFrom(800)).toBe(900);
 });
 
-it('sends no value after an offline stop, and revokes the share when coverage returns', async () => {
-  await loseCoverage();
+it('sends no value after an offline stop, and revokes the share after reconnecting', async () => {
+  await disconnectPhone();
   phone.services.sharePublisher.stopSharing();
   setSuctionPressure(phone, 900);
   await waitUntil(() => getSharingState(phone).hasLastRequestFailed);
@@ -51,7 +51,7 @@ it('sends no value after an offline stop, and revokes the share when coverage re
 });
 
 it('completes an offline stop after a restart', async () => {
-  await loseCoverage();
+  await disconnectPhone();
   phone.services.sharePublisher.stopSharing();
 
   (await phone.restart()).setConnected(true);

@@ -32,7 +32,7 @@ afterAll(() => {
   globalThis.Date = SystemDate;
 });
 
-async function pickRecord({ phone, history, recordIndex }, entity) {
+async function selectRecord({ phone, history, recordIndex }, entity) {
   const records = (await phone.listRecords(entity)).filter(({ deleted }) => !deleted);
   const recordIds = [...history.recordIds];
   records.sort((first, second) => recordIds.indexOf(first.id) - recordIds.indexOf(second.id));
@@ -46,7 +46,7 @@ function trackRecord({ recordIds, readingIds }, { id, readings = [] }) {
 
 async function editText(step) {
   const { phone, history, entity } = step;
-  const record = await pickRecord(step, entity);
+  const record = await selectRecord(step, entity);
   if (record) {
     const text = randomUUID();
     await editRecord(phone, entity, record, { [TEXT_FIELDS[entity]]: text });
@@ -65,12 +65,12 @@ async function syncWithHandler({ phone }, path, handler) {
 const ACTIONS = {
   createSite: async ({ phone, history }) => trackRecord(history, await saveSite(phone)),
   async createReadingSet(step) {
-    const site = await pickRecord(step, 'site');
+    const site = await selectRecord(step, 'site');
     trackRecord(step.history, await saveReadingSet(step.phone, { siteId: site?.id ?? null }));
   },
   editText,
   async correctReading(step) {
-    const readingSet = await pickRecord(step, 'reading_set');
+    const readingSet = await selectRecord(step, 'reading_set');
     if (readingSet) {
       trackRecord(
         step.history,
@@ -79,13 +79,13 @@ const ACTIONS = {
     }
   },
   async deleteRecord(step) {
-    const record = await pickRecord(step, step.entity);
+    const record = await selectRecord(step, step.entity);
     if (record) {
       await step.phone.account.records.remove(step.entity, record.id);
     }
   },
   sync: ({ phone }) => phone.syncNow(),
-  loseResponse: (step) => syncWithHandler(step, step.path, dropResponse),
+  syncWithDroppedResponse: (step) => syncWithHandler(step, step.path, dropResponse),
   editDuringRequest: (step) =>
     syncWithHandler(step, step.path, ({ forward }) => forward().finally(() => editText(step))),
   async duplicateEarlierPush({ phone, recordIndex }) {
@@ -102,7 +102,7 @@ const ACTION_WEIGHTS = {
   editText: 8,
   correctReading: 5,
   sync: 4,
-  loseResponse: 3,
+  syncWithDroppedResponse: 3,
   editDuringRequest: 3,
   createReadingSet: 2,
 };

@@ -40,7 +40,7 @@ it('does not count a refunded use', async () => {
   await expect(consumeLimit()).resolves.toBeUndefined();
 });
 
-it('loses only expired counters to the cleanup task', async () => {
+it('has only its expired counters deleted by the cleanup task', async () => {
   await advanceOneHour();
   await consumeLimit('recent key');
 

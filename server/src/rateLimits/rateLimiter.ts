@@ -51,7 +51,7 @@ export async function consumeRateLimit(queryable: Queryable, limit: RateLimit, k
   }
 }
 
-/** Takes back one use. To limit failures, consume before the attempt and refund after a success. */
+/** Decrements the counter. To limit failures, consume before the attempt and refund after a success. */
 export async function refundRateLimit(queryable: Queryable, limit: RateLimit, key: string): Promise<void> {
   await queryable
     .update(counters)

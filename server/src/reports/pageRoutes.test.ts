@@ -113,7 +113,7 @@ it.each(['0'.repeat(32), 'truncated', '%00'])('shows a notice for the token %s',
 });
 
 describe('revocation', () => {
-  it.each(['', '/photos/0'])('closes the link%s', async (suffix) => {
+  it.each(['', '/photos/0'])('makes the link%s answer 404', async (suffix) => {
     const { path, token, report } = await sendBrandedReport();
 
     await server.request(`POST /reports/${report.id}/revoke`, { token });

@@ -16,8 +16,8 @@ import { shares } from './tables';
 const MAX_INSERT_ATTEMPT_COUNT = 5;
 
 function createShareCode(): string {
-  const pickSymbol = (): string => SHARE_CODE_ALPHABET.charAt(randomInt(SHARE_CODE_ALPHABET.length));
-  return Array.from({ length: SHARE_CODE_LENGTH }, pickSymbol).join('');
+  const getRandomSymbol = (): string => SHARE_CODE_ALPHABET.charAt(randomInt(SHARE_CODE_ALPHABET.length));
+  return Array.from({ length: SHARE_CODE_LENGTH }, getRandomSymbol).join('');
 }
 
 function matchOwnShare(bearerToken: string, id: string): SQL | undefined {

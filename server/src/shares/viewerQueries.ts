@@ -57,7 +57,7 @@ export async function exchangeShareCode(
   code: string,
   clientAddress: string,
 ): Promise<string> {
-  // The address comes first, so that one blocked client cannot use up the total.
+  // The address comes first, so that one blocked client cannot exhaust the global limit.
   await consumeRateLimit(queryable, WRONG_CODES_PER_ADDRESS, clientAddress);
   await consumeRateLimit(queryable, WRONG_CODES_IN_TOTAL, GLOBAL_KEY);
   const share = await findActiveShare(queryable, eq(shares.code, code));

@@ -139,7 +139,7 @@ it("halves a batch until it is within a proxy's body limit", async () => {
   expect(phone.syncState).toMatchObject({ pendingCount: 0, issueCount: 0 });
 });
 
-it('sets aside a single item over the body limit and sends the rest', async () => {
+it('keeps a single item over the body limit for review and sends the rest', async () => {
   const phone = await startSignedInPhone(server);
   const readingSet = await saveReadingSet(phone);
   await saveSite(phone);

@@ -44,7 +44,7 @@ describe('a rejected site', () => {
     ]);
   });
 
-  it('takes its reading set along when it is retried', async () => {
+  it('requeues its reading set when it is retried', async () => {
     const { phone, readingSet } = await pushInvalidSite();
 
     await retryFirstIssue(phone);

@@ -18,29 +18,33 @@ describe.each(SYNC_BACKENDS)('conflicts on $name', ({ setUpBackend }) => {
     const colleague = await backend.addPhone();
     const phone = await backend.addPhone({ colleagueOf: colleague });
     const site = await colleague.save('site', buildSite(), { updatedAt: getTime(-60) });
-    const theirs = await colleague.save('site', { ...site, name: 'Theirs' }, { updatedAt: getTime(-10) });
-    return { colleague, phone, theirs, mine: { ...site, name: 'Mine' } };
+    const serverSite = await colleague.save('site', { ...site, name: 'Theirs' }, { updatedAt: getTime(-10) });
+    return { colleague, phone, serverSite, localSite: { ...site, name: 'Mine' } };
   }
 
   it('answers an earlier edit with a conflict and the current record', async () => {
-    const { phone, mine, theirs } = await arrangeConcurrentEdit();
+    const { phone, localSite, serverSite } = await arrangeConcurrentEdit();
 
-    const [result] = await phone.push([buildPushItem('site', mine, { updatedAt: getTime(-20) })]);
+    const [result] = await phone.push([buildPushItem('site', localSite, { updatedAt: getTime(-20) })]);
 
-    expect(result).toMatchObject({ outcome: 'conflict', record: theirs });
+    expect(result).toMatchObject({ outcome: 'conflict', record: serverSite });
   });
 
   it('applies a later edit and returns the edit that it overwrote', async () => {
-    const { phone, mine, theirs } = await arrangeConcurrentEdit();
+    const { phone, localSite, serverSite } = await arrangeConcurrentEdit();
 
-    const [result] = await phone.push([buildPushItem('site', mine, { updatedAt: getTime(-5) })]);
+    const [result] = await phone.push([buildPushItem('site', localSite, { updatedAt: getTime(-5) })]);
 
-    expect(result).toMatchObject({ outcome: 'applied', record: { name: 'Mine' }, overwrittenRecord: theirs });
+    expect(result).toMatchObject({
+      outcome: 'applied',
+      record: { name: 'Mine' },
+      overwrittenRecord: serverSite,
+    });
   });
 
   it.each([-20, -5])('gives the same result to the replay of an edit made at %i minutes', async (minutes) => {
-    const { phone, mine } = await arrangeConcurrentEdit();
-    const item = buildPushItem('site', mine, { updatedAt: getTime(minutes) });
+    const { phone, localSite } = await arrangeConcurrentEdit();
+    const item = buildPushItem('site', localSite, { updatedAt: getTime(minutes) });
     const results = await phone.push([item]);
 
     expect(await phone.push([item])).toEqual(results);
@@ -50,8 +54,8 @@ describe.each(SYNC_BACKENDS)('conflicts on $name', ({ setUpBackend }) => {
     { clock: 'a day fast', skewMinutes: DAY_MINUTES, editMinutes: -20, outcome: 'conflict' },
     { clock: 'a day slow', skewMinutes: -DAY_MINUTES, editMinutes: -5, outcome: 'applied' },
   ])('orders edits by real time when the clock is $clock', async ({ skewMinutes, editMinutes, outcome }) => {
-    const { phone, mine } = await arrangeConcurrentEdit();
-    const item = buildPushItem('site', mine, { updatedAt: getTime(skewMinutes + editMinutes) });
+    const { phone, localSite } = await arrangeConcurrentEdit();
+    const item = buildPushItem('site', localSite, { updatedAt: getTime(skewMinutes + editMinutes) });
 
     const [result] = await phone.push([item], { sentAt: getTime(skewMinutes) });
 
@@ -59,9 +63,9 @@ describe.each(SYNC_BACKENDS)('conflicts on $name', ({ setUpBackend }) => {
   });
 
   it('applies an edit of the current version whatever its time', async () => {
-    const { phone, mine, theirs } = await arrangeConcurrentEdit();
-    const item = buildPushItem('site', mine, {
-      baseVersion: theirs.version,
+    const { phone, localSite, serverSite } = await arrangeConcurrentEdit();
+    const item = buildPushItem('site', localSite, {
+      baseVersion: serverSite.version,
       updatedAt: getTime(-DAY_MINUTES),
     });
 
@@ -71,39 +75,39 @@ describe.each(SYNC_BACKENDS)('conflicts on $name', ({ setUpBackend }) => {
   });
 
   it('applies a deletion that is earlier than a concurrent edit', async () => {
-    const { phone, mine } = await arrangeConcurrentEdit();
+    const { phone, localSite } = await arrangeConcurrentEdit();
 
     const [result] = await phone.push([
-      buildPushItem('site', { ...mine, deleted: true }, { updatedAt: getTime(-20) }),
+      buildPushItem('site', { ...localSite, deleted: true }, { updatedAt: getTime(-20) }),
     ]);
 
     expect(result?.outcome).toBe('applied');
   });
 
   it('does not restore a deleted record', async () => {
-    const { colleague, phone, mine, theirs } = await arrangeConcurrentEdit();
-    await colleague.save('site', { ...theirs, deleted: true }, { updatedAt: getTime(-5) });
+    const { colleague, phone, localSite, serverSite } = await arrangeConcurrentEdit();
+    await colleague.save('site', { ...serverSite, deleted: true }, { updatedAt: getTime(-5) });
 
-    const [result] = await phone.push([buildPushItem('site', mine)]);
+    const [result] = await phone.push([buildPushItem('site', localSite)]);
 
     expect(result).toMatchObject({ outcome: 'conflict', record: { deleted: true } });
   });
 
   it('reports no conflict when two phones delete one record', async () => {
-    const { colleague, phone, mine, theirs } = await arrangeConcurrentEdit();
-    await colleague.save('site', { ...theirs, deleted: true });
+    const { colleague, phone, localSite, serverSite } = await arrangeConcurrentEdit();
+    await colleague.save('site', { ...serverSite, deleted: true });
 
-    const [result] = await phone.push([buildPushItem('site', { ...mine, deleted: true })]);
+    const [result] = await phone.push([buildPushItem('site', { ...localSite, deleted: true })]);
 
     expect(result?.outcome).toBe('applied');
   });
 
   it('gives no new version to a record that is sent again unchanged', async () => {
-    const { phone, theirs } = await arrangeConcurrentEdit();
+    const { phone, serverSite } = await arrangeConcurrentEdit();
 
-    const saved = await phone.save('site', theirs, { baseVersion: 0, updatedAt: getTime(-20) });
+    const saved = await phone.save('site', serverSite, { baseVersion: 0, updatedAt: getTime(-20) });
 
-    expect(saved).toEqual(theirs);
+    expect(saved).toEqual(serverSite);
   });
 
   it('publishes the new reading of an edit that loses', async () => {
