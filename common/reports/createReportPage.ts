@@ -65,9 +65,12 @@ function renderPhoto({ imageUrl, fullSizeUrl }: PhotoUrls, caption = ''): Html {
 function renderTable({ title, table: { columns, rows } }: ReportFinding): Html {
   return html`<div class="card measurements">
     <table>
+      <caption>
+        <strong>${title}</strong>
+      </caption>
       <thead>
         <tr>
-          <th scope="col"><strong>${title}</strong></th>
+          <td></td>
           ${columns.map((column) => html`<th scope="col" class="caption">${column}</th>`)}
         </tr>
       </thead>

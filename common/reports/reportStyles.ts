@@ -44,7 +44,7 @@ h4 { font-size: var(--font-subtitle); font-weight: 600; line-height: 1.25; }
 table { width: 100%; border-collapse: collapse; table-layout: fixed; line-height: 1.35; }
 th, td { padding: var(--space-sm) 0; text-align: left; vertical-align: baseline; font-weight: 400; }
 th + th, td { padding-left: var(--space-sm); }
-thead th { padding-top: 0; }
+caption { text-align: left; break-after: avoid; }
 tbody tr { border-top: 1px solid var(--color-border); }
 tbody tr:last-child > * { padding-bottom: 0; }
 td strong { display: block; font-variant-numeric: tabular-nums; }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../contexts/AccountContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAuthorName } from '../../hooks/useAuthorName';
-import { formatDateTime } from '../../services/i18n/formatDates';
+import { formatDate, formatTime } from '../../services/i18n/formatDates';
 import { joinParts } from '../../services/i18n/joinParts';
 import { summarizeReport, type ReportEntry } from '../../services/reports/reportEntries';
 import { Badge } from '../ui/Badge';
@@ -28,14 +28,17 @@ export function ReportCard({ entry }: { entry: ReportEntry }): ReactElement {
           : navigation.navigate('ReportDetail', { reportId: entry.id })
       }
     >
-      <Row justify="space-between" align="flex-start">
-        <Text size="subtitle" weight="semibold">
-          {subject || t('reportContent.title')}
+      <Row justify="space-between">
+        <Text size="caption" weight="bold" color="textSecondary">
+          {formatDate(timestamp)}
         </Text>
         <Badge label={t(`reports.statuses.${status}`)} {...REPORT_STATUS_STYLES[status]} />
       </Row>
+      <Text size="subtitle" weight="semibold">
+        {subject || t('reportContent.title')}
+      </Text>
       {recipient ? <Text>{recipient}</Text> : null}
-      <StatusLine text={joinParts([formatDateTime(timestamp), authorName])} />
+      <StatusLine text={joinParts([formatTime(timestamp), authorName])} />
     </Card>
   );
 }

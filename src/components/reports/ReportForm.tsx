@@ -59,11 +59,11 @@ export function ReportForm({ draftId, siteId, defaultValues, children }: ReportF
       }
     >
       {children}
+      <DeliveryFields control={control} />
       <ReadingSetsField control={control} siteId={siteId} />
       {selection && <ComparisonField control={control} readingSets={selection.readingSets} />}
       {selection && <PhotosField control={control} photos={selection.selectablePhotos} />}
       <MessageFields control={control} />
-      <DeliveryFields control={control} />
     </Screen>
   );
 }

@@ -11,10 +11,9 @@ import { SourceLine } from './SourceLine';
 export function MeasurementTable({ finding: { title, table } }: { finding: ReportFinding }): ReactElement {
   return (
     <Card>
+      <Text weight="semibold">{title}</Text>
       <Row align="flex-end">
-        <Column flex={1}>
-          <Text weight="semibold">{title}</Text>
-        </Column>
+        <Column flex={1} />
         {table.columns.map((column) => (
           <Column key={column} flex={1}>
             <StatusLine text={column} />
