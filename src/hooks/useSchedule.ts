@@ -1,7 +1,12 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useAccount } from '../contexts/AccountContext';
-import { listDaysWithJobs, listJobs, type ScheduleEntry } from '../services/schedule/listJobs';
+import {
+  countOtherJobs,
+  listDaysWithJobs,
+  listJobs,
+  type ScheduleEntry,
+} from '../services/schedule/listJobs';
 import { getLocalDay, getWeek } from '../services/schedule/scheduleDates';
 import { useNowMs } from './useNowMs';
 
@@ -18,6 +23,8 @@ export interface Schedule {
   scope: ScheduleScope;
   setScope: (scope: ScheduleScope) => void;
   entries: UseQueryResult<ScheduleEntry[]>;
+  /** The number of the day's jobs that are not assigned to the user. */
+  otherJobCount: number;
   daysWithJobs: string[];
 }
 
@@ -36,6 +43,10 @@ export function useSchedule(): Schedule {
     queryFn: () => listJobs(database, day, assignee),
     placeholderData: keepPreviousData,
   });
+  const { data: otherJobCount = 0 } = useQuery({
+    queryKey: ['job', 'otherCount', day],
+    queryFn: () => countOtherJobs(database, day, userId),
+  });
   const { data: daysWithJobs = [] } = useQuery({
     queryKey: ['job', { week, assignee }],
     queryFn: () => listDaysWithJobs(database, week, assignee),
@@ -48,6 +59,7 @@ export function useSchedule(): Schedule {
     scope,
     setScope,
     entries,
+    otherJobCount,
     daysWithJobs,
   };
 }

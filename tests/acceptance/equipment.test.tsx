@@ -42,7 +42,7 @@ it('adds a heat pump with a heating target', async () => {
   await typeText('Unit name', 'Attic unit');
   await pressButton(/^Type/);
   await selectOption('Heat pump');
-  await enterNumber('Target subcooling, heating', 18);
+  await enterNumber('Target subcooling in heating', 18);
 
   await pressButton('Save equipment');
 

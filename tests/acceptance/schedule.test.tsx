@@ -54,9 +54,38 @@ it("moves a job that is assigned to a colleague to the crew's schedule", async (
   await screen.findByRole('button', { name: 'Mark as done' });
   await pressButton('Back');
 
-  await pressButton('Show crew jobs');
+  await pressButton('Show 1 crew job');
 
   expect(await screen.findByRole('button', { name: /Dana Okafor/ })).toHaveTextContent(/Harbor Dental/);
+});
+
+it('points to an unassigned job below my own', async () => {
+  await saveJob(app.account, { siteId: site.id });
+  await saveJob(app.account, { siteId: site.id, assignee: null });
+
+  await openTab('Work');
+
+  expect(await screen.findByRole('button', { name: 'Show 1 crew job' })).toBeOnTheScreen();
+});
+
+it('does not call a job unassigned while its assignee is not on the phone', async () => {
+  app.setConnected(false);
+  await saveJob(app.account, { siteId: site.id, assignee: app.adapters.createId() });
+  await openTab('Work');
+
+  await pressButton('Show 1 crew job');
+
+  expect(await screen.findByRole('button', { name: /Harbor Dental/ })).not.toHaveTextContent(/Unassigned/);
+});
+
+it('lists a job on the site where it was scheduled', async () => {
+  await openSite();
+  await pressButton('Schedule a job here');
+  await typeText('Description', 'Replace the belt');
+
+  await pressButton('Save job');
+
+  expect(await screen.findByRole('button', { name: /Replace the belt/ })).toBeOnTheScreen();
 });
 
 it('completes a job', async () => {

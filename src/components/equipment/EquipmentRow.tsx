@@ -26,7 +26,12 @@ export function EquipmentRow({
 
   return (
     <>
-      <ListRow title={t('equipment.title')} value={name ?? noUnitLabel} onPress={onChange && sheet.open} />
+      <ListRow
+        title={t('equipment.title')}
+        value={equipmentId ? name : noUnitLabel}
+        valuePosition="below"
+        onPress={onChange && sheet.open}
+      />
       {sheet.isOpen && (
         <UnitSheet
           siteId={siteId}

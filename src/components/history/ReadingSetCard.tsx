@@ -14,6 +14,8 @@ import { ReadingSetSummary } from './ReadingSetSummary';
 
 interface ReadingSetCardProps {
   readingSet: ReadingSet;
+  /** The default names the set by its label or site. */
+  title?: string;
   onPress?: () => void;
   /** The default shows the time only, for a list that is grouped by day. */
   formatTimestamp?: (timestamp: string) => string;
@@ -21,6 +23,7 @@ interface ReadingSetCardProps {
 
 export function ReadingSetCard({
   readingSet,
+  title,
   onPress,
   formatTimestamp = formatTime,
 }: ReadingSetCardProps): ReactElement {
@@ -30,7 +33,10 @@ export function ReadingSetCard({
 
   return (
     <Card onPress={onPress}>
-      <ReadingSetSummary title={formatReadingSetTitle(t, readingSet, site?.name)} readingSet={readingSet} />
+      <ReadingSetSummary
+        title={title ?? formatReadingSetTitle(t, readingSet, site?.name)}
+        readingSet={readingSet}
+      />
       <AttachmentLine equipmentId={readingSet.equipmentId} isHealthy={readingSet.isHealthy} />
       <StatusLine
         text={joinParts([

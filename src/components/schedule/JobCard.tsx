@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SPACING } from '../../../common/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useRecordName } from '../../hooks/useRecordName';
+import { useAssigneeName } from '../../hooks/useAssigneeName';
 import { formatTime } from '../../services/i18n/formatDates';
 import { joinParts } from '../../services/i18n/joinParts';
 import type { ScheduleEntry } from '../../services/schedule/listJobs';
@@ -23,8 +23,7 @@ interface JobCardProps extends ScheduleEntry {
 export function JobCard({ job, site, isNext, showsAssignee }: JobCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const assigneeName = useRecordName('member', job.assignee) ?? t('schedule.unassigned');
-  const details = joinParts([job.description, isNext && site?.address]);
+  const assigneeName = useAssigneeName(job);
 
   return (
     <Card>
@@ -42,7 +41,8 @@ export function JobCard({ job, site, isNext, showsAssignee }: JobCardProps): Rea
         <Text size="subtitle" weight="semibold">
           {site?.name ?? t('schedule.job')}
         </Text>
-        {details ? <StatusLine text={details} /> : null}
+        {job.description ? <StatusLine text={job.description} /> : null}
+        {isNext && site?.address ? <StatusLine icon="map-marker-outline" text={site.address} /> : null}
       </Touchable>
       {isNext && site && <VisitActions key={job.id} site={site} equipmentId={job.equipmentId} />}
     </Card>

@@ -52,6 +52,9 @@ export function JobForm({ jobId, defaultValues }: JobFormProps): ReactElement {
         label={t('schedule.form.description')}
         placeholder={t('schedule.form.descriptionPlaceholder')}
         maxLength={MAX_DESCRIPTION_LENGTH}
+        multiline
+        submitBehavior="blurAndSubmit"
+        enterKeyHint="done"
       />
       <ListGroup>
         <Controller

@@ -2,20 +2,23 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../contexts/AccountContext';
 import { useIsSeatActive } from '../../hooks/useCrew';
-import type { ScheduleScope } from '../../hooks/useSchedule';
+import type { Schedule } from '../../hooks/useSchedule';
 import { useSyncRefreshControl } from '../../hooks/useSyncRefreshControl';
 import type { ScheduleEntry } from '../../services/schedule/listJobs';
+import { Button } from '../ui/Button';
 import { CardList } from '../ui/CardList';
 import { EmptyState } from '../ui/EmptyState';
 import { JobCard } from './JobCard';
 
 interface JobListProps {
   entries: ScheduleEntry[];
-  scope: ScheduleScope;
-  onShowCrew: () => void;
+  schedule: Schedule;
 }
 
-export function JobList({ entries, scope, onShowCrew }: JobListProps): ReactElement {
+export function JobList({
+  entries,
+  schedule: { scope, setScope, otherJobCount },
+}: JobListProps): ReactElement {
   const { t } = useTranslation();
   const { userId } = useAccount();
   const canEdit = useIsSeatActive();
@@ -35,8 +38,17 @@ export function JobList({ entries, scope, onShowCrew }: JobListProps): ReactElem
           icon="calendar-blank-outline"
           title={t(`schedule.empty.${scope}`)}
           message={t(canEdit ? 'schedule.empty.message' : 'work.readOnlyEmpty')}
-          action={scope === 'mine' ? { label: t('schedule.empty.showCrew'), onPress: onShowCrew } : undefined}
         />
+      }
+      ListFooterComponent={
+        scope === 'mine' && otherJobCount > 0 ? (
+          <Button
+            variant="text"
+            icon="account-group-outline"
+            label={t('schedule.showOtherJobs', { count: otherJobCount })}
+            onPress={() => setScope('crew')}
+          />
+        ) : null
       }
     />
   );

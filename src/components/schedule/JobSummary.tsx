@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAssigneeName } from '../../hooks/useAssigneeName';
 import { useRecord } from '../../hooks/useRecord';
-import { useRecordName } from '../../hooks/useRecordName';
 import type { ScheduleEntry } from '../../services/schedule/listJobs';
 import { EquipmentListRow } from '../equipment/EquipmentListRow';
 import { Card } from '../ui/Card';
@@ -18,13 +18,13 @@ export function JobSummary({ job, site }: ScheduleEntry): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { data: equipment } = useRecord('equipment', job.equipmentId);
-  const assigneeName = useRecordName('member', job.assignee);
+  const assigneeName = useAssigneeName(job);
 
   return (
     <>
       <Card>
         <Row justify="space-between">
-          <StatusLine icon="account-outline" text={assigneeName ?? t('schedule.unassigned')} />
+          <StatusLine icon="account-outline" text={assigneeName} />
           <JobStatusBadge status={job.status} />
         </Row>
         {job.description ? <Text size="subtitle">{job.description}</Text> : null}

@@ -11,9 +11,7 @@ export function ScheduleView({ schedule }: { schedule: Schedule }): ReactElement
       <ScheduleToolbar schedule={schedule} />
       <WeekStrip schedule={schedule} />
       <QueryContent query={schedule.entries}>
-        {(entries) => (
-          <JobList entries={entries} scope={schedule.scope} onShowCrew={() => schedule.setScope('crew')} />
-        )}
+        {(entries) => <JobList entries={entries} schedule={schedule} />}
       </QueryContent>
     </>
   );

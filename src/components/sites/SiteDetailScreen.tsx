@@ -10,6 +10,7 @@ import { PhotosSection } from '../photos/PhotosSection';
 import { DeleteButton } from '../records/DeleteButton';
 import { RecordLoader } from '../records/RecordLoader';
 import { SiteReportsSection } from '../reports/SiteReportsSection';
+import { PlannedJobsSection } from '../schedule/PlannedJobsSection';
 import { IconButton } from '../ui/IconButton';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
@@ -60,6 +61,7 @@ function SiteDetail({ site }: { site: Site }): ReactElement {
           />
         )}
       </ListGroup>
+      <PlannedJobsSection siteId={siteId} />
       <EquipmentSection siteId={siteId} />
       <RecentReadingsSection filter={{ siteId }} />
       <PhotosSection parent={{ siteId }} />

@@ -24,7 +24,8 @@ export function SiteRow({ siteId, isRequired = false, errorMessage, onChange }: 
     <>
       <ListRow
         title={t('sites.site')}
-        value={name ?? t(isRequired ? 'sites.choose' : 'work.none')}
+        value={siteId ? name : t(isRequired ? 'sites.choose' : 'work.none')}
+        valuePosition="below"
         onPress={onChange && picker.open}
       >
         {errorMessage && <StatusLine icon="alert-circle" color="danger" text={errorMessage} />}

@@ -12,6 +12,8 @@ export interface ListRowProps extends AccessibilityProps {
   description?: string;
   icon?: IconName;
   value?: string;
+  /** 'below' gives a long value, such as a name, the row's full width. */
+  valuePosition?: 'end' | 'below';
   /** Shown after the value, such as a badge or a switch. */
   accessory?: ReactNode;
   /** Shown below the description. */
@@ -26,6 +28,7 @@ export function ListRow({
   description,
   icon,
   value,
+  valuePosition = 'end',
   accessory,
   children,
   onPress,
@@ -39,6 +42,7 @@ export function ListRow({
       {icon && <Icon name={icon} color={titleColor ?? 'primary'} />}
       <View style={styles.labels}>
         <Text color={titleColor}>{title}</Text>
+        {value && valuePosition === 'below' ? <Text weight="bold">{value}</Text> : null}
         {description ? (
           <Text size="caption" color="textSecondary">
             {description}
@@ -46,7 +50,7 @@ export function ListRow({
         ) : null}
         {children}
       </View>
-      {value ? (
+      {value && valuePosition === 'end' ? (
         <Text weight="bold" align="right" style={styles.value}>
           {value}
         </Text>

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation, type StackParamList } from '../../hooks/useAppNavigation';
 import { useReadingSets } from '../../hooks/useReadingSets';
-import { formatDate } from '../../services/i18n/formatDates';
+import { formatDay } from '../../services/i18n/formatDates';
+import { joinParts } from '../../services/i18n/joinParts';
 import { ReadingSetCard } from '../history/ReadingSetCard';
 import { Button } from '../ui/Button';
 import { ListGroup } from '../ui/ListGroup';
@@ -35,7 +36,7 @@ export function RecentReadingsSection({ filter }: StackParamList['Readings']): R
               <ReadingSetCard
                 key={readingSet.id}
                 readingSet={readingSet}
-                formatTimestamp={formatDate}
+                title={joinParts([formatDay(t, readingSet.createdAt), readingSet.label, readingSet.coilName])}
                 onPress={() => navigation.navigate('ReadingSetDetail', { readingSetId: readingSet.id })}
               />
             ))}

@@ -39,6 +39,27 @@ export async function listJobs(
   return jobs.map((job) => ({ job, site: sitesById.get(job.siteId) }));
 }
 
+/** Counts the jobs of one local day that are unassigned or assigned to someone other than `userId`. */
+export async function countOtherJobs(executor: SqlExecutor, day: string, userId: string): Promise<number> {
+  const { sql, parameters } = createJobCondition({ firstDay: day, lastDay: day }, null);
+  const rows = await executor.getAll(`SELECT id FROM jobs WHERE ${sql} AND assignee IS NOT ?`, [
+    ...parameters,
+    userId,
+  ]);
+  return rows.length;
+}
+
+/** The jobs of one site that are not done, earliest first. */
+export async function listPlannedJobs(executor: SqlExecutor, siteId: string): Promise<Job[]> {
+  const jobs = await selectRecords(
+    executor,
+    'job',
+    'WHERE site_id = ? AND deleted = 0 ORDER BY scheduled_for, id',
+    [siteId],
+  );
+  return jobs.filter(({ status }) => status === 'planned');
+}
+
 /** The local days of `dateRange` that have at least one job. */
 export async function listDaysWithJobs(
   executor: SqlExecutor,

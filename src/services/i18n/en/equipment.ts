@@ -17,8 +17,8 @@ export const equipment = {
     make: 'Make',
     model: 'Model',
     serial: 'Serial number',
-    coolingTargetSubcoolingK: 'Target subcooling, cooling',
-    heatingTargetSubcoolingK: 'Target subcooling, heating',
+    coolingTargetSubcoolingK: 'Target subcooling',
+    heatingTargetSubcoolingK: 'Target subcooling in heating',
   },
   form: {
     namePlaceholder: 'Such as RTU-1 or Attic unit',
@@ -46,7 +46,7 @@ export const equipment = {
   healthy: {
     mark: 'Mark as healthy',
     marked: 'Marked healthy',
-    hint: 'The unit was running well. {{required}} healthy sets give it its own baseline.',
+    hint: 'Turn on if the unit ran well. With {{required}} healthy sets it gets its own baseline.',
     comparison: 'Last healthy visit · {{date}}',
     before: 'Healthy',
     after: 'This set',

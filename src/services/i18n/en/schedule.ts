@@ -8,6 +8,9 @@ export const schedule = {
   chooseDay: 'Choose a day',
   dayWithJobs: '{{day}}, has jobs',
   scope: { title: 'Show', mine: 'My jobs', crew: 'Crew' },
+  showOtherJobs_one: 'Show {{count}} crew job',
+  showOtherJobs_other: 'Show {{count}} crew jobs',
+  plannedJobs: 'Planned jobs',
   statuses: { planned: 'Planned', done: 'Done' },
   setStatus: { planned: 'Reopen job', done: 'Mark as done' },
   unassigned: 'Unassigned',
@@ -15,7 +18,6 @@ export const schedule = {
     mine: 'No jobs for you this day',
     crew: 'No jobs this day',
     message: 'Add a job, or look at another day.',
-    showCrew: 'Show crew jobs',
   },
   form: {
     siteError: 'Choose the site of this job.',
