@@ -8,15 +8,12 @@ import { useExclusiveMutation, type ExclusiveMutation } from './useExclusiveMuta
 interface FormSaveOptions<TValues, TResult> {
   isDirty: boolean;
   save: (values: TValues) => Promise<TResult>;
-  /** Leaves the form after a successful save. The default goes back. */
-  onSaved?: (result: TResult) => void;
 }
 
 /** Saves a form screen and leaves it. Leaving with unsaved changes asks for confirmation. */
 export function useFormSave<TValues, TResult>({
   isDirty,
   save,
-  onSaved,
 }: FormSaveOptions<TValues, TResult>): ExclusiveMutation<TValues, TResult> {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -34,12 +31,12 @@ export function useFormSave<TValues, TResult>({
   });
 
   // Navigation waits for the render that disables usePreventRemove.
-  const leaveForm = useEffectEvent((result: TResult) => (onSaved ? onSaved(result) : navigation.goBack()));
+  const leaveForm = useEffectEvent(() => navigation.goBack());
   useEffect(() => {
     if (mutation.isSuccess) {
-      leaveForm(mutation.data);
+      leaveForm();
     }
-  }, [mutation.isSuccess, mutation.data]);
+  }, [mutation.isSuccess]);
 
   return mutation;
 }

@@ -1,28 +1,38 @@
 import { useMutation } from '@tanstack/react-query';
-import type { Coordinates } from '../../common/api/geo';
 import { useServices } from '../contexts/ServicesContext';
 import type { PositionResult } from '../services/device/geolocation';
 
-export interface PositionLookup {
+type Position = Extract<PositionResult, { status: 'located' }>;
+export type PositionFailure = 'denied' | 'unavailable';
+type LookupResult<TValue> = { failure: null; value: TValue } | { failure: PositionFailure };
+
+interface PositionLookup {
   lookUpPosition: () => void;
   isPending: boolean;
-  failure: 'denied' | 'unavailable' | null;
+  failure: PositionFailure | null;
 }
 
-/** Reads the phone's position. `onLocated` is not called after the caller unmounts. */
-export function usePositionLookup(onLocated: (coordinates: Coordinates) => void): PositionLookup {
+/** Reads a value from the phone's position. `onFound` is not called after the caller unmounts. */
+export function usePositionLookup<TValue>(
+  getValue: (position: Position) => TValue | null,
+  onFound: (value: TValue) => void,
+): PositionLookup {
   const { geolocation } = useServices();
-  const { mutate, isPending, data } = useMutation({ mutationFn: geolocation.getCurrentPosition });
-
-  function handlePosition(position: PositionResult): void {
-    if (position.status === 'located') {
-      onLocated({ lat: position.lat, lng: position.lng });
-    }
-  }
+  const { mutate, isPending, data } = useMutation({
+    async mutationFn(): Promise<LookupResult<TValue>> {
+      const position = await geolocation.getCurrentPosition();
+      if (position.status !== 'located') {
+        return { failure: position.status };
+      }
+      const value = getValue(position);
+      return value === null ? { failure: 'unavailable' } : { failure: null, value };
+    },
+  });
 
   return {
-    lookUpPosition: () => mutate(undefined, { onSuccess: handlePosition }),
+    lookUpPosition: () =>
+      mutate(undefined, { onSuccess: (result) => result.failure === null && onFound(result.value) }),
     isPending,
-    failure: data && data.status !== 'located' ? data.status : null,
+    failure: data?.failure ?? null,
   };
 }

@@ -3,7 +3,7 @@ import { RefreshControl, type RefreshControlProps } from 'react-native';
 import { useTheme } from '../contexts/ThemeContext';
 import { useSyncNow } from './useSyncNow';
 
-/** The `refreshControl` of a Screen or CardList that syncs on a pull. undefined for the signed-out account. */
+/** The `refreshControl` of a CardList that syncs on a pull. undefined for the signed-out account. */
 export function useSyncRefreshControl(): ReactElement<RefreshControlProps> | undefined {
   const { colors } = useTheme();
   const syncNow = useSyncNow();

@@ -2,13 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import {
   SIGN_IN_CODE_LENGTH,
   SIGN_IN_CODE_LIFETIME_MINUTES,
   verifyRequestSchema,
 } from '../../../common/api/auth';
-import { FONT_SIZES } from '../../../common/theme';
 import type { RouteProps } from '../../hooks/useAppNavigation';
 import { useRequestSignInCode, useSignIn } from '../../hooks/useSignIn';
 import { Banner } from '../ui/Banner';
@@ -16,7 +14,7 @@ import { Button } from '../ui/Button';
 import { Column } from '../ui/Column';
 import { FormTextField } from '../ui/FormTextField';
 import { Screen } from '../ui/Screen';
-import { FONT_FAMILIES, Text } from '../ui/Text';
+import { Text } from '../ui/Text';
 import { AccountErrorBanner } from './AccountErrorBanner';
 
 const CODE_RULES = { length: SIGN_IN_CODE_LENGTH, minutes: SIGN_IN_CODE_LIFETIME_MINUTES };
@@ -63,7 +61,7 @@ export function SignInCodeScreen({ route }: RouteProps<'SignInCode'>): ReactElem
           autoComplete="one-time-code"
           autoFocus
           onSubmitEditing={() => void submitForm()}
-          style={styles.code}
+          isCode
         />
         <AccountErrorBanner error={signIn.error ?? requestCode.error} />
         {requestCode.isSuccess && <Banner tone="success" message={t('account.code.resent')} />}
@@ -80,7 +78,3 @@ export function SignInCodeScreen({ route }: RouteProps<'SignInCode'>): ReactElem
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  code: { fontFamily: FONT_FAMILIES.semibold, fontSize: FONT_SIZES.heading, letterSpacing: 6 },
-});

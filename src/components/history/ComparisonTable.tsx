@@ -13,19 +13,24 @@ const LABEL_FLEX = 1.7;
 interface ComparisonTableProps {
   rows: ComparisonRow[];
   /** Replaces the default headings. */
-  columnLabels?: { before?: string; after?: string; change?: string };
+  columnLabels?: { before: string; after: string };
 }
 
 export function ComparisonTable({ rows, columnLabels }: ComparisonTableProps): ReactElement {
   const { t } = useTranslation();
+  const headings = [
+    columnLabels?.before ?? t('history.compare.before'),
+    columnLabels?.after ?? t('history.compare.after'),
+    t('history.compare.change'),
+  ];
 
   return (
     <Card>
       <Row gap="xs">
         <Column flex={LABEL_FLEX} />
-        {(['before', 'after', 'change'] as const).map((column) => (
-          <Cell key={column} size="caption" color="textSecondary">
-            {columnLabels?.[column] ?? t(`history.compare.${column}`)}
+        {headings.map((heading) => (
+          <Cell key={heading} size="caption" color="textSecondary">
+            {heading}
           </Cell>
         ))}
       </Row>

@@ -7,6 +7,7 @@ import { useTheme } from '../../contexts/ThemeContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePositionLookup } from '../../hooks/usePositionLookup';
 import type { MapViewHandle, MapViewProps } from '../../services/device/createMapView';
+import { getCoordinates } from '../../services/geo/directions';
 import { canSeparateByZoom, getMapBounds } from '../../services/geo/mapBounds';
 import type { SitePin } from '../../services/sites/listSitePins';
 import { PositionFailureBanner } from '../sites/PositionFailureBanner';
@@ -35,7 +36,7 @@ export function SiteMap({ MapView, pins, onLoadError }: SiteMapProps): ReactElem
   const navigation = useAppNavigation();
   const map = useRef<MapViewHandle>(null);
   const [listedPins, setListedPins] = useState<SitePin[]>([]);
-  const position = usePositionLookup(centerMap);
+  const position = usePositionLookup(getCoordinates, centerMap);
 
   function centerMap(coordinates: Coordinates): void {
     map.current?.fitBounds(getMapBounds([coordinates]));

@@ -6,15 +6,21 @@ import { usePhotoUri } from '../../hooks/usePhotos';
 import { Icon } from '../ui/Icon';
 import { LocalImage } from './LocalImage';
 
+const DEFAULT_SIZE = 100;
+
 interface PhotoThumbnailProps {
   photoId: string;
-  size: number;
+  size?: number;
   /** Drawn over the picture, such as a badge. */
   children?: ReactNode;
 }
 
 /** A square crop of a photo. It is decorative: the control around it carries the accessible name. */
-export function PhotoThumbnail({ photoId, size, children }: PhotoThumbnailProps): ReactElement {
+export function PhotoThumbnail({
+  photoId,
+  size = DEFAULT_SIZE,
+  children,
+}: PhotoThumbnailProps): ReactElement {
   const { colors } = useTheme();
   const { data: uri, errorUpdateCount } = usePhotoUri(photoId, 'thumbnail');
 

@@ -9,8 +9,6 @@ import { Touchable } from '../ui/Touchable';
 import { PhotoThumbnail } from './PhotoThumbnail';
 import { UPLOAD_STATE_STYLES } from './uploadStateStyles';
 
-const TILE_SIZE = 100;
-
 interface PhotoTileProps {
   photo: ListedPhoto;
   label: string;
@@ -25,7 +23,7 @@ export function PhotoTile({ photo: { id, uploadState }, label, onPress }: PhotoT
 
   return (
     <Touchable aria-label={`${label}, ${t(`photos.uploadState.${uploadState}`)}`} onPress={onPress}>
-      <PhotoThumbnail photoId={id} size={TILE_SIZE}>
+      <PhotoThumbnail photoId={id}>
         {(uploadState === 'pending' || uploadState === 'failed') && (
           <View style={[styles.badge, { backgroundColor: colors[background] }]}>
             <Icon name={icon} size={18} color={foreground} />

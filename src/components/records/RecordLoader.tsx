@@ -1,10 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Entity, RecordByEntity } from '../../../common/records/entities';
 import { useRecord } from '../../hooks/useRecord';
-import { EmptyState } from '../ui/EmptyState';
-import { QueryContent } from '../ui/QueryContent';
-import { Screen } from '../ui/Screen';
+import { RecordFallbackScreen } from './RecordFallbackScreen';
 
 interface RecordLoaderProps<TEntity extends Entity> {
   entity: TEntity;
@@ -21,23 +18,10 @@ export function RecordLoader<TEntity extends Entity>({
   title,
   children,
 }: RecordLoaderProps<TEntity>): ReactElement {
-  const { t } = useTranslation();
   const query = useRecord(entity, id);
 
   if (query.data) {
     return children(query.data);
   }
-  return (
-    <Screen title={title}>
-      <QueryContent query={query}>
-        {() => (
-          <EmptyState
-            icon="file-remove-outline"
-            title={t('common.recordMissing.title')}
-            message={t('common.recordMissing.message')}
-          />
-        )}
-      </QueryContent>
-    </Screen>
-  );
+  return <RecordFallbackScreen title={title} query={query} />;
 }

@@ -6,8 +6,6 @@ import { PhotoThumbnail } from '../photos/PhotoThumbnail';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
-const TILE_SIZE = 100;
-
 interface PhotoCheckboxProps {
   photoId: string;
   label: string;
@@ -33,7 +31,7 @@ export function PhotoCheckbox({
       disabled={!isSelected && !canSelect}
       onPress={onPress}
     >
-      <PhotoThumbnail photoId={photoId} size={TILE_SIZE}>
+      <PhotoThumbnail photoId={photoId}>
         <View style={[styles.mark, { backgroundColor: colors.surface }]}>
           {isSelected ? (
             <Icon name="checkbox-marked" color="primary" />

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { RouteProps } from '../../hooks/useAppNavigation';
 import { useStoredReportDraft } from '../../hooks/useReportDraft';
 import { EMPTY_DRAFT } from '../../services/reports/reportDrafts';
-import { QueryContent } from '../ui/QueryContent';
-import { Screen } from '../ui/Screen';
+import { RecordFallbackScreen } from '../records/RecordFallbackScreen';
 import { ReportForm } from './ReportForm';
 import { RestoredDraftBanner } from './RestoredDraftBanner';
 
@@ -14,11 +13,7 @@ export function ReportComposerScreen({ route }: RouteProps<'ReportComposer'>): R
   const query = useStoredReportDraft(draftId);
 
   if (query.data === undefined) {
-    return (
-      <Screen title={t('reports.composer.title')}>
-        <QueryContent query={query}>{() => null}</QueryContent>
-      </Screen>
-    );
+    return <RecordFallbackScreen title={t('reports.composer.title')} query={query} />;
   }
   return (
     <ReportForm

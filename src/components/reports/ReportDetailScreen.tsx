@@ -3,9 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { RouteProps } from '../../hooks/useAppNavigation';
 import { useCrew } from '../../hooks/useCrew';
 import { useReportEntry } from '../../hooks/useReports';
-import { EmptyState } from '../ui/EmptyState';
-import { QueryContent } from '../ui/QueryContent';
-import { Screen } from '../ui/Screen';
+import { RecordFallbackScreen } from '../records/RecordFallbackScreen';
 import { QueuedReportDetail } from './QueuedReportDetail';
 import { SentReportDetail } from './SentReportDetail';
 
@@ -20,13 +18,5 @@ export function ReportDetailScreen({ route }: RouteProps<'ReportDetail'>): React
   if (query.data && crew) {
     return <SentReportDetail crew={crew} report={query.data.report} />;
   }
-  return (
-    <Screen title={t('reports.detail.title')}>
-      <QueryContent query={query}>
-        {() => (
-          <EmptyState icon="file-remove-outline" {...t('common.recordMissing', { returnObjects: true })} />
-        )}
-      </QueryContent>
-    </Screen>
-  );
+  return <RecordFallbackScreen title={t('reports.detail.title')} query={query} />;
 }

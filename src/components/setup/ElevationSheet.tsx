@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ELEVATION_LIMITS_M } from '../../../common/measurement/systemSetup';
-import { useServices } from '../../contexts/ServicesContext';
-import { useElevationLookup } from '../../hooks/useElevationLookup';
-import { Banner } from '../ui/Banner';
+import { usePositionLookup } from '../../hooks/usePositionLookup';
+import { getElevationM } from '../../services/geo/getElevationM';
+import { PositionFailureBanner } from '../sites/PositionFailureBanner';
 import { Chip } from '../ui/Chip';
 import { NumberSheet } from '../ui/NumberSheet';
 import { Row } from '../ui/Row';
@@ -16,15 +16,10 @@ interface ElevationSheetProps {
 
 export function ElevationSheet({ elevationM, onChange, onClose }: ElevationSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { systemLinks } = useServices();
-  const { lookUpElevation, isPending, failure } = useElevationLookup((foundElevationM) => {
+  const { lookUpPosition, isPending, failure } = usePositionLookup(getElevationM, (foundElevationM) => {
     onChange(foundElevationM);
     onClose();
   });
-  const settingsAction = {
-    label: t('common.openSettings'),
-    onPress: () => void systemLinks.openAppSettings(),
-  };
 
   return (
     <NumberSheet
@@ -39,17 +34,11 @@ export function ElevationSheet({ elevationM, onChange, onClose }: ElevationSheet
       <Row>
         <Chip
           icon="crosshairs-gps"
-          label={t(isPending ? 'measure.elevation.locating' : 'measure.elevation.useLocation')}
-          onPress={lookUpElevation}
+          label={t(isPending ? 'measure.elevation.locating' : 'geo.position.action')}
+          onPress={lookUpPosition}
         />
       </Row>
-      {failure && (
-        <Banner
-          tone="warning"
-          message={t(`measure.elevation.${failure}`)}
-          actions={failure === 'denied' ? [settingsAction] : []}
-        />
-      )}
+      <PositionFailureBanner failure={failure} messagesKey="measure.elevation" />
     </NumberSheet>
   );
 }

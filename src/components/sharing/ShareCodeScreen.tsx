@@ -2,9 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { codeLookupSchema, type CodeLookup } from '../../../common/api/shares';
-import { FONT_SIZES } from '../../../common/theme';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDisclosure } from '../../hooks/useDisclosure';
@@ -16,7 +14,7 @@ import { Button } from '../ui/Button';
 import { Column } from '../ui/Column';
 import { FormTextField } from '../ui/FormTextField';
 import { Screen } from '../ui/Screen';
-import { FONT_FAMILIES, Text } from '../ui/Text';
+import { Text } from '../ui/Text';
 import { ShareScanner } from './ShareScanner';
 
 export function ShareCodeScreen(): ReactElement {
@@ -62,7 +60,7 @@ export function ShareCodeScreen(): ReactElement {
           autoCorrect={false}
           enterKeyHint="go"
           onSubmitEditing={() => void submitForm()}
-          style={styles.code}
+          isCode
         />
         {lookup.isError && <Banner tone="danger" message={formatCodeLookupError(t, lookup.error)} />}
         <Button
@@ -76,7 +74,3 @@ export function ShareCodeScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  code: { fontFamily: FONT_FAMILIES.semibold, fontSize: FONT_SIZES.heading, letterSpacing: 6 },
-});

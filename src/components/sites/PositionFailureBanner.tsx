@@ -1,10 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../contexts/ServicesContext';
-import type { PositionLookup } from '../../hooks/usePositionLookup';
+import type { PositionFailure } from '../../hooks/usePositionLookup';
 import { Banner } from '../ui/Banner';
 
-export function PositionFailureBanner({ failure }: Pick<PositionLookup, 'failure'>): ReactElement | null {
+interface PositionFailureBannerProps {
+  failure: PositionFailure | null;
+  messagesKey?: 'geo.position' | 'measure.elevation';
+}
+
+export function PositionFailureBanner({
+  failure,
+  messagesKey = 'geo.position',
+}: PositionFailureBannerProps): ReactElement | null {
   const { t } = useTranslation();
   const { systemLinks } = useServices();
   const settingsAction = {
@@ -16,7 +24,7 @@ export function PositionFailureBanner({ failure }: Pick<PositionLookup, 'failure
     failure && (
       <Banner
         tone="warning"
-        message={t(`geo.position.${failure}`)}
+        message={t(`${messagesKey}.${failure}`)}
         actions={failure === 'denied' ? [settingsAction] : []}
       />
     )

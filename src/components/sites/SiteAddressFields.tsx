@@ -5,6 +5,7 @@ import type { AddressResult } from '../../../common/api/geo';
 import { MAX_DESCRIPTION_LENGTH } from '../../../common/text';
 import { usePositionLookup } from '../../hooks/usePositionLookup';
 import { completeAddress } from '../../services/geo/addressText';
+import { getCoordinates } from '../../services/geo/directions';
 import { getValidPin, type SiteValues } from '../../services/sites/siteForm';
 import { Button } from '../ui/Button';
 import { FormTextField } from '../ui/FormTextField';
@@ -21,7 +22,9 @@ export function SiteAddressFields({ control }: { control: Control<SiteValues> })
   const { t } = useTranslation();
   const address = useController({ control, name: 'address' }).field;
   const pin = useController({ control, name: 'pin' }).field;
-  const position = usePositionLookup((coordinates) => pin.onChange({ ...coordinates, address: '' }));
+  const position = usePositionLookup(getCoordinates, (coordinates) =>
+    pin.onChange({ ...coordinates, address: '' }),
+  );
   const isLocated = getValidPin({ address: address.value, pin: pin.value }) !== null;
 
   function selectSuggestion(result: AddressResult): void {

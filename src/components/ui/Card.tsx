@@ -4,7 +4,7 @@ import { CORNER_RADIUS, SPACING } from '../../../common/theme';
 import { useTheme } from '../../contexts/ThemeContext';
 import { Touchable } from './Touchable';
 
-interface CardProps extends ViewProps {
+export interface CardProps extends ViewProps {
   onPress?: () => void;
   isHighlighted?: boolean;
 }

@@ -1,6 +1,6 @@
 import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type RefreshControlProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../../common/theme';
@@ -10,22 +10,15 @@ import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 /** The space kept between a focused field and the keyboard: the footer and the field's error line. */
 const FOCUSED_FIELD_OFFSET = 120;
 
-export interface ScreenProps extends ScreenHeaderProps {
+interface ScreenProps extends ScreenHeaderProps {
   /** The main action. It stays at the bottom, above the keyboard. */
   footer?: ReactNode;
   /** Pass false when `children` holds a virtualized list. */
   isScrollable?: boolean;
-  refreshControl?: ReactElement<RefreshControlProps>;
   children: ReactNode;
 }
 
-export function Screen({
-  footer,
-  isScrollable = true,
-  refreshControl,
-  children,
-  ...headerProps
-}: ScreenProps): ReactElement {
+export function Screen({ footer, isScrollable = true, children, ...headerProps }: ScreenProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const tabBarHeight = useBottomTabBarHeight();
@@ -38,7 +31,6 @@ export function Screen({
           bottomOffset={FOCUSED_FIELD_OFFSET}
           contentContainerStyle={[styles.content, styles.scrollContent]}
           keyboardShouldPersistTaps="handled"
-          refreshControl={refreshControl}
         >
           {children}
         </KeyboardAwareScrollView>

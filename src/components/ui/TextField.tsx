@@ -9,6 +9,8 @@ import { FONT_FAMILIES, Text } from './Text';
 export interface TextFieldProps extends TextInputProps {
   label: string;
   isLabelHidden?: boolean;
+  /** Large, widely spaced characters. */
+  isCode?: boolean;
   errorMessage?: string;
   ref?: Ref<TextInput>;
 }
@@ -16,6 +18,7 @@ export interface TextFieldProps extends TextInputProps {
 export function TextField({
   label,
   isLabelHidden = false,
+  isCode = false,
   errorMessage,
   style,
   onFocus,
@@ -49,6 +52,7 @@ export function TextField({
         style={[
           styles.input,
           inputProps.multiline && styles.multiline,
+          isCode && styles.code,
           {
             color: colors.text,
             backgroundColor: colors.surface,
@@ -73,4 +77,5 @@ const styles = StyleSheet.create({
     fontSize: FONT_SIZES.subtitle,
   },
   multiline: { minHeight: 120, textAlignVertical: 'top' },
+  code: { fontFamily: FONT_FAMILIES.semibold, fontSize: FONT_SIZES.heading, letterSpacing: 6 },
 });

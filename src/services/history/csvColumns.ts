@@ -100,7 +100,7 @@ export function createCsvColumns(t: TFunction, formatter: UnitFormatter): CsvCol
     createSetColumn(t('history.csv.likelyFaults'), ({ evaluation, systemType }) =>
       evaluation.faultRanks.map(({ faultCode }) => formatFaultName(t, faultCode, systemType)).join(', '),
     ),
-    createSetColumn(t('history.chosenFault'), (readingSet) => formatChosenFault(t, readingSet)),
+    createSetColumn(t('result.chosenFault.recorded'), (readingSet) => formatChosenFault(t, readingSet)),
     createSetColumn(t('vacuum.testTitle'), ({ vacuumTest }) =>
       vacuumTest ? t(`vacuum.outcomes.${vacuumTest.outcome}.title`) : '',
     ),

@@ -15,6 +15,6 @@ export function formatAccountError(t: TFunction, error: unknown): string {
     case 'rate_limited':
       return t('account.errors.rate_limited', { minutes: Math.ceil((failure.retryAfterSeconds || 1) / 60) });
     default:
-      return t(isConnectivityError(error) ? 'account.errors.offline' : 'account.errors.server');
+      return t(isConnectivityError(error) ? 'account.errors.offline' : 'common.serverError');
   }
 }

@@ -15,6 +15,6 @@ export function formatReportError(t: TFunction, error: unknown): string {
     case 'seat_inactive':
       return t('reports.errors.seat_inactive');
     default:
-      return t(isConnectivityError(error) ? 'reports.errors.offline' : 'reports.errors.server');
+      return t(isConnectivityError(error) ? 'reports.errors.offline' : 'common.serverError');
   }
 }

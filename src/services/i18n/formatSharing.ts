@@ -16,7 +16,7 @@ export function formatCodeFormAddress(shareLink: string): string {
 }
 
 export function formatSharingError(t: TFunction, error: unknown): string {
-  return t(isConnectivityError(error) ? 'sharing.errors.offline' : 'sharing.errors.server');
+  return t(isConnectivityError(error) ? 'sharing.errors.offline' : 'common.serverError');
 }
 
 export function formatCodeLookupError(t: TFunction, error: unknown): string {

@@ -71,7 +71,6 @@ export const account = {
     locked_out: 'Too many wrong codes. Try again tomorrow, or ask the office to unlock your account.',
     membership_ended: 'You are no longer a member of a company. Ask the office to add you.',
     unauthorized: 'Your sign-in has expired. Sign in again first.',
-    server: 'The server did not answer properly. Try again in a moment.',
     storage: 'The phone could not store this. Free up some storage, then try again.',
   },
 } as const;

@@ -45,7 +45,6 @@ export const history = {
     deleteTitle: 'Delete this reading set?',
     deleteMessage: 'Its readings, result and notes leave History. This cannot be undone.',
   },
-  chosenFault: 'Technician’s call',
   dates: {
     title: 'Dates',
     anyDate: 'Any date',

@@ -25,7 +25,6 @@ export const measure = {
     title: 'Elevation',
     seaLevel: 'Sea level',
     hint: 'Corrects gauge pressure for thinner air',
-    useLocation: 'Use my location',
     locating: 'Locating…',
     denied: 'Location is off for Sightglass. Type the elevation, or allow location in Settings.',
     unavailable: 'The phone has no altitude here. Step outside and try again, or type the elevation.',

@@ -61,7 +61,6 @@ export const reports = {
     rate_limited: 'You have reached today’s limit of reports. Try again tomorrow, or share a PDF.',
     refused: 'The server did not accept this report. Update Sightglass, then try again.',
     seat_inactive: 'Links and email need an active seat. Manage the plan in the web app, or share a PDF.',
-    server: 'The server did not answer properly. Try again in a moment.',
     device: 'The phone could not finish this. Check that it has free storage, then try again.',
   },
   statuses: {

@@ -16,7 +16,6 @@ export const sharing = {
     'Live sharing needs an active seat. Ask the office to activate yours. You can keep measuring.',
   errors: {
     offline: 'Live sharing needs coverage. Move to where you have a connection, then try again.',
-    server: 'The server did not answer properly. Try again in a moment.',
     shareSheet: 'The phone could not send the link. Read out the code instead.',
   },
   qrCode: 'QR code of the link',
