@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Range } from '../range';
 import { createTextSchema } from '../text';
+import { FAHRENHEIT_PER_KELVIN } from '../units/units';
 
 export const systemTypeSchema = z.enum([
   'comfort_cooling',
@@ -41,7 +42,7 @@ export const systemSetupSchema = z.object({
 export type SystemSetup = z.infer<typeof systemSetupSchema>;
 
 /** 10 °F, which displays as 5.6 K. */
-export const ASSUMED_TARGET_SUBCOOLING_K = 10 / 1.8;
+export const ASSUMED_TARGET_SUBCOOLING_K = 10 / FAHRENHEIT_PER_KELVIN;
 
 export type OperatingMode = 'cooling' | 'heating';
 

@@ -22,6 +22,7 @@ export interface DisplayUnit {
 }
 
 export const KPA_PER_PSI = 6.894757;
+export const FAHRENHEIT_PER_KELVIN = 1.8;
 const METRES_PER_FOOT = 0.3048;
 
 const PRESSURE_UNITS: Record<PressureUnit, DisplayUnit> = {
@@ -35,8 +36,8 @@ const MICRONS: DisplayUnit = { symbol: 'microns', scale: 1, offset: 0, fractionD
 
 const SYSTEM_UNITS: Record<UnitSystem, Record<Exclude<Quantity, 'pressure'>, DisplayUnit>> = {
   imperial: {
-    temperature: { symbol: '°F', scale: 1.8, offset: 32, fractionDigits: 1 },
-    temperature_difference: { symbol: '°F', scale: 1.8, offset: 0, fractionDigits: 1 },
+    temperature: { symbol: '°F', scale: FAHRENHEIT_PER_KELVIN, offset: 32, fractionDigits: 1 },
+    temperature_difference: { symbol: '°F', scale: FAHRENHEIT_PER_KELVIN, offset: 0, fractionDigits: 1 },
     relative_humidity: PERCENT_RH,
     vacuum: MICRONS,
     elevation: { symbol: 'ft', scale: 1 / METRES_PER_FOOT, offset: 0, fractionDigits: 0 },

@@ -1,8 +1,7 @@
-import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../contexts/AccountContext';
 import { useServices } from '../contexts/ServicesContext';
-import { DAY_FORMAT } from '../services/history/dateRange';
+import { getLocalDay } from '../services/history/dateRange';
 import { exportCsv } from '../services/history/exportCsv';
 import type { HistoryFilter } from '../services/history/listReadingSets';
 import { useExclusiveMutation, type ExclusiveMutation } from './useExclusiveMutation';
@@ -17,6 +16,6 @@ export function useCsvExport(): ExclusiveMutation<HistoryFilter, void> {
 
   return useExclusiveMutation(async (filter) => {
     const csvText = await exportCsv(database, filter, t, formatter);
-    await shareSheet.shareCsv(`sightglass-history-${dayjs().format(DAY_FORMAT)}.csv`, csvText);
+    await shareSheet.shareCsv(`sightglass-history-${getLocalDay(new Date())}.csv`, csvText);
   });
 }

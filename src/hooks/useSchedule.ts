@@ -1,13 +1,14 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useAccount } from '../contexts/AccountContext';
+import { getLocalDay } from '../services/history/dateRange';
 import {
   countOtherJobs,
   listDaysWithJobs,
   listJobs,
   type ScheduleEntry,
 } from '../services/schedule/listJobs';
-import { getLocalDay, getWeek } from '../services/schedule/scheduleDates';
+import { getWeek } from '../services/schedule/scheduleDates';
 import { useNowMs } from './useNowMs';
 
 const TODAY_REFRESH_INTERVAL_MS = 60_000;

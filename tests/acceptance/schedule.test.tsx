@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { addWeeks, getDefaultStartTime, getLocalDay } from '../../src/services/schedule/scheduleDates';
+import { getLocalDay } from '../../src/services/history/dateRange';
+import { addWeeks, getDefaultStartTime } from '../../src/services/schedule/scheduleDates';
 import { renderSignedInApp } from '../support/renderSignedInApp';
 import { setUpApi } from '../support/setUpApi';
 import { openTab, pressButton, selectOption, typeText } from '../support/userActions';

@@ -5,16 +5,15 @@ import type { Evaluation } from '../../../common/measurement/evaluation';
 import type { GradedSignal } from '../../../common/measurement/grade';
 import { GRADE_TONES } from '../../../common/measurement/gradeTones';
 import { useUnitFormatter } from '../../hooks/useUnitFormatter';
+import type { SignalName } from '../../services/grading/verdict';
 import { Badge } from '../ui/Badge';
 import { Column } from '../ui/Column';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { RangeBar } from './RangeBar';
 
-export type GradedSignalName = 'superheat' | 'subcooling';
-
 interface SignalRowProps {
-  signalName: GradedSignalName;
+  signalName: SignalName;
   evaluation: Evaluation;
 }
 

@@ -2,21 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReadingSet } from '../../../common/records/readingSet';
 import { useUnitFormatter } from '../../hooks/useUnitFormatter';
+import { getSignalNames } from '../../services/grading/verdict';
 import { formatNextStep } from '../../services/i18n/formatVerdict';
 import { Card } from '../ui/Card';
 import { StatusLine } from '../ui/StatusLine';
 import { Text } from '../ui/Text';
 import { EditReadingsButton } from './EditReadingsButton';
-import { SignalRow, type GradedSignalName } from './SignalRow';
+import { SignalRow } from './SignalRow';
 import { StaleReadingsLine } from './StaleReadingsLine';
 import { VerdictHeading } from './VerdictHeading';
-
-/** Subcooling comes first only where it judges the charge. */
-function getSignalOrder({ metering, systemType }: ReadingSet): GradedSignalName[] {
-  return metering === 'txv' && systemType !== 'refrigeration'
-    ? ['subcooling', 'superheat']
-    : ['superheat', 'subcooling'];
-}
 
 export function VerdictCard({ readingSet }: { readingSet: ReadingSet }): ReactElement {
   const { t } = useTranslation();
@@ -28,7 +22,7 @@ export function VerdictCard({ readingSet }: { readingSet: ReadingSet }): ReactEl
       <VerdictHeading grade={evaluation.grade} />
       <Text accessibilityLiveRegion="polite">{formatNextStep(t, formatter, readingSet)}</Text>
       <StaleReadingsLine readings={readingSet.readings} />
-      {getSignalOrder(readingSet).map((signalName) => (
+      {getSignalNames(readingSet).map((signalName) => (
         <SignalRow key={signalName} signalName={signalName} evaluation={evaluation} />
       ))}
       {evaluation.grade.chargeGraded && isSteadyState === false && (

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ChargeDirection, ChargeGrade } from '../../../common/measurement/grade';
+import type { ChargeGrade } from '../../../common/measurement/grade';
 import { GRADE_TONES } from '../../../common/measurement/gradeTones';
 import { TONE_COLORS } from '../../../common/theme';
+import { getVerdict, type Verdict } from '../../services/grading/verdict';
 import { Icon, type IconName } from '../ui/Icon';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
-
-type Verdict = ChargeDirection | 'not_graded' | 'refrigeration';
 
 const VERDICT_ICONS: Record<Verdict, IconName> = {
   low: 'arrow-down-circle',
@@ -18,13 +17,6 @@ const VERDICT_ICONS: Record<Verdict, IconName> = {
   not_graded: 'help-circle-outline',
   refrigeration: 'snowflake',
 };
-
-function getVerdict(grade: ChargeGrade): Verdict {
-  if (grade.chargeGraded) {
-    return grade.chargeDirection;
-  }
-  return grade.reason === 'refrigeration' ? 'refrigeration' : 'not_graded';
-}
 
 export function VerdictHeading({ grade }: { grade: ChargeGrade }): ReactElement {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getLocalDay } from '../../services/schedule/scheduleDates';
+import { getLocalDay } from '../../services/history/dateRange';
 import { Button } from '../ui/Button';
 import { MonthCalendar } from '../ui/MonthCalendar';
 import { Sheet } from '../ui/Sheet';

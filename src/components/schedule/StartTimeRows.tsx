@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useServices } from '../../contexts/ServicesContext';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { getLocalDay } from '../../services/history/dateRange';
 import { formatDay, formatTime } from '../../services/i18n/formatDates';
-import { combineDayAndTime, getLocalDay } from '../../services/schedule/scheduleDates';
+import { combineDayAndTime } from '../../services/schedule/scheduleDates';
 import { ListRow } from '../ui/ListRow';
 import { DaySheet } from './DaySheet';
 

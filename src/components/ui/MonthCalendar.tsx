@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Calendar, type CalendarProps } from 'react-native-calendars';
 import { useTheme } from '../../contexts/ThemeContext';
+import { FIRST_WEEKDAY } from '../../services/schedule/scheduleDates';
 import { CalendarDay } from './CalendarDay';
 import { createCalendarTheme } from './calendarTheme';
 import { Icon } from './Icon';
@@ -15,7 +16,7 @@ export function MonthCalendar(calendarProps: CalendarProps): ReactElement {
       key={String(isDark)}
       theme={createCalendarTheme(colors)}
       dayComponent={CalendarDay}
-      firstDay={1}
+      firstDay={FIRST_WEEKDAY}
       hideExtraDays
       renderArrow={(direction) => <Icon name={`chevron-${direction}`} size={28} color="primary" />}
       {...calendarProps}

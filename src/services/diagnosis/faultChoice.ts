@@ -1,5 +1,12 @@
 import type { z } from 'zod';
-import { chosenFaultSchema, type ChosenFault, type FaultRank } from '../../../common/measurement/diagnosis';
+import {
+  type ChosenFault,
+  chosenFaultSchema,
+  type FaultRank,
+  type LocatedFault,
+  locateFault,
+} from '../../../common/measurement/diagnosis';
+import type { SystemType } from '../../../common/measurement/systemSetup';
 import { readingSetSchema } from '../../../common/records/readingSet';
 
 /** `other` needs chosenFaultText, and every other choice drops it. */
@@ -15,4 +22,12 @@ export type FaultChoice = z.infer<typeof faultChoiceSchema>;
 /** Returns every choice, with the ranked faults first. */
 export function listFaultOptions(faultRanks: readonly FaultRank[]): ChosenFault[] {
   return [...new Set([...faultRanks.map(({ faultCode }) => faultCode), ...chosenFaultSchema.options])];
+}
+
+/** Replaces an evaporator or condenser airflow fault with its indoor or outdoor one. */
+export function locateChosenFault(
+  fault: ChosenFault,
+  systemType: SystemType,
+): LocatedFault | 'no_fault' | 'other' {
+  return fault === 'no_fault' || fault === 'other' ? fault : locateFault(fault, systemType);
 }

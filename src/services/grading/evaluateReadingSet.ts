@@ -13,7 +13,7 @@ import { getSlotValues } from './slotValues';
 import { getChargeTarget } from './targets';
 
 /** Stored with each evaluation. Increment it when a change to the rules can change a result. */
-export const ENGINE_VERSION = 1;
+const ENGINE_VERSION = 1;
 
 export function evaluateReadingSet(input: EvaluationInput): Evaluation {
   const currentReadings = Object.values(getCurrentReadings(input.readings));

@@ -1,4 +1,4 @@
-import type { Reading } from '../../../common/measurement/reading';
+import { getCurrentReadings, type Reading } from '../../../common/measurement/reading';
 import type { Slot } from '../../../common/measurement/slots';
 import type { OperatingMode } from '../../../common/measurement/systemSetup';
 
@@ -14,9 +14,9 @@ export const COIL_AIR_SLOTS: Record<OperatingMode, { evaporator: Slot; condenser
   heating: { evaporator: 'outdoor_dry_bulb', condenser: 'return_dry_bulb' },
 };
 
-/** Omits stale readings, and the earlier captured of RH and wet bulb. */
-export function getSlotValues(currentReadings: readonly Reading[]): SlotValues {
-  const freshReadings = currentReadings.filter((reading) => !reading.isStale);
+/** Omits earlier revisions, stale readings, and the earlier captured of RH and wet bulb. */
+export function getSlotValues(readings: readonly Reading[]): SlotValues {
+  const freshReadings = Object.values(getCurrentReadings(readings)).filter((reading) => !reading.isStale);
   const supersededSlot = findSupersededHumiditySlot(freshReadings);
   const values: SlotValues = {};
   for (const { slot, valueSI } of freshReadings) {

@@ -1,12 +1,14 @@
 import type { NotGradedReason } from '../../../common/measurement/grade';
 import { ASSUMED_TARGET_SUBCOOLING_K } from '../../../common/measurement/systemSetup';
 import type { Range } from '../../../common/range';
-import { convertCelsiusToFahrenheit, convertFahrenheitToCelsius } from '../../../common/units/units';
+import {
+  convertCelsiusToFahrenheit,
+  convertFahrenheitToCelsius,
+  FAHRENHEIT_PER_KELVIN,
+} from '../../../common/units/units';
 import type { OperatingPoint } from './calculateSignals';
 import { isAboveLimit, isBelowLimit, isOutsideLimits, roundSignal } from './precision';
 import { isWetBulbAboveDryBulb } from './wetBulb';
-
-const FAHRENHEIT_PER_KELVIN = 1.8;
 
 // The limits of California Title 24, appendix RA3.2, which states them in °F.
 export const MIN_COOLING_OUTDOOR_C = convertFahrenheitToCelsius(55);

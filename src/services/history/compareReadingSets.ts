@@ -1,4 +1,3 @@
-import { getCurrentReadings } from '../../../common/measurement/reading';
 import { SLOT_QUANTITIES, SLOTS, type Slot } from '../../../common/measurement/slots';
 import type { ReadingSet } from '../../../common/records/readingSet';
 import type { Quantity } from '../../../common/units/units';
@@ -30,7 +29,7 @@ function getFieldValues({ readings, evaluation }: ReadingSet): Partial<Record<Co
   return {
     superheat: evaluation.signals.superheatK ?? undefined,
     subcooling: evaluation.signals.subcoolingK ?? undefined,
-    ...getSlotValues(Object.values(getCurrentReadings(readings))),
+    ...getSlotValues(readings),
   };
 }
 

@@ -1,20 +1,20 @@
 import dayjs from 'dayjs';
 
-export const DAY_FORMAT = 'YYYY-MM-DD';
-
-/** Days in the phone's time zone, in DAY_FORMAT. Both are included. */
+/** Days in the phone's time zone, as YYYY-MM-DD. Both are included. */
 export interface DateRange {
   firstDay: string;
   lastDay: string;
 }
 
+/** The day of `time` in the phone's time zone, as YYYY-MM-DD. */
+export function getLocalDay(time: dayjs.ConfigType): string {
+  return dayjs(time).format('YYYY-MM-DD');
+}
+
 /** The `dayCount` days that end today. */
 export function getRecentDays(dayCount: number): DateRange {
   const today = dayjs();
-  return {
-    firstDay: today.subtract(dayCount - 1, 'day').format(DAY_FORMAT),
-    lastDay: today.format(DAY_FORMAT),
-  };
+  return { firstDay: getLocalDay(today.subtract(dayCount - 1, 'day')), lastDay: getLocalDay(today) };
 }
 
 /** A first tap selects one day, and a second tap extends the range to the tapped day. */
@@ -27,5 +27,5 @@ export function selectRangeDay(range: DateRange | undefined, day: string): DateR
 
 export function listDays({ firstDay, lastDay }: DateRange): string[] {
   const dayCount = dayjs(lastDay).diff(firstDay, 'day') + 1;
-  return Array.from({ length: dayCount }, (_, index) => dayjs(firstDay).add(index, 'day').format(DAY_FORMAT));
+  return Array.from({ length: dayCount }, (_, index) => getLocalDay(dayjs(firstDay).add(index, 'day')));
 }

@@ -1,7 +1,13 @@
 import type { ReadingSet } from '../../../common/records/readingSet';
 import type { SqlExecutor } from '../storage/database';
 import { selectRecords } from '../storage/recordTables';
-import { combineConditions, createDateCondition, createSearchConditions } from '../storage/sqlConditions';
+import {
+  combineConditions,
+  createDateCondition,
+  createEqualityCondition,
+  createSearchConditions,
+  NOT_DELETED,
+} from '../storage/sqlConditions';
 import type { DateRange } from './dateRange';
 
 export const HISTORY_PAGE_SIZE = 30;
@@ -25,11 +31,11 @@ export function listReadingSets(
   pageSize = HISTORY_PAGE_SIZE,
 ): Promise<ReadingSet[]> {
   const { sql, parameters } = combineConditions([
-    { sql: 'deleted = 0', parameters: [] },
+    NOT_DELETED,
     ...createSearchConditions(filter.searchText ?? ''),
     filter.dateRange && createDateCondition('created_at', filter.dateRange),
-    filter.siteId ? { sql: 'site_id = ?', parameters: [filter.siteId] } : undefined,
-    filter.equipmentId ? { sql: 'equipment_id = ?', parameters: [filter.equipmentId] } : undefined,
+    createEqualityCondition('site_id', filter.siteId),
+    createEqualityCondition('equipment_id', filter.equipmentId),
     filter.excludedId ? { sql: 'id <> ?', parameters: [filter.excludedId] } : undefined,
     cursor && { sql: '(created_at, id) < (?, ?)', parameters: [cursor.createdAt, cursor.id] },
   ]);

@@ -1,28 +1,24 @@
 import type { TFunction } from 'i18next';
 import type { AnswerableCheckCode } from '../../../common/measurement/checks';
-import {
-  locateFault,
-  type AnswerEvidence,
-  type ChosenFault,
-  type Evidence,
-} from '../../../common/measurement/diagnosis';
+import type { AnswerEvidence, ChosenFault, Evidence } from '../../../common/measurement/diagnosis';
 import { getOperatingMode, type SystemType } from '../../../common/measurement/systemSetup';
 import type { ReadingSet } from '../../../common/records/readingSet';
 import type { UnitFormatter } from '../../../common/units/formatter';
+import { FAHRENHEIT_PER_KELVIN } from '../../../common/units/units';
+import { locateChosenFault } from '../diagnosis/faultChoice';
 
 /** The temperature difference that divides the two answers. Most are whole °F in the trade. */
 const CHECK_LIMITS_K: Partial<Record<AnswerableCheckCode, number>> = {
-  air_split: 3 / 1.8,
-  condenser_air_rise: 25 / 1.8,
-  drier_temperature_drop: 3 / 1.8,
-  reversing_valve_temperature: 3 / 1.8,
+  air_split: 3 / FAHRENHEIT_PER_KELVIN,
+  condenser_air_rise: 25 / FAHRENHEIT_PER_KELVIN,
+  drier_temperature_drop: 3 / FAHRENHEIT_PER_KELVIN,
+  reversing_valve_temperature: 3 / FAHRENHEIT_PER_KELVIN,
   standing_pressure: 2,
 };
 
 /** Names the airflow faults by indoor or outdoor coil, as `systemType` dictates. */
 export function formatFaultName(t: TFunction, fault: ChosenFault, systemType: SystemType): string {
-  const nameKey = fault === 'no_fault' || fault === 'other' ? fault : locateFault(fault, systemType);
-  return t(`diagnosis.faults.${nameKey}`);
+  return t(`diagnosis.faults.${locateChosenFault(fault, systemType)}`);
 }
 
 /** The technician's decision, in their own words for `other`. Undefined before they record one. */

@@ -1,5 +1,4 @@
 import { dequal } from 'dequal';
-import { getCurrentReadings } from '../../../common/measurement/reading';
 import type { ReadingSet } from '../../../common/records/readingSet';
 import type { RecordContent } from '../../../common/records/recordFields';
 import { resolveUnitFields } from '../equipment/resolveUnitFields';
@@ -111,7 +110,7 @@ function createContent(
 function isSameMeasurement(first: ReadingSetContent, second: ReadingSetContent): boolean {
   const getMeasurement = (content: ReadingSetContent): unknown => ({
     setup: measurementSetupSchema.parse(content),
-    values: getSlotValues(Object.values(getCurrentReadings(content.readings))),
+    values: getSlotValues(content.readings),
     coilName: content.coilName,
     isSteadyState: content.isSteadyState,
     vacuumTest: content.vacuumTest,

@@ -1,11 +1,12 @@
 import { z } from 'zod';
+import { FAHRENHEIT_PER_KELVIN } from '../../../common/units/units';
 import { appendTrendPoint, type TrendPoint } from './trend';
 
 const STEADY_WINDOW_MS = 120_000;
 /** The system's behaviour during a longer gap is unknown, so the window restarts. */
 const MAX_GAP_MS = 30_000;
 /** The allowed peak-to-peak change in the window: 2 °F and 1 °F. A TXV always modulates the superheat a little. */
-const TOLERANCES_K = { superheatK: 2 / 1.8, subcoolingK: 1 / 1.8 };
+const TOLERANCES_K = { superheatK: 2 / FAHRENHEIT_PER_KELVIN, subcoolingK: 1 / FAHRENHEIT_PER_KELVIN };
 
 type SignalName = keyof typeof TOLERANCES_K;
 const SIGNAL_NAMES: readonly SignalName[] = ['superheatK', 'subcoolingK'];

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { ReportFinding } from '../../../common/reports/snapshot';
+import { getSignalNames } from '../grading/verdict';
 import { joinParts } from '../i18n/joinParts';
 import { buildCharts } from './buildCharts';
 import { buildTable } from './buildTable';
@@ -9,7 +10,6 @@ import { describeChosenFault } from './describeChosenFault';
 import type { ReadingSetSeries } from './readingSetSeries';
 import type { ReportLocale } from './reportLocale';
 import type { ReportSystem } from './reportSystems';
-import { getSignalNames } from './sourcedValues';
 
 /** The first and the last set are the before and the after. Any between them is shown alone. */
 function splitSeries(t: TFunction, [firstSet, ...laterSets]: ReadingSetSeries): ComparedSet[][] {

@@ -3,10 +3,11 @@ import { SLOT_QUANTITIES, SLOTS, type Slot } from '../../../common/measurement/s
 import type { ReadingSet } from '../../../common/records/readingSet';
 import type { ReportTable, SourcedValue } from '../../../common/reports/snapshot';
 import { getSlotValues } from '../grading/slotValues';
+import type { SignalName } from '../grading/verdict';
 import { formatDateTime } from '../i18n/formatDates';
 import type { ComparedSet } from './comparedSet';
 import type { ReportLocale } from './reportLocale';
-import { createSignalValue, createSourcedValue, createVacuumValue, type SignalName } from './sourcedValues';
+import { createSignalValue, createSourcedValue, createVacuumValue } from './sourcedValues';
 
 interface RowDefinition {
   label: string;
@@ -15,9 +16,8 @@ interface RowDefinition {
 
 /** Omits a humidity reading that the other humidity slot replaced, and the vacuum reading of a decay test. */
 function createSlotCell(locale: ReportLocale, readingSet: ReadingSet, slot: Slot): SourcedValue | undefined {
-  const currentReadings = getCurrentReadings(readingSet.readings);
-  const reading = currentReadings[slot];
-  const isReplaced = !reading?.isStale && !(slot in getSlotValues(Object.values(currentReadings)));
+  const reading = getCurrentReadings(readingSet.readings)[slot];
+  const isReplaced = !reading?.isStale && !(slot in getSlotValues(readingSet.readings));
   if (!reading || isReplaced || (slot === 'vacuum' && readingSet.vacuumTest)) {
     return undefined;
   }

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
-import { locateFault } from '../../../common/measurement/diagnosis';
 import type { ReadingSet } from '../../../common/records/readingSet';
+import { locateChosenFault } from '../diagnosis/faultChoice';
 
 interface FaultDescription {
   title: string;
@@ -16,10 +16,7 @@ export function describeChosenFault(
   if (chosenFault === null) {
     return undefined;
   }
-  const fault =
-    chosenFault === 'no_fault' || chosenFault === 'other'
-      ? chosenFault
-      : locateFault(chosenFault, systemType);
+  const fault = locateChosenFault(chosenFault, systemType);
   return {
     title: (fault === 'other' && chosenFaultText) || t(`reportContent.faults.${fault}.title`),
     text: t(`reportContent.faults.${fault}.text`),

@@ -2,7 +2,7 @@ import type { Report } from '../../../common/records/report';
 import type { CrewServices } from '../session/crewServices';
 import type { SqlExecutor } from '../storage/database';
 import { findRecord, putRecords, selectRecords } from '../storage/recordTables';
-import { combineConditions } from '../storage/sqlConditions';
+import { combineConditions, createEqualityCondition, NOT_DELETED } from '../storage/sqlConditions';
 import { requestRevocation } from './reportRequests';
 
 export const REPORT_PAGE_SIZE = 30;
@@ -23,8 +23,8 @@ export function listSentReports(
   previousReport?: Report,
 ): Promise<Report[]> {
   const { sql, parameters } = combineConditions([
-    { sql: 'deleted = 0', parameters: [] },
-    siteId ? { sql: 'site_id = ?', parameters: [siteId] } : undefined,
+    NOT_DELETED,
+    createEqualityCondition('site_id', siteId),
     previousReport && {
       sql: '(sent_at, id) < (?, ?)',
       parameters: [previousReport.sentAt, previousReport.id],

@@ -3,16 +3,11 @@ import type { Slot } from '../../../common/measurement/slots';
 import type { ReadingSet } from '../../../common/records/readingSet';
 import type { SourcedValue } from '../../../common/reports/snapshot';
 import { SUBCOOLING_SLOTS, SUPERHEAT_SLOTS } from '../grading/slotValues';
+import type { SignalName } from '../grading/verdict';
 import { getSetProvenance } from '../history/getSetProvenance';
 import type { ReportLocale } from './reportLocale';
 
 const SIGNAL_SLOTS = { superheat: SUPERHEAT_SLOTS, subcooling: SUBCOOLING_SLOTS };
-export type SignalName = keyof typeof SIGNAL_SLOTS;
-
-/** The signal that judges the charge comes first. */
-export function getSignalNames({ metering }: ReadingSet): SignalName[] {
-  return metering === 'txv' ? ['subcooling', 'superheat'] : ['superheat', 'subcooling'];
-}
 
 /** Pairs `value` with the provenance of the readings in `slots`. It is validated only if all of them are. */
 export function createSourcedValue(

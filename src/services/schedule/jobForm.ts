@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { jobSchema } from '../../../common/records/job';
-import { getDefaultStartTime, getLocalDay } from './scheduleDates';
+import { getLocalDay } from '../history/dateRange';
+import { getDefaultStartTime } from './scheduleDates';
 
 /** The status is not a form field, so saving an edit cannot undo a completion that synced in the meantime. */
 export const jobFormSchema = jobSchema

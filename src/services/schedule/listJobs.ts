@@ -1,10 +1,15 @@
 import type { Job } from '../../../common/records/job';
 import type { Site } from '../../../common/records/site';
-import type { DateRange } from '../history/dateRange';
+import { type DateRange, getLocalDay } from '../history/dateRange';
 import type { SqlExecutor } from '../storage/database';
 import { selectRecords } from '../storage/recordTables';
-import { combineConditions, createDateCondition, type SqlCondition } from '../storage/sqlConditions';
-import { getLocalDay } from './scheduleDates';
+import {
+  combineConditions,
+  createDateCondition,
+  createEqualityCondition,
+  NOT_DELETED,
+  type SqlCondition,
+} from '../storage/sqlConditions';
 
 export interface ScheduleEntry {
   job: Job;
@@ -15,9 +20,9 @@ export interface ScheduleEntry {
 /** An `assignee` of null selects the jobs of the whole crew. */
 function createJobCondition(dateRange: DateRange, assignee: string | null): SqlCondition {
   return combineConditions([
-    { sql: 'deleted = 0', parameters: [] },
+    NOT_DELETED,
     createDateCondition('scheduled_for', dateRange),
-    assignee ? { sql: 'assignee = ?', parameters: [assignee] } : undefined,
+    createEqualityCondition('assignee', assignee),
   ]);
 }
 

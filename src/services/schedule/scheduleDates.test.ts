@@ -1,6 +1,6 @@
 /** @jest-environment ./tests/support/timeZoneEnvironment.js */
-import { listDays } from '../history/dateRange';
-import { addWeeks, combineDayAndTime, getDefaultStartTime, getLocalDay, getWeek } from './scheduleDates';
+import { getLocalDay, listDays } from '../history/dateRange';
+import { addWeeks, combineDayAndTime, getDefaultStartTime, getWeek } from './scheduleDates';
 
 describe.each(['America/Los_Angeles', 'UTC', 'Pacific/Kiritimati'])('in %s', (timeZone) => {
   beforeEach(() => setTimeZone(timeZone));

@@ -1,15 +1,10 @@
 import dayjs from 'dayjs';
-import { DAY_FORMAT, type DateRange } from '../history/dateRange';
+import { type DateRange, getLocalDay } from '../history/dateRange';
 
 /** Monday, as Date.getDay numbers it. */
 export const FIRST_WEEKDAY = 1;
 
 const DEFAULT_START_HOUR = 8;
-
-/** The day of `time` in the phone's time zone, in DAY_FORMAT. */
-export function getLocalDay(time: dayjs.ConfigType): string {
-  return dayjs(time).format(DAY_FORMAT);
-}
 
 export function addWeeks(day: string, weekCount: number): string {
   return getLocalDay(dayjs(day).add(weekCount, 'week'));

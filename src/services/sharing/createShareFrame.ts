@@ -8,12 +8,10 @@ import {
   type SharedSlot,
   type ShareFrame,
 } from '../../../common/sharing/frame';
-import { calculateSignals } from '../grading/calculateSignals';
-import { getSlotValues } from '../grading/slotValues';
-import { createCoilInput } from '../measurement/createCoilInput';
+import { calculateCoilSignals } from '../measurement/liveSignals';
 import { FIRST_COIL_INDEX, type MeasurementDraft } from '../measurement/measurementDraft';
 import { selectAssignedChannelId, selectIsSteadyState } from '../measurement/probeSelectors';
-import { selectCoilSamples, selectHumiditySlot, selectSample } from '../measurement/selectors';
+import { selectHumiditySlot, selectSample } from '../measurement/selectors';
 import { AIR_SLOTS, getEntryOrder } from '../measurement/slotAddress';
 import type { ProbeState } from '../probes/probeStore';
 import type { TrendPoint } from '../probes/trend';
@@ -38,14 +36,10 @@ function getSampleStatus({ source, isStale }: Sample, isAssigned: boolean): Shar
 
 function createSharedSignals(draft: MeasurementDraft, coilIndex: number): SharedSignals {
   const isSteadyState = selectIsSteadyState({ draft }, coilIndex);
-  const { readings } = createCoilInput(
-    draft.setup,
-    selectCoilSamples({ draft }, coilIndex),
-    isSteadyState,
-    () => '',
+  const { superheatK, subcoolingK, saturatedSuctionC, saturatedLiquidC } = calculateCoilSignals(
+    draft,
+    coilIndex,
   );
-  const { signals } = calculateSignals(draft.setup, getSlotValues(readings));
-  const { superheatK, subcoolingK, saturatedSuctionC, saturatedLiquidC } = signals;
   return { superheatK, subcoolingK, saturatedSuctionC, saturatedLiquidC, isSteadyState };
 }
 

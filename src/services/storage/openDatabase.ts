@@ -22,9 +22,7 @@ export async function openDatabase(databaseFiles: DatabaseFiles, fileName: strin
   const database = createDatabase(await databaseFiles.open(fileName));
   try {
     // With synchronous = FULL a committed save survives a power loss.
-    await database.runScript(
-      'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON',
-    );
+    await database.runScript('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
     await migrateDatabase(database, MIGRATIONS);
     return database;
   } catch (error) {

@@ -8,6 +8,8 @@ export interface SqlCondition {
   parameters: SqlValue[];
 }
 
+export const NOT_DELETED: SqlCondition = { sql: 'deleted = 0', parameters: [] };
+
 /** Joins the defined conditions with AND. */
 export function combineConditions(conditions: (SqlCondition | undefined)[]): SqlCondition {
   const definedConditions = conditions.filter((condition) => condition !== undefined);
@@ -15,6 +17,14 @@ export function combineConditions(conditions: (SqlCondition | undefined)[]): Sql
     sql: definedConditions.map(({ sql }) => sql).join(' AND '),
     parameters: definedConditions.flatMap(({ parameters }) => parameters),
   };
+}
+
+/** Returns no condition without a `value`. */
+export function createEqualityCondition(
+  column: string,
+  value: string | null | undefined,
+): SqlCondition | undefined {
+  return value ? { sql: `${column} = ?`, parameters: [value] } : undefined;
 }
 
 /** Requires every word of `searchText` in the search_text column. Unlike LIKE, instr has no wildcards. */

@@ -9,7 +9,7 @@ import { testoDriver } from './testo';
 import { thermoWorksDriver } from './thermoWorks';
 import { transducersDirectDriver } from './transducersDirect';
 
-export const PROBE_DRIVERS: readonly ProbeDriver[] = [
+const PROBE_DRIVERS: readonly ProbeDriver[] = [
   testoDriver,
   fieldpieceDriver,
   transducersDirectDriver,
