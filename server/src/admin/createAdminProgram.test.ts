@@ -17,6 +17,7 @@ it('lists a member who was added to a new company', async () => {
 });
 
 it.each([
+  ['rename-member', ['Samuel Rivera'], { name: 'Samuel Rivera' }],
   ['set-role', ['office'], { role: 'office' }],
   ['set-seat', ['inactive'], { seatActive: false }],
   ['remove-member', [], { deleted: true }],
@@ -31,6 +32,16 @@ it.each([
   await runAdmin(command, member.email, ...args);
 
   expect(await colleague.pull('member')).toMatchObject([{ id: member.userId, ...expected }]);
+});
+
+it("syncs a company's new name to a phone", async () => {
+  const { token, member } = await server.addMember();
+  const phone = createProtocolClient(server, token);
+  await phone.pullPage();
+
+  await runAdmin('rename-company', member.companyId, 'Arctic Air');
+
+  expect(await phone.pull('company')).toMatchObject([{ name: 'Arctic Air' }]);
 });
 
 it('creates a job that the crew pulls', async () => {

@@ -1,5 +1,6 @@
 import type { Command } from 'commander';
-import { encodeLogo, setCompanyLogo } from '../companies/logo';
+import { updateCompany } from '../companies/companies';
+import { encodeLogo } from '../companies/logo';
 import { resolveCompany } from './arguments';
 import type { RunAction } from './runAction';
 
@@ -15,7 +16,7 @@ export function addLogoCommands(program: Command, runAction: RunAction): void {
         const logoUrl = await encodeLogo(filePath).catch((error: Error) => {
           throw new Error(`Cannot read ${filePath} as an image. ${error.message}`);
         });
-        await setCompanyLogo(database, company.id, logoUrl);
+        await updateCompany(database, company.id, { logoUrl });
         return `Set the logo of ${company.name}`;
       }),
     );
@@ -27,7 +28,7 @@ export function addLogoCommands(program: Command, runAction: RunAction): void {
     .action((nameOrId: string) =>
       runAction(async (database) => {
         const company = await resolveCompany(database, nameOrId);
-        await setCompanyLogo(database, company.id, null);
+        await updateCompany(database, company.id, { logoUrl: null });
         return `Removed the logo of ${company.name}`;
       }),
     );

@@ -10,6 +10,9 @@ import { formatTable } from './formatTable';
 import type { RunAction } from './runAction';
 
 const emailArgument = new Argument('<email>', "the member's sign-in address").argParser(parseEmail);
+const nameArgument = new Argument('<name>', 'the name shown on their records').argParser(
+  createArgumentParser(memberSchema.shape.name),
+);
 
 function formatSeat(seatActive: boolean): string {
   return seatActive ? 'active' : 'inactive';
@@ -21,7 +24,7 @@ export function addMemberCommands(program: Command, runAction: RunAction): void 
     .description('add a member, who can then sign in')
     .argument('<company>')
     .addArgument(emailArgument)
-    .argument('<name>', 'the name shown on their records', createArgumentParser(memberSchema.shape.name))
+    .addArgument(nameArgument)
     .addOption(new Option('--role <role>').choices(roleSchema.options).default('tech'))
     .option('--no-seat', 'add the member with an inactive seat')
     .action((nameOrId: string, email: string, name: string, { role, seat }: { role: Role; seat: boolean }) =>
@@ -64,6 +67,18 @@ export function addMemberCommands(program: Command, runAction: RunAction): void 
         const member = await resolveMember(database, email);
         await removeMember(database, member);
         return `Removed ${email} from ${member.companyName}.`;
+      }),
+    );
+
+  program
+    .command('rename-member')
+    .description("change a member's name")
+    .addArgument(emailArgument)
+    .addArgument(nameArgument)
+    .action((email: string, name: string) =>
+      runAction(async (database) => {
+        await updateMember(database, await resolveMember(database, email), { name });
+        return `The name of ${email} is now ${name}.`;
       }),
     );
 

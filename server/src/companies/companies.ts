@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { eq } from 'drizzle-orm';
+import type { Company } from '../../../common/records/company';
+import type { RecordContent } from '../../../common/records/recordFields';
 import { runTransaction, type Database } from '../database/database';
-import { createInsertFields } from '../sync/companyLock';
+import { createInsertFields, createUpdateFields, withCompanyLock } from '../sync/companyLock';
 import { companyCounters } from '../sync/tables';
 import { companies } from './tables';
 
@@ -30,6 +33,19 @@ export async function createCompany(
     await transaction.insert(companyCounters).values({ companyId, version: FIRST_VERSION });
   });
   return companyId;
+}
+
+export function updateCompany(
+  database: Database,
+  companyId: string,
+  changes: Partial<RecordContent<Company>>,
+): Promise<void> {
+  return withCompanyLock(database, companyId, async (lock) => {
+    await lock.transaction
+      .update(companies)
+      .set({ ...changes, ...createUpdateFields(lock) })
+      .where(eq(companies.id, companyId));
+  });
 }
 
 export function listCompanies(database: Database): Promise<{ id: string; name: string }[]> {

@@ -1,8 +1,4 @@
-import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
-import type { Database } from '../database/database';
-import { createUpdateFields, withCompanyLock } from '../sync/companyLock';
-import { companies } from './tables';
 
 const DATA_URL_PREFIX = 'data:image/png;base64,';
 
@@ -20,14 +16,4 @@ export async function encodeLogo(image: string | Buffer): Promise<string> {
 
 export function decodeLogo(logoUrl: string): Buffer {
   return Buffer.from(logoUrl.slice(DATA_URL_PREFIX.length), 'base64');
-}
-
-/** `logoUrl` is a result of `encodeLogo`, or null to remove the logo. */
-export function setCompanyLogo(database: Database, companyId: string, logoUrl: string | null): Promise<void> {
-  return withCompanyLock(database, companyId, async (lock) => {
-    await lock.transaction
-      .update(companies)
-      .set({ ...createUpdateFields(lock), logoUrl })
-      .where(eq(companies.id, companyId));
-  });
 }

@@ -4,7 +4,8 @@ import { createProtocolClient } from '../../../tests/support/server/createProtoc
 import { buildImage, uploadTestPhoto } from '../../../tests/support/server/photoRequests';
 import { sendTestReport } from '../../../tests/support/server/reportRequests';
 import { setUpTestServer } from '../../../tests/support/server/setUpTestServer';
-import { encodeLogo, setCompanyLogo } from '../companies/logo';
+import { updateCompany } from '../companies/companies';
+import { encodeLogo } from '../companies/logo';
 import { updateMember } from '../companies/members';
 
 const server = setUpTestServer();
@@ -16,7 +17,7 @@ async function uploadSitePhoto(token: string) {
 
 async function setLogo(companyId: string, background: string) {
   const logoUrl = await encodeLogo(await buildImage({ background }).toBuffer());
-  await setCompanyLogo(server.database, companyId, logoUrl);
+  await updateCompany(server.database, companyId, { logoUrl });
   return logoUrl;
 }
 
