@@ -1,28 +1,16 @@
 import type { Equipment } from '../../common/records/equipment';
 import type { RecordContent } from '../../common/records/recordFields';
 import type { Site } from '../../common/records/site';
-import { TEST_LOGINS, type TestLogin } from '../testLogins';
-
-interface DemoJob {
-  /** 'today', or a day of this week from 0 (Monday). A weekday that is today is left out. */
-  day: 'today' | number;
-  time: string;
-  assignee: TestLogin;
-  description: string;
-}
 
 export interface DemoSite {
   id: string;
   site: RecordContent<Site>;
   equipmentId: string;
   equipment: Omit<RecordContent<Equipment>, 'siteId'>;
-  jobs: DemoJob[];
 }
 
-const { activeSeat: sam, secondTechnician: dana } = TEST_LOGINS;
-
-export const DEMO_SITES: DemoSite[] = [
-  {
+export const DEMO_SITES = {
+  bakery: {
     id: 'de000000-0000-4000-8000-000000000101',
     site: {
       name: 'Maple Street Bakery',
@@ -43,12 +31,8 @@ export const DEMO_SITES: DemoSite[] = [
       coolingTargetSubcoolingK: null,
       heatingTargetSubcoolingK: null,
     },
-    jobs: [
-      { day: 'today', time: '08:00', assignee: sam, description: 'Walk-in cooler running warm' },
-      { day: 1, time: '07:30', assignee: dana, description: 'Replace the door gasket' },
-    ],
   },
-  {
+  dentist: {
     id: 'de000000-0000-4000-8000-000000000102',
     site: { name: 'Harbor Dental', address: '41 Dock Road, Portland, Maine', lat: 43.6571, lng: -70.2497 },
     equipmentId: 'de000000-0000-4000-8000-000000000202',
@@ -64,12 +48,8 @@ export const DEMO_SITES: DemoSite[] = [
       coolingTargetSubcoolingK: 5,
       heatingTargetSubcoolingK: null,
     },
-    jobs: [
-      { day: 'today', time: '10:30', assignee: sam, description: 'No cooling in the front office' },
-      { day: 0, time: '09:00', assignee: sam, description: 'Change filters and clear the drain' },
-    ],
   },
-  {
+  library: {
     id: 'de000000-0000-4000-8000-000000000103',
     site: {
       name: 'Northside Library',
@@ -90,13 +70,8 @@ export const DEMO_SITES: DemoSite[] = [
       coolingTargetSubcoolingK: null,
       heatingTargetSubcoolingK: null,
     },
-    jobs: [
-      { day: 'today', time: '14:00', assignee: sam, description: 'Spring check, four rooftop circuits' },
-      { day: 2, time: '13:00', assignee: sam, description: 'Replace the blower belt' },
-      { day: 4, time: '09:30', assignee: sam, description: 'Economizer damper sticks' },
-    ],
   },
-  {
+  apartments: {
     id: 'de000000-0000-4000-8000-000000000104',
     site: {
       name: 'Cedar Court Apartments',
@@ -117,10 +92,5 @@ export const DEMO_SITES: DemoSite[] = [
       coolingTargetSubcoolingK: null,
       heatingTargetSubcoolingK: null,
     },
-    jobs: [
-      { day: 'today', time: '09:00', assignee: dana, description: 'Outdoor coil icing up' },
-      { day: 1, time: '11:00', assignee: sam, description: 'Annual maintenance' },
-      { day: 3, time: '15:00', assignee: sam, description: 'Leak search on the line set' },
-    ],
   },
-];
+} satisfies Record<string, DemoSite>;

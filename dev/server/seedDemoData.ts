@@ -1,17 +1,28 @@
-import { randomUUID } from 'node:crypto';
 import dayjs, { type Dayjs } from 'dayjs';
-import { and, eq, gte } from 'drizzle-orm';
+import { and, isNull, ne } from 'drizzle-orm';
 import { createCompany, listCompanies, OPERATOR_ID } from '../../server/src/companies/companies';
-import { addMember } from '../../server/src/companies/members';
+import { addMember, deriveUserId } from '../../server/src/companies/members';
 import { findMembershipByEmail } from '../../server/src/companies/membership';
 import type { Database } from '../../server/src/database/database';
-import { equipment, jobs, sites } from '../../server/src/records/tables';
-import { createInsertFields, withCompanyLock, type CompanyLock } from '../../server/src/sync/companyLock';
+import { equipment, jobs, readingSets, sites } from '../../server/src/records/tables';
+import {
+  createInsertFields,
+  createUpdateFields,
+  withCompanyLock,
+  type CompanyLock,
+} from '../../server/src/sync/companyLock';
 import { DEMO_COMPANY_NAME, TEST_LOGINS } from '../testLogins';
+import { DEMO_JOBS, scheduleDemoJob } from './demoJobs';
+import { createDemoSetContent, DEMO_READING_SETS } from './demoReadingSets';
 import { DEMO_SITES } from './demoSites';
 
-/** Jobs before this hour of today are done, so the schedule shows both states at any time of day. */
-const FIRST_PLANNED_HOUR = 9;
+const FIRST_JOB_NUMBER = 301;
+const FIRST_READING_SET_NUMBER = 401;
+
+/** A fixed id, so that a restart inserts no second copy. */
+function createDemoId(recordNumber: number): string {
+  return `de000000-0000-4000-8000-${String(recordNumber).padStart(12, '0')}`;
+}
 
 async function findOrCreateCompany(database: Database, name: string): Promise<string> {
   const companies = await listCompanies(database);
@@ -29,7 +40,7 @@ async function seedTestLogins(database: Database): Promise<void> {
 }
 
 async function seedSites(lock: CompanyLock): Promise<void> {
-  for (const demo of DEMO_SITES) {
+  for (const demo of Object.values(DEMO_SITES)) {
     const siteFields = createInsertFields(lock, { id: demo.id, createdBy: OPERATOR_ID });
     await lock.transaction
       .insert(sites)
@@ -43,41 +54,49 @@ async function seedSites(lock: CompanyLock): Promise<void> {
   }
 }
 
-async function seedWeeklyJobs(lock: CompanyLock, today: Dayjs): Promise<void> {
-  const { transaction, companyId } = lock;
-  const todayIndex = (today.day() + 6) % 7;
-  const monday = today.subtract(todayIndex, 'day');
-  const isSeededThisWeek = and(
-    eq(jobs.companyId, companyId),
-    eq(jobs.createdBy, OPERATOR_ID),
-    gte(jobs.scheduledFor, monday.toISOString()),
-  );
-  if ((await transaction.$count(jobs, isSeededThisWeek)) > 0) {
-    return;
-  }
-
-  for (const demo of DEMO_SITES) {
-    for (const { day, time, assignee, description } of demo.jobs.filter((job) => job.day !== todayIndex)) {
-      const date = day === 'today' ? today : monday.add(day, 'day');
-      const start = dayjs(`${date.format('YYYY-MM-DD')}T${time}`);
-      await transaction.insert(jobs).values({
-        ...createInsertFields(lock, { id: randomUUID(), createdBy: OPERATOR_ID }),
-        siteId: demo.id,
-        equipmentId: demo.equipmentId,
-        scheduledFor: start.toISOString(),
-        assignee: (await findMembershipByEmail(transaction, assignee.email))?.userId,
-        status: start.isBefore(today.hour(FIRST_PLANNED_HOUR)) ? 'done' : 'planned',
-        description,
+/** Inserts the jobs, or moves those that no phone has edited so that they surround `today`. */
+async function seedJobs(lock: CompanyLock, today: Dayjs): Promise<void> {
+  for (const [index, demo] of DEMO_JOBS.entries()) {
+    const schedule = scheduleDemoJob(demo, today);
+    await lock.transaction
+      .insert(jobs)
+      .values({
+        ...createInsertFields(lock, { id: createDemoId(FIRST_JOB_NUMBER + index), createdBy: OPERATOR_ID }),
+        ...schedule,
+        siteId: demo.site.id,
+        equipmentId: demo.site.equipmentId,
+        assignee: deriveUserId(demo.assignee.email),
+        description: demo.description,
+      })
+      .onConflictDoUpdate({
+        target: [jobs.id, jobs.companyId],
+        set: { ...createUpdateFields(lock), ...schedule },
+        setWhere: and(isNull(jobs.installationId), ne(jobs.scheduledFor, schedule.scheduledFor)),
       });
-    }
   }
 }
 
-/** Adds whichever test logins, demo sites and jobs of this week are missing. It overwrites no edit. */
-export async function seedDemoData(database: Database): Promise<void> {
+async function seedReadingSets(lock: CompanyLock, today: Dayjs): Promise<void> {
+  for (const [index, demo] of DEMO_READING_SETS.entries()) {
+    const id = createDemoId(FIRST_READING_SET_NUMBER + index);
+    const createdAt = dayjs(`${today.year() - 1}-${demo.savedAt}`).toISOString();
+    await lock.transaction
+      .insert(readingSets)
+      .values({
+        ...createInsertFields(lock, { id, createdBy: deriveUserId(demo.author.email) }),
+        ...createDemoSetContent(demo, createdAt),
+        createdAt,
+      })
+      .onConflictDoNothing();
+  }
+}
+
+/** Adds whichever test logins and demo records are missing. It overwrites no edit. */
+export async function seedDemoData(database: Database, today = dayjs().startOf('day')): Promise<void> {
   await seedTestLogins(database);
   await withCompanyLock(database, await findOrCreateCompany(database, DEMO_COMPANY_NAME), async (lock) => {
     await seedSites(lock);
-    await seedWeeklyJobs(lock, dayjs().startOf('day'));
+    await seedJobs(lock, today);
+    await seedReadingSets(lock, today);
   });
 }

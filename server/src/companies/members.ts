@@ -15,7 +15,7 @@ export interface NewMember extends RecordContent<Member> {
 }
 
 /** A user who is added again after a restore gets the same id, under which their phone holds their work. */
-function deriveUserId(email: string): string {
+export function deriveUserId(email: string): string {
   return uuidV5(`mailto:${email}`, uuidV5.URL);
 }
 
