@@ -37,7 +37,7 @@ export function ReadoutValue({ label, valueK, caption, isStale = false }: Readou
           unitColor="readoutTextSecondary"
         />
       </View>
-      <Text size="caption" color="readoutTextSecondary">
+      <Text size="caption" color="readoutTextSecondary" style={isNarrowWindow && styles.twoLineCaption}>
         {caption}
       </Text>
     </Column>
@@ -47,4 +47,6 @@ export function ReadoutValue({ label, valueK, caption, isStale = false }: Readou
 const styles = StyleSheet.create({
   // The height of a full-size value, which keeps the captions of both columns level.
   value: { minHeight: 53, justifyContent: 'center' },
+  // Whether the caption wraps depends on its digits, so a live value would move the tiles below it.
+  twoLineCaption: { minHeight: 36 },
 });
