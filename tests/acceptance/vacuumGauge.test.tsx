@@ -75,7 +75,7 @@ it("ends the test by itself on a Bluetooth gauge's steady rise", async () => {
   await renderApp(createTestAdapters({ bluetooth: createFakeBluetoothTransport([gauge]) }));
   await pressButton('Vacuum gauge');
   await pressButton(/^Test duration/);
-  await selectOption('1 min');
+  await selectOption('5 min');
   await pressButton(/^Type a reading/);
   await pressButton('Find probes');
   await advanceTime(3000);
@@ -83,7 +83,10 @@ it("ends the test by itself on a Bluetooth gauge's steady rise", async () => {
   await pressButton('Done');
 
   await pressButton('Start decay test');
-  await advanceTime(1.1 * MINUTE_MS);
+  skipMinutes(2.5);
+  await advanceTime(5000);
+  skipMinutes(2.5);
+  await advanceTime(5000);
 
   expect(screen.getByRole('heading', { name: 'Likely leak' })).toBeOnTheScreen();
 });

@@ -7,7 +7,8 @@ import { classifyDecay } from './classifyDecay';
 import { appendSample, isCorrection, startSeries } from './vacuumSeries';
 
 export const THRESHOLD_LIMITS_MICRONS: Range = { min: 50, max: 10_000 };
-export const DECAY_DURATIONS_SECONDS = [1, 2, 5, 10, 15, 20, 30, 60].map((minutes) => minutes * 60);
+/** A test shorter than 5 minutes can end before even a large leak reaches the limit. */
+export const DECAY_DURATIONS_SECONDS = [5, 10, 15, 20, 30, 60].map((minutes) => minutes * 60);
 
 const vacuumSeriesSchema = z.object({
   startedAt: timestampSchema,
