@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { mediaConfigSchema } from './media/mediaConfig';
 
 const MIN_SECRET_LENGTH = 32;
+export const DEFAULT_CONNECTION_TIMEOUT_MS = 10_000;
 
 const commaSeparatedSchema = z
   .string()
@@ -16,6 +17,7 @@ export const databaseConfigSchema = z.object({
 
 const apiConfigSchema = databaseConfigSchema.extend({
   DATABASE_POOL_SIZE: z.coerce.number().int().min(1).default(10),
+  DATABASE_CONNECTION_TIMEOUT_MS: z.coerce.number().int().min(1).default(DEFAULT_CONNECTION_TIMEOUT_MS),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   EMAIL_FROM: z.email(),
   SIGN_IN_CODE_SECRET: z.string().min(MIN_SECRET_LENGTH),

@@ -20,7 +20,12 @@ export function createDependencies(config: ServerConfig): ServerDependencies {
   return {
     config,
     logger,
-    database: createDatabase({ url: config.DATABASE_URL, poolSize: config.DATABASE_POOL_SIZE, logger }),
+    database: createDatabase({
+      url: config.DATABASE_URL,
+      poolSize: config.DATABASE_POOL_SIZE,
+      connectionTimeoutMs: config.DATABASE_CONNECTION_TIMEOUT_MS,
+      logger,
+    }),
     mailer: createSmtpMailer({ url: config.SMTP_URL, senderAddress: config.EMAIL_FROM }),
     mediaStore: createMediaStore(config),
   };

@@ -1,6 +1,7 @@
 import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import { Pool, type PoolConfig } from 'pg';
+import { DEFAULT_CONNECTION_TIMEOUT_MS } from '../config';
 import type { Logger } from '../logger';
 
 export type Database = NodePgDatabase & { $client: Pool };
@@ -8,7 +9,6 @@ export type Database = NodePgDatabase & { $client: Pool };
 /** A database or an open transaction. */
 export type Queryable = PgDatabase<NodePgQueryResultHKT>;
 
-const CONNECTION_TIMEOUT_MS = 10_000;
 const LOCK_TIMEOUT_MS = 10_000;
 const STATEMENT_TIMEOUT_MS = 30_000;
 
@@ -16,7 +16,11 @@ const STATEMENT_TIMEOUT_MS = 30_000;
 const IDLE_IN_TRANSACTION_TIMEOUT_MS = 15_000;
 
 export function createPool(poolConfig: PoolConfig, logger: Logger): Pool {
-  const pool = new Pool({ connectionTimeoutMillis: CONNECTION_TIMEOUT_MS, keepAlive: true, ...poolConfig });
+  const pool = new Pool({
+    connectionTimeoutMillis: DEFAULT_CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    ...poolConfig,
+  });
   // An 'error' event without a listener ends the process. The pool replaces a lost connection by itself.
   pool.on('error', () => logger.debug('Removed a lost connection from the pool'));
   pool.on('connect', (client) => {
@@ -25,10 +29,16 @@ export function createPool(poolConfig: PoolConfig, logger: Logger): Pool {
   return pool;
 }
 
-export function createDatabase(options: { url: string; poolSize: number; logger: Logger }): Database {
+export function createDatabase(options: {
+  url: string;
+  poolSize: number;
+  connectionTimeoutMs?: number;
+  logger: Logger;
+}): Database {
   const poolConfig = {
     connectionString: options.url,
     max: options.poolSize,
+    connectionTimeoutMillis: options.connectionTimeoutMs ?? DEFAULT_CONNECTION_TIMEOUT_MS,
     lock_timeout: LOCK_TIMEOUT_MS,
     statement_timeout: STATEMENT_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_IN_TRANSACTION_TIMEOUT_MS,

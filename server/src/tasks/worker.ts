@@ -38,7 +38,14 @@ function createTaskHandler(task: Task<unknown>, dependencies: ServerDependencies
 export async function startWorker(dependencies: ServerDependencies): Promise<{ stop: () => Promise<void> }> {
   const { config, logger } = dependencies;
   // The worker keeps one connection for LISTEN, so it does not share the pool that serves requests.
-  const pool = createPool({ connectionString: config.DATABASE_URL, max: TASK_CONCURRENCY }, logger);
+  const pool = createPool(
+    {
+      connectionString: config.DATABASE_URL,
+      max: TASK_CONCURRENCY,
+      connectionTimeoutMillis: config.DATABASE_CONNECTION_TIMEOUT_MS,
+    },
+    logger,
+  );
   const runner = await run({
     pgPool: pool,
     logger: createWorkerLogger(logger),

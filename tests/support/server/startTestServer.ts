@@ -44,6 +44,8 @@ export async function startTestServer(environmentOverrides: Environment = {}) {
       mediaDirectory,
     }),
     DATABASE_POOL_SIZE: '5',
+    // The timeout also runs while Jest blocks the event loop to load a module, which is slow on a busy machine.
+    DATABASE_CONNECTION_TIMEOUT_MS: '90000',
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
     ...environmentOverrides,
   };
