@@ -46,16 +46,22 @@ it("stays readable after its sender's seat lapses", async () => {
   expect((await server.request(`GET ${path}`)).statusCode).toBe(200);
 });
 
-it('serves the same page and photo after the photo is deleted and the logo replaced', async () => {
-  const { path, token, member, photo } = await sendBrandedReport();
+it('serves the same page after the logo is replaced', async () => {
+  const { path, member } = await sendBrandedReport();
   const expectedPage = await server.request(`GET ${path}`);
+
+  await setLogo(member.companyId, 'orange');
+
+  expect((await server.request(`GET ${path}`)).body).toBe(expectedPage.body);
+});
+
+it('serves the same photo after its record is deleted', async () => {
+  const { path, token, photo } = await sendBrandedReport();
   const expectedPhoto = await server.request(`GET /photos/${photo.id}`, { token });
 
   const deletion = await server.request(`DELETE /photos/${photo.id}`, { token });
-  await setLogo(member.companyId, 'orange');
 
   expect(deletion.json().deleted).toBe(true);
-  expect((await server.request(`GET ${path}`)).body).toBe(expectedPage.body);
   expect((await server.request(`GET ${path}/photos/0`)).rawPayload).toEqual(expectedPhoto.rawPayload);
 });
 

@@ -83,7 +83,7 @@ it('records a failure after the last attempt', async () => {
   server.smtpServer.setAvailable(false);
   const { report } = await sendEmailReport();
 
-  await expect(runTask(report, { isLast: true })).rejects.toThrow();
+  await expect(runTask(report, { isLast: true })).rejects.toThrow('The SMTP server refused');
 
   expect(await getDeliveryState(report)).toBe('failed');
 });

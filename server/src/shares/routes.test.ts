@@ -43,8 +43,11 @@ function updateShareRow(changes) {
 }
 
 describe('starting a share', () => {
-  it('returns a code, and a link that is also the QR payload', () => {
+  it('returns a valid code', () => {
     expect(shareCodeSchema.parse(share.code)).toBe(share.code);
+  });
+
+  it('returns a link that is also the QR payload', () => {
     expect(share.link).toBe(`${server.url}/s/${parseShareLink(share.qrPayload)}`);
   });
 
@@ -164,12 +167,19 @@ describe('a code lookup', () => {
 
     expect((await lookUpCode(share.code)).statusCode).toBe(200);
   });
+});
 
-  it('is refused from every address past the total limit, while links keep working', async () => {
-    await sendWrongCodes(1);
+describe('past the global limit of wrong codes', () => {
+  beforeEach(async () => {
+    await lookUpCode(UNKNOWN_CODE);
     await server.database.update(rateLimitCounters).set({ count: WRONG_CODES_IN_TOTAL.maxCount });
+  });
 
+  it('refuses a code from every address', async () => {
     expect((await lookUpCode(share.code, '192.0.2.2')).statusCode).toBe(429);
+  });
+
+  it('serves a link', async () => {
     expect(await getLatestFrame()).toHaveProperty('frame');
   });
 });
