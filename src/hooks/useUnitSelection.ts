@@ -15,7 +15,7 @@ export interface UnitSelection {
   /** The selected unit, while its operating mode is being asked for. */
   pendingUnit: Equipment | null;
   confirmUnit: (equipment: Equipment, operatingState: OperatingState) => void;
-  cancel: () => void;
+  clearPendingUnit: () => void;
 }
 
 /** The two questions before a measurement: which unit, and, if it has several modes, which mode. */
@@ -41,5 +41,5 @@ export function useUnitSelection(onSelected: (unitSetup: UnitSetup | null) => vo
     }
   }
 
-  return { unitSheet, selectUnit, pendingUnit, confirmUnit, cancel: () => setPendingUnit(null) };
+  return { unitSheet, selectUnit, pendingUnit, confirmUnit, clearPendingUnit: () => setPendingUnit(null) };
 }

@@ -34,13 +34,17 @@ export function EquipmentForm({ equipmentId, defaultValues }: EquipmentFormProps
         ? records.update('equipment', equipmentId, () => values, openedVersion)
         : records.create('equipment', values),
   });
-  const submit = handleSubmit((values) => save.mutate(values));
+  const submitForm = handleSubmit((values) => save.mutate(values));
 
   return (
     <Screen
       title={t(equipmentId ? 'equipment.edit' : 'equipment.add')}
       footer={
-        <SaveFooter label={t('equipment.form.save')} hasFailed={save.isError} onPress={() => void submit()} />
+        <SaveFooter
+          label={t('equipment.form.save')}
+          hasFailed={save.isError}
+          onPress={() => void submitForm()}
+        />
       }
     >
       <FormTextField

@@ -9,7 +9,6 @@ import { Section } from '../ui/Section';
 import { AddEquipmentButton } from './AddEquipmentButton';
 import { EquipmentListRow } from './EquipmentListRow';
 
-/** The units of one site. */
 export function EquipmentSection({ siteId }: { siteId: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();

@@ -11,7 +11,7 @@ interface UnitSelectionSheetsProps {
 
 export function UnitSelectionSheets({ siteId, selection }: UnitSelectionSheetsProps): ReactElement {
   const { t } = useTranslation();
-  const { unitSheet, selectUnit, pendingUnit, confirmUnit, cancel } = selection;
+  const { unitSheet, selectUnit, pendingUnit, confirmUnit, clearPendingUnit } = selection;
 
   return (
     <>
@@ -27,7 +27,7 @@ export function UnitSelectionSheets({ siteId, selection }: UnitSelectionSheetsPr
         <OperatingModeSheet
           equipment={pendingUnit}
           onSelect={(operatingState) => confirmUnit(pendingUnit, operatingState)}
-          onClose={cancel}
+          onClose={clearPendingUnit}
         />
       )}
     </>

@@ -17,12 +17,12 @@ export function CompareScreen({ route }: RouteProps<'Compare'>): ReactElement {
 
   return (
     <RecordLoader entity="reading_set" id={route.params.readingSetId} title={t('history.compare.title')}>
-      {(readingSet) => <Compare readingSet={readingSet} />}
+      {(readingSet) => <ReadingSetComparison readingSet={readingSet} />}
     </RecordLoader>
   );
 }
 
-function Compare({ readingSet }: { readingSet: ReadingSet }): ReactElement {
+function ReadingSetComparison({ readingSet }: { readingSet: ReadingSet }): ReactElement {
   const { t } = useTranslation();
   const [otherSet, setOtherSet] = useState<ReadingSet | null>(null);
 

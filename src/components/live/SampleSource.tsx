@@ -14,17 +14,13 @@ export function SampleSource({ sample }: { sample: Sample }): ReactElement {
   const nowMs = useNowMs(AGE_REFRESH_INTERVAL_MS);
   const provenance = formatProvenance(t, sample);
 
-  if (sample.probe && !isSampleOld(sample, nowMs)) {
+  if (isSampleOld(sample, nowMs)) {
+    const age = formatAge(t, sample.capturedAt, nowMs);
+    return <StatusLine icon="clock-outline" color="warning" text={joinParts([provenance, age])} />;
+  }
+  if (sample.probe) {
     const heldText = t('probes.held', { time: formatTime(sample.capturedAt) });
     return <StatusLine icon="pause" text={joinParts([heldText, provenance])} />;
   }
-  return isSampleOld(sample, nowMs) ? (
-    <StatusLine
-      icon="clock-outline"
-      color="warning"
-      text={joinParts([provenance, formatAge(t, sample.capturedAt, nowMs)])}
-    />
-  ) : (
-    <StatusLine icon="pencil-outline" text={provenance} />
-  );
+  return <StatusLine icon="pencil-outline" text={provenance} />;
 }

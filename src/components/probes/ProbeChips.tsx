@@ -20,7 +20,7 @@ interface ProbeChipsProps extends SlotAddress {
   onDone: () => void;
 }
 
-/** For a keypad sheet: the live probes that can feed the slot, and the way to the Probes screen. */
+/** For a keypad sheet: the live probes that can feed the slot, and a link to the Probes screen. */
 export function ProbeChips({ onDone, ...address }: ProbeChipsProps): ReactElement {
   const { t } = useTranslation();
   const { probeFeed } = useServices();

@@ -17,7 +17,7 @@ const SIGNAL_ICONS: Record<SignalStrength, IconName> = {
   strong: 'signal-cellular-3',
 };
 
-/** Signal, battery and validated mark, shown only while the probe is being heard. */
+/** Signal, battery and validated mark, shown only while the probe's packets are received. */
 export function ProbeStatus({ probe }: { probe: Probe }): ReactElement | null {
   const { t } = useTranslation();
   const formatter = useUnitFormatter();

@@ -30,7 +30,8 @@ export function ReportForm({ draftId, siteId, defaultValues, children }: ReportF
   const { control, formState, handleSubmit } = form;
   const { data: selection } = useReportSelection(useWatch({ control, name: 'composition.readingSetIds' }));
   // An empty selection is how the form starts, so it is an error only after a submission.
-  const selectionError = (formState.isSubmitted || selection?.error !== 'empty') && selection?.error;
+  const selectionError =
+    selection?.error === 'empty' && !formState.isSubmitted ? undefined : selection?.error;
   const openPreview = handleSubmit((draft) => {
     if (!selection?.error) {
       navigation.navigate('ReportPreview', { draftId, draft });

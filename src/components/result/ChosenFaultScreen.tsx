@@ -44,7 +44,7 @@ function ChosenFaultForm({ readingSet }: { readingSet: ReadingSet }): ReactEleme
     isDirty: formState.isDirty,
     save: (choice: FaultChoice) => records.update('reading_set', id, () => choice, openedVersion),
   });
-  const submit = handleSubmit((choice) => save.mutate(choice));
+  const submitForm = handleSubmit((choice) => save.mutate(choice));
 
   return (
     <Screen
@@ -65,7 +65,7 @@ function ChosenFaultForm({ readingSet }: { readingSet: ReadingSet }): ReactEleme
           <SaveFooter
             label={t('result.chosenFault.save')}
             hasFailed={save.isError}
-            onPress={() => void submit()}
+            onPress={() => void submitForm()}
           />
         </>
       }

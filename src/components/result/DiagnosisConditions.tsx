@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReadingSet } from '../../../common/records/readingSet';
+import { isOffDesign } from '../../services/grading/targets';
 import { formatSlotList } from '../../services/i18n/formatVerdict';
 import { StatusLine } from '../ui/StatusLine';
 
@@ -9,9 +10,6 @@ export function DiagnosisConditions({ readingSet }: { readingSet: ReadingSet }):
   const { t } = useTranslation();
   const { unitBaseline } = readingSet;
   const { grade, missingDiagnosisSlots } = readingSet.evaluation;
-  const isOffDesign =
-    !grade.chargeGraded &&
-    (grade.reason === 'inverter_outside_test_mode' || grade.reason === 'low_outdoor_temperature');
 
   return (
     <>
@@ -22,7 +20,9 @@ export function DiagnosisConditions({ readingSet }: { readingSet: ReadingSet }):
           text={t('result.faults.unitBaseline', { count: unitBaseline.healthySetCount })}
         />
       )}
-      {isOffDesign && <StatusLine icon="information-outline" text={t('result.faults.upperLimitsOnly')} />}
+      {isOffDesign(grade) && (
+        <StatusLine icon="information-outline" text={t('result.faults.upperLimitsOnly')} />
+      )}
       {missingDiagnosisSlots.length > 0 && (
         <StatusLine
           icon="alert"

@@ -36,13 +36,17 @@ export function JobForm({ jobId, defaultValues }: JobFormProps): ReactElement {
         ? records.update('job', jobId, () => values, openedVersion)
         : records.create('job', { ...values, status: 'planned' }),
   });
-  const submit = handleSubmit((values) => save.mutate(values));
+  const submitForm = handleSubmit((values) => save.mutate(values));
 
   return (
     <Screen
       title={t(jobId ? 'schedule.edit' : 'schedule.add')}
       footer={
-        <SaveFooter label={t('schedule.form.save')} hasFailed={save.isError} onPress={() => void submit()} />
+        <SaveFooter
+          label={t('schedule.form.save')}
+          hasFailed={save.isError}
+          onPress={() => void submitForm()}
+        />
       }
     >
       <JobSiteFields control={control} />

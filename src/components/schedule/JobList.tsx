@@ -4,7 +4,7 @@ import { useAccount } from '../../contexts/AccountContext';
 import { useIsSeatActive } from '../../hooks/useCrew';
 import type { Schedule } from '../../hooks/useSchedule';
 import { useSyncRefreshControl } from '../../hooks/useSyncRefreshControl';
-import type { ScheduleEntry } from '../../services/schedule/listJobs';
+import { findNextEntry, type ScheduleEntry } from '../../services/schedule/listJobs';
 import { Button } from '../ui/Button';
 import { CardList } from '../ui/CardList';
 import { EmptyState } from '../ui/EmptyState';
@@ -23,7 +23,7 @@ export function JobList({
   const { userId } = useAccount();
   const canEdit = useIsSeatActive();
   const refreshControl = useSyncRefreshControl();
-  const nextEntry = entries.find(({ job }) => job.status === 'planned' && job.assignee === userId);
+  const nextEntry = findNextEntry(entries, userId);
 
   return (
     <CardList

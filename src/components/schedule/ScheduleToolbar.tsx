@@ -12,7 +12,6 @@ import { OptionSheet } from '../ui/OptionSheet';
 import { Row } from '../ui/Row';
 import { DaySheet } from './DaySheet';
 
-/** Chooses the week, and whose jobs are shown. */
 export function ScheduleToolbar({ schedule }: { schedule: Schedule }): ReactElement {
   const { t } = useTranslation();
   const { day, selectDay, scope, setScope } = schedule;

@@ -28,13 +28,13 @@ export function SiteForm({ site }: { site?: Site }): ReactElement {
     save: (content: RecordContent<Site>) =>
       site ? records.update('site', site.id, () => content, openedVersion) : records.create('site', content),
   });
-  const submit = handleSubmit((values) => save.mutate(createSiteContent(values)));
+  const submitForm = handleSubmit((values) => save.mutate(createSiteContent(values)));
 
   return (
     <Screen
       title={t(site ? 'sites.edit' : 'sites.add')}
       footer={
-        <SaveFooter label={t('sites.form.save')} hasFailed={save.isError} onPress={() => void submit()} />
+        <SaveFooter label={t('sites.form.save')} hasFailed={save.isError} onPress={() => void submitForm()} />
       }
     >
       <FormTextField

@@ -7,7 +7,7 @@ import { useDirections } from '../../hooks/useDirections';
 import { getCoordinates } from '../../services/geo/directions';
 import { ListRow } from '../ui/ListRow';
 
-/** Directions to the site's pin, or the way to give it one. */
+/** Directions to the site's pin, or a link to the site form when it has none. */
 export function SitePinRow({ site }: { site: Site }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();

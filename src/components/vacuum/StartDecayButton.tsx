@@ -4,7 +4,7 @@ import { useServices } from '../../contexts/ServicesContext';
 import { useEvacuation } from '../../hooks/useEvacuation';
 import { AGE_REFRESH_INTERVAL_MS, useNowMs } from '../../hooks/useNowMs';
 import { useUnitFormatter } from '../../hooks/useUnitFormatter';
-import { isSampleOld } from '../../services/measurement/measurementDraft';
+import { canStartDecayTest } from '../../services/vacuum/canStartDecayTest';
 import { Button } from '../ui/Button';
 import { StatusLine } from '../ui/StatusLine';
 
@@ -14,11 +14,7 @@ export function StartDecayButton(): ReactElement {
   const { formatQuantity } = useUnitFormatter();
   const { evacuation, sample } = useEvacuation();
   const nowMs = useNowMs(AGE_REFRESH_INTERVAL_MS);
-  const canStart =
-    sample !== undefined &&
-    !sample.isStale &&
-    !isSampleOld(sample, nowMs) &&
-    sample.valueSI < evacuation.limitMicrons;
+  const canStart = sample !== undefined && canStartDecayTest(sample, evacuation.limitMicrons, nowMs);
   const limit = formatQuantity(evacuation.limitMicrons, 'vacuum');
 
   return (

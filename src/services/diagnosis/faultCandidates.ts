@@ -56,7 +56,7 @@ export function createCandidate(
   };
 }
 
-/** Keeps the order of `states`, which lists the most telling evidence first. */
+/** Keeps the order of `states`, which lists the strongest evidence first. */
 function selectSignals(
   states: readonly SignalState[],
   signalEvidence: readonly SignalEvidence[],

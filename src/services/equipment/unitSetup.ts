@@ -14,7 +14,7 @@ export const SYSTEM_TYPES_BY_KIND: Record<EquipmentKind, readonly [SystemType, .
 const TARGET_FIELDS = { cooling: 'coolingTargetSubcoolingK', heating: 'heatingTargetSubcoolingK' } as const;
 type TargetField = (typeof TARGET_FIELDS)[keyof typeof TARGET_FIELDS];
 
-/** How the unit is running during this visit. Only the technician knows. */
+/** The unit's operating state during one visit. The equipment record does not store it. */
 export type OperatingState = Pick<SystemSetup, 'systemType' | 'isInverterOutsideTestMode'>;
 
 type NameplateSetup = Pick<

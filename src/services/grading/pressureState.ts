@@ -10,7 +10,7 @@ import {
 
 type PressureSide = 'suction' | 'liquid';
 
-/** What the PT table says about one measured pressure. */
+/** The PT table lookup of one measured pressure. */
 export interface PressureState {
   pressureKPaAbsolute: number;
   saturationC: number | undefined;

@@ -1,4 +1,4 @@
-import type { NotGradedReason } from '../../../common/measurement/grade';
+import type { ChargeGrade, NotGradedReason } from '../../../common/measurement/grade';
 import { ASSUMED_TARGET_SUBCOOLING_K } from '../../../common/measurement/systemSetup';
 import type { Range } from '../../../common/range';
 import {
@@ -34,6 +34,14 @@ export function findOffDesignCondition({ setup, mode, values }: OperatingPoint):
     return 'low_outdoor_temperature';
   }
   return undefined;
+}
+
+/** Whether `grade` is withheld for a condition that findOffDesignCondition returns. */
+export function isOffDesign(grade: ChargeGrade): boolean {
+  return (
+    !grade.chargeGraded &&
+    (grade.reason === 'inverter_outside_test_mode' || grade.reason === 'low_outdoor_temperature')
+  );
 }
 
 export function getChargeTarget(point: OperatingPoint): ChargeTarget {

@@ -10,7 +10,7 @@ interface GattSessionOptions {
   driver: GattDriver;
   advertisement: Advertisement;
   onUpdate: (update: ProbeUpdate) => void;
-  /** An attempt failed, or the connection ended or went silent. A retry is scheduled. */
+  /** An attempt failed, or the connection ended or timed out. A retry is scheduled. */
   onInterrupt: () => void;
   /** The device lacks the driver's required characteristic. Retries continue unless the session is closed. */
   onIncompatible: () => void;

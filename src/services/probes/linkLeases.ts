@@ -3,7 +3,7 @@ import type { LinkPool, LinkScope } from './linkPool';
 import type { ProbeStore } from './probeStore';
 import { createTimer } from './timer';
 
-/** Links outlast the last lease by this long, so that a look at the result or the PT chart keeps the trends. */
+/** Links outlast the last lease by this long, so that opening Result or the PT chart keeps the trends. */
 export const LINK_RELEASE_DELAY_MS = 120_000;
 
 /** One screen releases its lease before the next acquires one; nearby probes must survive that gap. */

@@ -32,7 +32,7 @@ type SuggestionRule = (input: SuggestionInput) => Proposal[];
 const MIN_PRESSURE_DIFFERENCE_KPA = 150;
 const MIN_LINE_DIFFERENCE_K = 3;
 
-/** Rough values of a residential R-410A system, in kPa gauge and °C. They only order the last-resort proposals. */
+/** Rough values of a residential R-410A system, in kPa gauge and °C. They only order the fallback proposals. */
 const TYPICAL_LINE_VALUES = {
   suction_pressure: 700,
   liquid_pressure: 2200,

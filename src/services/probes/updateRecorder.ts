@@ -38,7 +38,7 @@ export interface UpdateRecorder {
 
 /**
  * Writes one probe's updates to the store, after the range check. Staleness is per channel, because a channel
- * can go silent (an unplugged clamp) while its probe keeps sending.
+ * can stop reporting (an unplugged clamp) while its probe keeps sending.
  */
 export function createUpdateRecorder(store: ProbeStore, probeId: string): UpdateRecorder {
   const staleTimeouts = new Map<string, ReturnType<typeof setTimeout>>();

@@ -23,10 +23,6 @@ export async function listSelectableSets(
       coilName && listedSets.some((listedSet) => dayjs(listedSet.createdAt).diff(createdAt, 'minute') === 0),
   );
 
-  return (
-    await listSelectedSets(
-      executor,
-      [...listedSets, ...otherCoils].map(({ id }) => id),
-    )
-  ).reverse();
+  const selectableIds = [...listedSets, ...otherCoils].map(({ id }) => id);
+  return (await listSelectedSets(executor, selectableIds)).reverse();
 }

@@ -78,3 +78,8 @@ export async function listDaysWithJobs(
   );
   return [...new Set(rows.map((row) => getLocalDay(row.scheduled_for)))];
 }
+
+/** The first planned job that is assigned to `userId`. `entries` must be sorted earliest first. */
+export function findNextEntry(entries: ScheduleEntry[], userId: string): ScheduleEntry | undefined {
+  return entries.find(({ job }) => job.status === 'planned' && job.assignee === userId);
+}

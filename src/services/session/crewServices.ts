@@ -69,8 +69,8 @@ export function createCrewServices(
   }
 
   async function requireAccess(): Promise<void> {
-    const known = membership.getState();
-    if (known.isSignInRequired || !known.member.seatActive) {
+    const cachedMembership = membership.getState();
+    if (cachedMembership.isSignInRequired || !cachedMembership.member.seatActive) {
       const currentMember = await fetchCurrentMember(api);
       membership.setState({ member: currentMember, isSignInRequired: false });
       if (!currentMember.seatActive) {

@@ -3,7 +3,7 @@ import type { VacuumSeries } from './evacuation';
 import { getElapsedSeconds } from './vacuumSeries';
 
 /** An isolated system never falls this far below its start value. */
-const STILL_FALLING_RATIO = 0.9;
+const MIN_ISOLATED_PRESSURE_RATIO = 0.9;
 
 export interface DecayProgressState {
   /** `extended`: the limit was exceeded, and the test continues until the cause can be classified. */
@@ -26,5 +26,5 @@ export function getDecayProgress(
 
 /** A test with the pump still connected would pass whatever the state of the system. */
 export function isPumpConnected({ points: [start], lastSample }: VacuumSeries): boolean {
-  return start !== undefined && lastSample.valueSI < STILL_FALLING_RATIO * start.microns;
+  return start !== undefined && lastSample.valueSI < MIN_ISOLATED_PRESSURE_RATIO * start.microns;
 }

@@ -1,7 +1,7 @@
 import type { Advertisement, CharacteristicId, GattConnection } from '../../device/bluetoothTransport';
 import type { Channel } from '../channels';
 
-/** What an advertisement reveals about a probe. */
+/** The fields of a probe that its advertisement contains. */
 export interface ProbeDescription {
   /** The name on the housing, such as "549i". */
   productName: string;
