@@ -42,6 +42,17 @@ module.exports = defineConfig([
     },
   },
   {
+    // A deployment installs only the server workspace's production dependencies.
+    files: ['server/src/**/*.ts', 'common/**/*.ts'],
+    ignores: TEST_FILES,
+    rules: {
+      'import/no-extraneous-dependencies': [
+        'error',
+        { packageDir: `${__dirname}/server`, devDependencies: false },
+      ],
+    },
+  },
+  {
     files: ['**/*.js'],
     languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly', beforeEach: 'readonly' } },
   },
