@@ -49,7 +49,8 @@ export const DARK_COLORS: Colors = {
   normalRange: '#3E9A62',
 };
 
-export type Tone = 'neutral' | 'primary' | 'success' | 'warning' | 'danger';
+export const TONES = ['neutral', 'primary', 'success', 'warning', 'danger'] as const;
+export type Tone = (typeof TONES)[number];
 
 export const TONE_COLORS: Record<Tone, { foreground: ColorName; background: ColorName }> = {
   neutral: { foreground: 'textSecondary', background: 'border' },

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { companySchema } from '../records/company';
 import { createTextSchema, MAX_NAME_LENGTH } from '../text';
+import { TONES } from '../theme';
 import { MAX_REPORT_PHOTO_COUNT, MAX_REPORT_SET_COUNT } from './composition';
 
 /** Above the number of details, notes or table rows that the app writes. */
@@ -12,7 +13,7 @@ const MAX_COMPARED_SET_COUNT = 2;
 /** Long enough for a label that names every system of a report. */
 const textSchema = createTextSchema(20_000);
 
-const toneSchema = z.enum(['neutral', 'primary', 'success', 'warning', 'danger']);
+const toneSchema = z.enum(TONES);
 
 const percentSchema = z.number().min(0).max(100);
 
