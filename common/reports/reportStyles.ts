@@ -43,7 +43,7 @@ h4 { font-size: var(--font-subtitle); font-weight: 600; line-height: 1.25; }
 
 table { width: 100%; border-collapse: collapse; table-layout: fixed; line-height: 1.35; }
 th, td { padding: var(--space-sm) 0; text-align: left; vertical-align: baseline; font-weight: 400; }
-th + th, td { padding-left: var(--space-sm); }
+thead th, td { padding-left: var(--space-sm); }
 caption { text-align: left; break-after: avoid; }
 tbody tr { border-top: 1px solid var(--color-border); }
 tbody tr:last-child > * { padding-bottom: 0; }
@@ -55,7 +55,9 @@ footer p + p { margin-top: var(--space-xs); }
 @media screen and (max-width: 520px) {
   .cover { padding: var(--space-lg); }
   .photos { grid-template-columns: repeat(2, 1fr); }
+  table { table-layout: auto; }
   tbody th { font-size: var(--font-caption); }
+  td strong { white-space: nowrap; }
 }
 
 @page { margin: 14mm; }

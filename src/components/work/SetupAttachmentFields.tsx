@@ -29,7 +29,8 @@ export function SetupAttachmentFields({ setup, onChange }: SetupFieldProps): Rea
           <>
             <ListRow
               title={t('equipment.title')}
-              value={equipmentName ?? t('work.none')}
+              value={setup.equipmentId ? equipmentName : t('work.none')}
+              valuePosition="below"
               onPress={selection.unitSheet.open}
             />
             <UnitSelectionSheets siteId={setup.siteId} selection={selection} />
