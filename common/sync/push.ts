@@ -38,13 +38,12 @@ export const pushRequestSchema = z.object({
 });
 export type PushRequest = z.infer<typeof pushRequestSchema>;
 
-export const serverFieldsSchema = recordFieldsSchema.omit({ id: true, deleted: true });
-export type ServerFields = z.infer<typeof serverFieldsSchema>;
+const serverFieldsSchema = recordFieldsSchema.omit({ id: true, deleted: true });
 
-export const rejectionReasonSchema = z.enum(['invalid', 'forbidden', 'missing_parent', 'item_id_reused']);
+const rejectionReasonSchema = z.enum(['invalid', 'forbidden', 'missing_parent', 'item_id_reused']);
 export type RejectionReason = z.infer<typeof rejectionReasonSchema>;
 
-export const pushResultSchema = z.union([
+const pushResultSchema = z.union([
   z
     .object({ itemId: idSchema, outcome: z.literal('applied'), serverFields: serverFieldsSchema })
     .describe('Stored as sent. The current record is the payload with serverFields.'),

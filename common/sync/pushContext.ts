@@ -10,7 +10,7 @@ export interface StoredRecord {
   installationId: string | null;
 }
 
-export interface Rejection {
+interface Rejection {
   outcome: 'rejected';
   reason: RejectionReason;
   message: string;

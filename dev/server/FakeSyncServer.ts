@@ -3,12 +3,12 @@ import type { z } from 'zod';
 import type { CurrentMember, VerifyResponse } from '../../common/api/auth';
 import { describeIssues } from '../../common/api/describeIssues';
 import { HTTP_STATUS_BY_ERROR_CODE } from '../../common/api/errors';
-import { getCursorVersion } from '../../common/sync/cursor';
 import { getPushCursor } from '../../common/sync/getPushCursor';
-import { MAX_PUSH_BODY_BYTES, SYNC_SCHEMA_VERSION } from '../../common/sync/limits';
+import { MAX_PUSH_BODY_BYTES } from '../../common/sync/limits';
 import { pullQuerySchema } from '../../common/sync/pull';
 import { pushRequestSchema, type PushResponse } from '../../common/sync/push';
 import { ApiError } from '../../server/src/http/ApiError';
+import { requireCurrentEpoch, requireSupportedSchemaVersion } from '../../server/src/sync/preconditions';
 import { FakeCompanyStore } from './FakeCompanyStore';
 
 interface FakeSession {
@@ -27,23 +27,13 @@ function parseInput<TInput>(schema: z.ZodType<TInput>, input: unknown): TInput {
   return data;
 }
 
-function requireCursorVersion(store: FakeCompanyStore, cursor: string | null): number {
-  const version = getCursorVersion(cursor, store.counter);
-  if (version === undefined) {
-    throw new ApiError('epoch_changed', 'The cursor is from another epoch');
-  }
-  return version;
-}
-
 function handlePush({ member, store }: FakeSession, body: string): PushResponse {
   if (Buffer.byteLength(body) > MAX_PUSH_BODY_BYTES) {
     throw new ApiError('payload_too_large', `body: the limit is ${MAX_PUSH_BODY_BYTES} bytes`);
   }
   const request = parseInput(pushRequestSchema, JSON.parse(body));
-  if (request.schemaVersion > SYNC_SCHEMA_VERSION) {
-    throw new ApiError('unsupported_schema_version', `schemaVersion must be at most ${SYNC_SCHEMA_VERSION}`);
-  }
-  const version = requireCursorVersion(store, request.cursor);
+  requireSupportedSchemaVersion(request.schemaVersion);
+  const version = requireCurrentEpoch(request.cursor, store.counter);
   const counterBeforePush = { ...store.counter };
   const results = store.push(member, request);
   return { results, cursor: getPushCursor(version, counterBeforePush, results) };
@@ -141,7 +131,7 @@ export class FakeSyncServer {
     }
     if (route === 'GET /sync/pull') {
       const { since = null, limit } = parseInput(pullQuerySchema, Object.fromEntries(url.searchParams));
-      return session.store.pull(requireCursorVersion(session.store, since), limit);
+      return session.store.pull(requireCurrentEpoch(since, session.store.counter), limit);
     }
     throw new ApiError('not_found', `The stand-in has no route ${route}`);
   }

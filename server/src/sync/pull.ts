@@ -3,7 +3,7 @@ import { formatCursor } from '../../../common/sync/cursor';
 import type { PullQuery } from '../../../common/sync/pull';
 import type { Database } from '../database/database';
 import { ApiError } from '../http/ApiError';
-import { requireCurrentEpoch } from './epoch';
+import { requireCurrentEpoch } from './preconditions';
 import { buildRecordJson } from './recordJson';
 import { SYNCED_TABLES } from './syncedTables';
 import { companyCounters } from './tables';
