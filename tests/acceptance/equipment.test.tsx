@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildReadingSet } from '../support/buildReadingSet';
+import { saveUnit, saveUnitReadingSet } from '../support/phoneActions';
 import { renderSignedInApp } from '../support/renderSignedInApp';
 import { setUpApi } from '../support/setUpApi';
 import {
@@ -12,7 +13,6 @@ import {
   typeText,
 } from '../support/userActions';
 import { openSite } from '../support/workActions';
-import { saveUnit, saveUnitReadingSet } from '../support/workRecords';
 
 const api = setUpApi();
 const READINGS = { 'Liquid pressure': 390, 'Liquid line': 104, 'Outdoor air': 95 };
@@ -21,12 +21,12 @@ let unit;
 
 beforeEach(async () => {
   app = await renderSignedInApp(api);
-  unit = await saveUnit(app.account);
+  unit = await saveUnit(app);
 });
 
 async function saveHealthySets(setCount, overrides = {}) {
   for (let index = 0; index < setCount; index += 1) {
-    await saveUnitReadingSet(app.account, unit, { isHealthy: true, ...overrides });
+    await saveUnitReadingSet(app, unit, { isHealthy: true, ...overrides });
   }
 }
 
@@ -115,7 +115,7 @@ it('attaches a graded set to a unit and marks it as healthy', async () => {
 });
 
 it('filters History by site', async () => {
-  await saveUnitReadingSet(app.account, unit, { label: 'At the site' });
+  await saveUnitReadingSet(app, unit, { label: 'At the site' });
   await app.account.records.create('reading_set', buildReadingSet({ label: 'Elsewhere' }));
   await openTab('History');
   await screen.findByText('Elsewhere');
@@ -128,7 +128,7 @@ it('filters History by site', async () => {
 });
 
 it("keeps a deleted site's readings in History under its name", async () => {
-  await saveUnitReadingSet(app.account, unit);
+  await saveUnitReadingSet(app, unit);
   await openSite();
   await pressButton('Delete site');
   await screen.findByText('No sites yet');

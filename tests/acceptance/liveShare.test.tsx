@@ -38,12 +38,17 @@ describe('the technician', () => {
     return waitFor(async () => expect(await fetchSharedPressure(share)).toBe(expectedPressure));
   }
 
-  it('gets a code to read out and a link to send', async () => {
+  it('gets a code to read out', async () => {
+    const { share } = await startSharing();
+
+    expect(screen.getByText(formatShareCode(share.code))).toBeVisible();
+  });
+
+  it('sends the link through the share sheet', async () => {
     const { app, share } = await startSharing();
 
     await pressButton('Send link');
 
-    expect(screen.getByText(formatShareCode(share.code))).toBeVisible();
     expect(app.adapters.shareSheet.shareLink).toHaveBeenCalledWith(share.link);
   });
 
@@ -57,7 +62,7 @@ describe('the technician', () => {
     expect(await app.listRecords('reading_set')).toEqual([]);
   });
 
-  it('sees that the coil grid is shared, and stops it', async () => {
+  it('stops a share from the coil grid', async () => {
     const { share } = await startSharing('Multi-coil');
     await pressButton('Close');
     await screen.findByText('Sharing');
@@ -229,7 +234,7 @@ describe('a signed-out viewer', () => {
     expect(screen.getByText('Not live')).toBeVisible();
   });
 
-  it('sees the share end, and its values go', async () => {
+  it('sees no values after the share ends', async () => {
     await watchShare();
 
     publisher.services.sharePublisher.stopSharing();

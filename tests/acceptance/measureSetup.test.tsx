@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createTestAdapters } from '../support/createTestAdapters';
+import { chooseRefrigerant } from '../support/ptActions';
 import { renderApp } from '../support/renderApp';
 import {
   enterNumber,
@@ -9,11 +10,6 @@ import {
   toggleSwitch,
   typeText,
 } from '../support/userActions';
-
-async function selectRefrigerant(refrigerantId) {
-  await pressButton(/^Refrigerant,/);
-  await selectOption(refrigerantId);
-}
 
 it.each(['410a', 'R 410-A'])('finds R-410A for the query %j', async (query) => {
   await renderApp();
@@ -26,7 +22,7 @@ it.each(['410a', 'R 410-A'])('finds R-410A for the query %j', async (query) => {
 
 it('lists a recent refrigerant first', async () => {
   await renderApp();
-  await selectRefrigerant('R-448A');
+  await chooseRefrigerant('R-448A');
 
   await pressButton(/^Refrigerant,/);
 
@@ -37,7 +33,7 @@ it('remembers system, metering device, refrigerant and elevation after a restart
   const { restartApp } = await renderApp();
   await selectOption('Heat pump, heating');
   await selectOption('Fixed orifice');
-  await selectRefrigerant('R-22');
+  await chooseRefrigerant('R-22');
   await enterNumber('Elevation', 5280);
 
   await restartApp();
@@ -97,7 +93,7 @@ it('recalculates the typed values when the refrigerant is corrected during readi
   await enterNumber('Suction pressure', 68.6);
 
   await pressButton('Edit setup');
-  await selectRefrigerant('R-22');
+  await chooseRefrigerant('R-22');
   await pressButton('Done');
 
   expect(await screen.findByText('Evaporating 40.0 °F')).toBeOnTheScreen();

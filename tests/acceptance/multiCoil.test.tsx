@@ -1,20 +1,20 @@
 import { screen } from '@testing-library/react-native';
-import { createFakeBluetoothTransport } from '../../dev/probes/fakeBluetoothTransport';
 import { createFakeFieldpieceClamp } from '../../dev/probes/fakeBroadcastProbes';
 import { createFakeTesto } from '../../dev/probes/fakeTesto';
 import { listReadingSets } from '../../src/services/history/listReadingSets';
-import { createTestAdapters, METRIC_REGION } from '../support/createTestAdapters';
-import { advanceTime, getTile, openProbesScreen } from '../support/probeActions';
-import { renderApp } from '../support/renderApp';
+import {
+  acceptSuggestions,
+  advanceTime,
+  getTile,
+  openProbesScreen,
+  startReadingsNear,
+} from '../support/probeActions';
 import { enterNumber, pressButton, typeText } from '../support/userActions';
 
 jest.useFakeTimers();
 
-async function startMultiCoil(fakeProbes = []) {
-  const bluetooth = createFakeBluetoothTransport(fakeProbes);
-  const app = await renderApp(createTestAdapters({ bluetooth, region: METRIC_REGION }));
-  await pressButton('Multi-coil');
-  return app;
+function startMultiCoil(fakeProbes = []) {
+  return startReadingsNear(fakeProbes, 'Multi-coil');
 }
 
 it('shares an air reading with every coil', async () => {
@@ -49,8 +49,7 @@ it('keeps the values of a coil when the probes move to the next one', async () =
   ]);
   await pressButton('Coil 1');
   await openProbesScreen();
-  await pressButton(/^Use .*suggestion/);
-  await pressButton('Done');
+  await acceptSuggestions();
   await pressButton('Back');
 
   await pressButton('Coil 2');

@@ -4,7 +4,8 @@ import { formatDateTime } from '../../src/services/i18n/formatDates';
 import { renderSignedInApp } from '../support/renderSignedInApp';
 import { setUpApi } from '../support/setUpApi';
 import { startSignedInPhone } from '../support/startPhone';
-import { gradeReadings, openTab, pressButton, selectOption, typeText } from '../support/userActions';
+import { gradeReadings, openTab, pressButton, typeText } from '../support/userActions';
+import { openWorkView } from '../support/workActions';
 
 const realApi = setUpApi();
 
@@ -17,8 +18,7 @@ async function addSiteAndReadingSetOffline(api) {
   const app = await renderSignedInApp(api, { member: { name: 'Sam Rivera' } });
   app.setConnected(false);
   await gradeReadings({ 'Liquid pressure': 390, 'Liquid line': 100 });
-  await openTab('Work');
-  await selectOption('Sites');
+  await openWorkView('Sites');
   await pressButton('Add site');
   await typeText('Site name', 'Harbor Dental');
   await pressButton('Save site');

@@ -117,7 +117,7 @@ describe('signed in', () => {
     return teammate;
   }
 
-  it('lists a failed upload in Settings and retries it', async () => {
+  it('retries a failed upload from Settings', async () => {
     const fetchUpload = jest.fn(fetch).mockResolvedValueOnce(new Response('', { status: 413 }));
     const routeRequest = (url, init) => (url.includes('/photos?') ? fetchUpload : fetch)(url, init);
     const app = await renderPhone(await startPhoneWithPhoto({ adapters: { fetch: routeRequest } }));

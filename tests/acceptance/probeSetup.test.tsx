@@ -78,18 +78,27 @@ describe('the Probes screen', () => {
   });
 });
 
-it('keeps the value of a forgotten probe and disconnects it', async () => {
-  const { bluetooth } = await startReadingsWith([pressureProbe]);
-  await openProbesScreen();
+describe('a forgotten probe', () => {
+  let bluetooth;
 
-  await pressButton('Edit Blue 549i');
-  await pressButton('Forget this probe');
-  await screen.findByRole('heading', { name: 'Probes' });
-  await pressButton('Back');
-  await advanceTime(1500);
+  beforeEach(async () => {
+    ({ bluetooth } = await startReadingsWith([pressureProbe]));
+    await openProbesScreen();
 
-  expect(getTile('Suction pressure')).toHaveTextContent(/815kPa.*Held/);
-  expect(bluetooth.isConnected(pressureProbe)).toBe(false);
+    await pressButton('Edit Blue 549i');
+    await pressButton('Forget this probe');
+    await screen.findByRole('heading', { name: 'Probes' });
+    await pressButton('Back');
+    await advanceTime(1500);
+  });
+
+  it('leaves its last value held', () => {
+    expect(getTile('Suction pressure')).toHaveTextContent(/815kPa.*Held/);
+  });
+
+  it('is disconnected', () => {
+    expect(bluetooth.isConnected(pressureProbe)).toBe(false);
+  });
 });
 
 describe('the keypad', () => {

@@ -12,6 +12,7 @@ import {
 } from '../support/reportActions';
 import { setUpApi } from '../support/setUpApi';
 import { openTab, pressButton, selectOption, typeText } from '../support/userActions';
+import { openWorkView } from '../support/workActions';
 
 const api = setUpApi();
 
@@ -26,7 +27,7 @@ async function renderAppWithSites(siteNames) {
   return app;
 }
 
-it('says that a link needs coverage and keeps the draft across a restart', async () => {
+it('keeps the draft of a link that failed offline across a restart', async () => {
   const app = await openSignedInComposer(api);
   await typeText('Message to the customer', 'All is well.');
   await act(async () => app.setConnected(false));
@@ -88,8 +89,7 @@ it('closes a revoked link', async () => {
 
 it("keeps markup in a site's name and in the message as text on the page", async () => {
   const app = await renderAppWithSites(['<script>Site']);
-  await openTab('Work');
-  await selectOption('Sites');
+  await openWorkView('Sites');
   await pressButton(/<script>Site/);
   await pressButton('New report');
   await toggleCheckbox(/<script>Site/);

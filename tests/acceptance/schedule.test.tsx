@@ -1,11 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { getLocalDay } from '../../src/services/history/dateRange';
 import { addWeeks, getDefaultStartTime } from '../../src/services/schedule/scheduleDates';
+import { saveJob, saveSite } from '../support/phoneActions';
 import { renderSignedInApp } from '../support/renderSignedInApp';
 import { setUpApi } from '../support/setUpApi';
 import { openTab, pressButton, selectOption, typeText } from '../support/userActions';
 import { openSite } from '../support/workActions';
-import { saveJob, saveSite } from '../support/workRecords';
 
 const api = setUpApi();
 let app;
@@ -13,11 +13,11 @@ let site;
 
 beforeEach(async () => {
   app = await renderSignedInApp(api);
-  site = await saveSite(app.account);
+  site = await saveSite(app);
 });
 
 async function openJob() {
-  await saveJob(app.account, { siteId: site.id });
+  await saveJob(app, { siteId: site.id });
   await openTab('Work');
   await pressButton(/Harbor Dental/);
 }
@@ -61,8 +61,8 @@ it("moves a job that is assigned to a colleague to the crew's schedule", async (
 });
 
 it('points to an unassigned job below my own', async () => {
-  await saveJob(app.account, { siteId: site.id });
-  await saveJob(app.account, { siteId: site.id, assignee: null });
+  await saveJob(app, { siteId: site.id });
+  await saveJob(app, { siteId: site.id, assignee: null });
 
   await openTab('Work');
 
@@ -71,7 +71,7 @@ it('points to an unassigned job below my own', async () => {
 
 it('does not call a job unassigned while its assignee is not on the phone', async () => {
   app.setConnected(false);
-  await saveJob(app.account, { siteId: site.id, assignee: app.adapters.createId() });
+  await saveJob(app, { siteId: site.id, assignee: app.adapters.createId() });
   await openTab('Work');
 
   await pressButton('Show 1 crew job');
@@ -106,7 +106,7 @@ it('deletes a job', async () => {
 });
 
 it("shows next week's job after Next week", async () => {
-  await saveJob(app.account, {
+  await saveJob(app, {
     siteId: site.id,
     scheduledFor: getDefaultStartTime(addWeeks(getLocalDay(new Date()), 1)),
   });

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { buildEquipment, buildJob, buildSite } from '../support/buildCompanyRecords';
+import { saveJob, saveUnit } from '../support/phoneActions';
 import { renderPhone, renderSignedInApp } from '../support/renderSignedInApp';
 import { setUpApi } from '../support/setUpApi';
 import { startSignedInPhone } from '../support/startPhone';
@@ -13,13 +13,10 @@ const api = setUpApi();
 let app;
 
 /** The unit's refrigerant and target differ from the app's defaults. */
-async function scheduleJob({ account: { records, userId }, syncNow }) {
-  const { id: siteId } = await records.create('site', buildSite({ name: 'Harbor Dental' }));
-  const unit = buildEquipment({ siteId, refrigerantId: 'R-32', coolingTargetSubcoolingK: 5 });
-  const { id: equipmentId } = await records.create('equipment', unit);
-  const scheduledFor = new Date().toISOString();
-  await records.create('job', buildJob({ siteId, equipmentId, scheduledFor, assignee: userId }));
-  await syncNow();
+async function scheduleJob(phone) {
+  const unit = await saveUnit(phone, { refrigerantId: 'R-32', coolingTargetSubcoolingK: 5 });
+  await saveJob(phone, { siteId: unit.siteId, equipmentId: unit.id });
+  await phone.syncNow();
 }
 
 function expectButtonText(name, expectedText) {
@@ -38,10 +35,13 @@ beforeEach(async () => {
   await takePhoto();
 });
 
-it("grades offline against the unit's details, and keeps the photo waiting", async () => {
+it("grades offline against the unit's details", () => {
   expect(screen.getByRole('heading', { name: 'Charge reads low' })).toBeOnTheScreen();
   expect(screen.getByText(/^R-32 · /)).toBeOnTheScreen();
   expect(screen.getByText(/^target 9(\.0)? °F/)).toBeOnTheScreen();
+});
+
+it('queues a photo that is taken offline', async () => {
   expect(await screen.findByRole('button', { name: 'Photo 1 of 1, Waiting to upload' })).toBeOnTheScreen();
 });
 

@@ -1,10 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { startFakePhotonServer } from '../../dev/server/fakePhotonServer';
+import { saveSite } from '../support/phoneActions';
 import { renderSignedInApp } from '../support/renderSignedInApp';
 import { setUpApi } from '../support/setUpApi';
 import { pressButton, typeText } from '../support/userActions';
 import { openSite, openWorkView } from '../support/workActions';
-import { saveSite } from '../support/workRecords';
 
 const environment = {};
 let photon;
@@ -86,7 +86,7 @@ describe('the site form', () => {
   });
 
   it('locates a saved site later', async () => {
-    await saveSite(app.account, { address: '41 Dock Road' });
+    await saveSite(app, { address: '41 Dock Road' });
     await openSite();
     await pressButton(/^Not on the map yet/);
 
@@ -108,7 +108,7 @@ describe('the site form', () => {
 describe('the map', () => {
   it('opens the site of a pin', async () => {
     const app = await renderSignedInApp(api);
-    await saveSite(app.account, { lat: 43.6, lng: -70.2 });
+    await saveSite(app, { lat: 43.6, lng: -70.2 });
     await openWorkView('Map');
 
     await pressButton('Harbor Dental');
@@ -118,8 +118,8 @@ describe('the map', () => {
 
   it('lists the sites that share a pin', async () => {
     const app = await renderSignedInApp(api);
-    await saveSite(app.account, { name: 'Suite 1', lat: 43.6, lng: -70.2 });
-    await saveSite(app.account, { name: 'Suite 2', lat: 43.6, lng: -70.2 });
+    await saveSite(app, { name: 'Suite 1', lat: 43.6, lng: -70.2 });
+    await saveSite(app, { name: 'Suite 2', lat: 43.6, lng: -70.2 });
     await openWorkView('Map');
 
     await pressButton('Suite 1');

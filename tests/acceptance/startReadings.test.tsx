@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { saveJob, saveSite, saveUnit } from '../support/phoneActions';
 import { renderSignedInApp } from '../support/renderSignedInApp';
 import { setUpApi } from '../support/setUpApi';
 import { openTab, pressButton, selectOption } from '../support/userActions';
 import { getDraftSetup } from '../support/workActions';
-import { saveJob, saveSite, saveUnit } from '../support/workRecords';
 
 const api = setUpApi();
 let app;
@@ -13,14 +13,14 @@ beforeEach(async () => {
 });
 
 async function startJob(jobFields) {
-  await saveJob(app.account, jobFields);
+  await saveJob(app, jobFields);
   await openTab('Work');
   await screen.findByRole('button', { name: 'Start readings', disabled: false });
   await pressButton('Start readings');
 }
 
 async function startUnitJob(unitFields) {
-  const unit = await saveUnit(app.account, unitFields);
+  const unit = await saveUnit(app, unitFields);
   await startJob({ siteId: unit.siteId, equipmentId: unit.id });
   return unit;
 }
@@ -61,8 +61,8 @@ it('does not assume that a mini-split is in test mode', async () => {
 });
 
 it('asks which unit when the job names none', async () => {
-  const { siteId } = await saveUnit(app.account, { name: 'RTU-1' });
-  const secondUnit = await saveUnit(app.account, { siteId, name: 'RTU-2' });
+  const { siteId } = await saveUnit(app, { name: 'RTU-1' });
+  const secondUnit = await saveUnit(app, { siteId, name: 'RTU-2' });
   await startJob({ siteId });
 
   await pressButton(/^RTU-2/);
@@ -71,7 +71,7 @@ it('asks which unit when the job names none', async () => {
 });
 
 it('asks for the setup at a site without equipment', async () => {
-  const site = await saveSite(app.account);
+  const site = await saveSite(app);
   await startJob({ siteId: site.id });
   await selectOption('Fixed orifice');
 
@@ -82,7 +82,7 @@ it('asks for the setup at a site without equipment', async () => {
 });
 
 it('fills the Measure setup from an attached unit', async () => {
-  const unit = await saveUnit(app.account, { refrigerantId: 'R-22', coolingTargetSubcoolingK: 4 });
+  const unit = await saveUnit(app, { refrigerantId: 'R-22', coolingTargetSubcoolingK: 4 });
   await pressButton('Site, None');
   await pressButton(/^Harbor Dental/);
   await pressButton('Equipment, None');

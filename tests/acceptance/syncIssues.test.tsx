@@ -12,7 +12,8 @@ import {
 import { renderPhone } from '../support/renderSignedInApp';
 import { setUpApi } from '../support/setUpApi';
 import { startSignedInPhone } from '../support/startPhone';
-import { openTab, pressButton, selectOption, typeText } from '../support/userActions';
+import { openTab, pressButton, typeText } from '../support/userActions';
+import { openWorkView } from '../support/workActions';
 
 const api = setUpApi();
 
@@ -54,8 +55,7 @@ it('gives the crew my notes after "Use mine"', async () => {
 it("keeps for review a colleague's edit that arrives while the form is open", async () => {
   const { phone, colleague, site } = await startCrew(api);
   const app = await renderPhone(phone);
-  await openTab('Work');
-  await selectOption('Sites');
+  await openWorkView('Sites');
   await pressButton(/^Harbor Dental/);
   await pressButton('Edit site');
   await typeText('Site name', 'Harbor Dental Group');

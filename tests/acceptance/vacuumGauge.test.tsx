@@ -1,8 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { createFakeBluetoothTransport } from '../../dev/probes/fakeBluetoothTransport';
 import { createFakeElitech } from '../../dev/probes/fakeElitech';
-import { createTestAdapters } from '../support/createTestAdapters';
-import { advanceTime } from '../support/probeActions';
+import { acceptSuggestions, advanceTime, startReadingsNear } from '../support/probeActions';
 import { renderApp } from '../support/renderApp';
 import { enterNumber, openTab, pressButton, selectOption } from '../support/userActions';
 
@@ -72,15 +70,13 @@ it('keeps timing the test while the app is not running', async () => {
 it("ends the test by itself on a Bluetooth gauge's steady rise", async () => {
   const startMs = Date.now();
   const gauge = createFakeElitech(() => 300 + (1000 * (Date.now() - startMs)) / MINUTE_MS);
-  await renderApp(createTestAdapters({ bluetooth: createFakeBluetoothTransport([gauge]) }));
-  await pressButton('Vacuum gauge');
+  await startReadingsNear([gauge], 'Vacuum gauge');
   await pressButton(/^Test duration/);
   await selectOption('5 min');
   await pressButton(/^Type a reading/);
   await pressButton('Find probes');
   await advanceTime(3000);
-  await pressButton(/^Use .*suggestion/);
-  await pressButton('Done');
+  await acceptSuggestions();
 
   await pressButton('Start decay test');
   skipMinutes(2.5);

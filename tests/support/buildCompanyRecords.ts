@@ -4,7 +4,7 @@ import type { Job } from '../../common/records/job';
 import { LOCAL_USER_ID, type RecordFields } from '../../common/records/recordFields';
 import type { Site } from '../../common/records/site';
 
-const CREATED_AT = '2027-01-05T09:41:00.000Z';
+export const CREATED_AT = '2027-01-05T09:41:00.000Z';
 
 /** The fields of a record that has never synced. */
 export function buildRecordFields(): RecordFields {

@@ -61,3 +61,7 @@ export function buildReadingSetFromSignals(overrides: SignalOverrides = {}): Rea
 export function evaluateSignals(overrides: SignalOverrides = {}): Evaluation {
   return buildReadingSetFromSignals(overrides).evaluation;
 }
+
+export function getFaultCodes(overrides: SignalOverrides) {
+  return evaluateSignals(overrides).faultRanks.map(({ faultCode }) => faultCode);
+}

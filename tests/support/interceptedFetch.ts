@@ -1,4 +1,4 @@
-/** Wraps `fetch`. It records each request, and lets a test stand between the phone and the server. */
+/** Wraps `fetch`. It records each request, and lets a test replace its response. */
 export function createInterceptedFetch(fetch) {
   const requests = [];
   const handlersByPath = new Map();

@@ -3,8 +3,9 @@ import { reviseReading } from '../../src/services/history/updateReadingSet';
 import { findRecord } from '../../src/services/storage/recordTables';
 import { discardIssue, retryIssue } from '../../src/services/sync/resolveIssues';
 import { listIssues } from '../../src/services/sync/syncIssues';
-import { buildSite } from './buildCompanyRecords';
+import { buildEquipment, buildJob, buildSite } from './buildCompanyRecords';
 import { buildReadingSet } from './buildReadingSet';
+import { buildReadingSetFromSignals } from './buildReadingSetFromSignals';
 import { startSignedInPhone } from './startPhone';
 
 export function saveSite(phone, overrides) {
@@ -13,6 +14,23 @@ export function saveSite(phone, overrides) {
 
 export function saveReadingSet(phone, overrides) {
   return phone.account.records.create('reading_set', buildReadingSet(overrides));
+}
+
+/** Saves a unit, at a new site unless `overrides` names one. */
+export async function saveUnit(phone, overrides = {}) {
+  const siteId = overrides.siteId ?? (await saveSite(phone)).id;
+  return phone.account.records.create('equipment', buildEquipment({ siteId, ...overrides }));
+}
+
+export function saveUnitReadingSet(phone, unit, overrides) {
+  const readingSet = buildReadingSetFromSignals({ siteId: unit.siteId, equipmentId: unit.id, ...overrides });
+  return phone.account.records.create('reading_set', readingSet);
+}
+
+/** Saves a job for today that is assigned to the phone's user. */
+export function saveJob({ account }, overrides) {
+  const job = buildJob({ scheduledFor: new Date().toISOString(), assignee: account.userId, ...overrides });
+  return account.records.create('job', job);
 }
 
 export function editRecord(phone, entity, { id }, changes) {

@@ -26,11 +26,15 @@ export async function openProbesScreen() {
   await advanceTime(1500);
 }
 
+export async function acceptSuggestions() {
+  await pressButton(/^Use .*suggestion/);
+  await pressButton('Done');
+}
+
 /** Accepts the suggestions for `fakeProbes` and returns to Live Readings. */
 export async function startReadingsWith(fakeProbes) {
   const app = await startReadingsNear(fakeProbes);
   await openProbesScreen();
-  await pressButton(/^Use .*suggestion/);
-  await pressButton('Done');
+  await acceptSuggestions();
   return app;
 }

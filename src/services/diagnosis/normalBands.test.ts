@@ -1,6 +1,4 @@
-import { evaluateSignals } from '../../../tests/support/buildReadingSetFromSignals';
-
-const getFaultCodes = (overrides) => evaluateSignals(overrides).faultRanks.map(({ faultCode }) => faultCode);
+import { getFaultCodes } from '../../../tests/support/buildReadingSetFromSignals';
 
 it('accepts the warm condenser of a healthy old R-22 unit once its class is known', () => {
   const oldUnit = { refrigerantId: 'R-22', condenserTdK: 17.5 };

@@ -1,8 +1,6 @@
 import { EFFORTS, getCheckEffort } from '../../../common/measurement/checks';
 import { buildReadingSet } from '../../../tests/support/buildReadingSet';
-import { evaluateSignals } from '../../../tests/support/buildReadingSetFromSignals';
-
-const getFaultCodes = (overrides) => evaluateSignals(overrides).faultRanks.map(({ faultCode }) => faultCode);
+import { evaluateSignals, getFaultCodes } from '../../../tests/support/buildReadingSetFromSignals';
 
 function getFirstFaults(system, [superheatK, subcoolingK, evaporatorTdK, condenserTdK]) {
   const { faultRanks } = evaluateSignals({ ...system, superheatK, subcoolingK, evaporatorTdK, condenserTdK });

@@ -1,7 +1,6 @@
 import { buildRecordFields, buildSite } from '../../../tests/support/buildCompanyRecords';
 import { buildReadingSet } from '../../../tests/support/buildReadingSet';
-import { openTestAccount } from '../../../tests/support/openTestAccount';
-import { openAccountWithRecords } from '../../../tests/support/workRecords';
+import { openAccountWithRecords, openTestAccount } from '../../../tests/support/openTestAccount';
 import { resolveUnitFields } from './resolveUnitFields';
 
 it("detaches a draft from another account's site", async () => {

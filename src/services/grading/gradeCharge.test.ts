@@ -2,11 +2,11 @@ import { convertFahrenheitToCelsius } from '../../../common/units/units';
 import { buildReading, buildReadingSet } from '../../../tests/support/buildReadingSet';
 import { evaluateSignals } from '../../../tests/support/buildReadingSetFromSignals';
 
-const evaluate = (overrides) => buildReadingSet(overrides).evaluation;
+const evaluateValues = (overrides) => buildReadingSet(overrides).evaluation;
 
 describe('TXV', () => {
   it('grades R-410A at 2,689 kPa and 38 °C as slightly high against the assumed target', () => {
-    const { signals, subcooling } = evaluate({ values: { liquid_pressure: 2689, liquid_line: 38 } });
+    const { signals, subcooling } = evaluateValues({ values: { liquid_pressure: 2689, liquid_line: 38 } });
 
     expect(signals.subcoolingK).toBeCloseTo(7.9, 1);
     expect(subcooling).toMatchObject({ grade: 'slightly_high', isTargetAssumed: true });
@@ -61,7 +61,7 @@ describe('TXV', () => {
       buildReading('liquid_line', 38, { isStale: true }),
     ];
 
-    expect(evaluate({ readings }).grade).toEqual({
+    expect(evaluateValues({ readings }).grade).toEqual({
       chargeGraded: false,
       reason: 'missing_inputs',
       missingSlots: ['liquid_line'],
@@ -77,7 +77,7 @@ describe('fixed orifice', () => {
       return_wet_bulb: convertFahrenheitToCelsius(wetBulbF),
       outdoor_dry_bulb: convertFahrenheitToCelsius(outdoorF),
     };
-    return evaluate({ metering, values, omittedSlots: ['return_rh'] });
+    return evaluateValues({ metering, values, omittedSlots: ['return_rh'] });
   }
 
   it('gives a target of 12.5 °F from 80 °F, 50 % RH and 95 °F alone', () => {
@@ -87,7 +87,7 @@ describe('fixed orifice', () => {
       buildReading('outdoor_dry_bulb', convertFahrenheitToCelsius(95)),
     ];
 
-    expect(evaluate({ metering, readings }).targetSuperheatK * 1.8).toBeCloseTo(12.5, 1);
+    expect(evaluateValues({ metering, readings }).targetSuperheatK * 1.8).toBeCloseTo(12.5, 1);
   });
 
   it.each([
@@ -103,7 +103,7 @@ describe('fixed orifice', () => {
   });
 
   it.each(['return_dry_bulb', 'return_rh', 'outdoor_dry_bulb'])('gives no grade without %s', (slot) => {
-    const { grade, superheat } = evaluate({ metering, omittedSlots: [slot] });
+    const { grade, superheat } = evaluateValues({ metering, omittedSlots: [slot] });
 
     expect(grade).toEqual({ chargeGraded: false, reason: 'missing_inputs', missingSlots: [slot] });
     expect(superheat).toBeNull();
@@ -143,7 +143,7 @@ describe('fixed orifice', () => {
   });
 
   it('ignores a typed heating target in cooling', () => {
-    expect(evaluate({ metering, targetSuperheatK: 20 }).targetSuperheatK).toBeCloseTo(6.7, 1);
+    expect(evaluateValues({ metering, targetSuperheatK: 20 }).targetSuperheatK).toBeCloseTo(6.7, 1);
   });
 });
 
@@ -153,7 +153,7 @@ it.each([
   ['missing_heating_target', { metering: 'fixed_orifice', systemType: 'heat_pump_heating' }],
   ['wet_bulb_above_dry_bulb', { metering: 'fixed_orifice', values: { return_wet_bulb: 30 } }],
 ])('gives no grade for %s', (reason, overrides) => {
-  expect(evaluate(overrides)).toMatchObject({
+  expect(evaluateValues(overrides)).toMatchObject({
     grade: { chargeGraded: false, reason },
     superheat: null,
     subcooling: null,
@@ -175,7 +175,7 @@ it.each([
   ['negative_subcooling', { values: { liquid_line: 48 } }],
   ['transcritical', { refrigerantId: 'R-744', values: { suction_pressure: 3500, liquid_pressure: 9000 } }],
 ])('gives neither a grade nor faults for %s', (reason, overrides) => {
-  expect(evaluate(overrides)).toMatchObject({
+  expect(evaluateValues(overrides)).toMatchObject({
     grade: { chargeGraded: false, reason },
     diagnosisStatus: 'not_ranked',
     faultRanks: [],
@@ -187,13 +187,13 @@ it('accepts superheat and subcooling of exactly −1.5 K', () => {
 });
 
 it('grades a TXV system whose wet bulb is impossible, because the grade does not use it', () => {
-  expect(evaluate({ values: { return_wet_bulb: 30 } }).grade.chargeGraded).toBe(true);
+  expect(evaluateValues({ values: { return_wet_bulb: 30 } }).grade.chargeGraded).toBe(true);
 });
 
 it('gives superheat but no subcooling for a transcritical R-744 system', () => {
   const values = { suction_pressure: 3500, liquid_pressure: 9000 };
 
-  expect(evaluate({ systemType: 'refrigeration', refrigerantId: 'R-744', values })).toMatchObject({
+  expect(evaluateValues({ systemType: 'refrigeration', refrigerantId: 'R-744', values })).toMatchObject({
     signals: { superheatK: expect.any(Number), subcoolingK: null },
     inputErrors: [],
     warnings: ['transcritical'],

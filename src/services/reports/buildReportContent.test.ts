@@ -14,6 +14,7 @@ import {
   type ReadingSetOverrides,
 } from '../../../tests/support/buildReadingSet';
 import { buildComposition } from '../../../tests/support/buildReport';
+import { PASSED_VACUUM_TEST } from '../../../tests/support/passedVacuumTest';
 import { PROPERTY_OPTIONS } from '../../../tests/support/propertyOptions';
 import { createI18n } from '../i18n/createI18n';
 import { buildReportContent } from './buildReportContent';
@@ -43,10 +44,9 @@ function buildVacuumSet(outcome: VacuumTest['outcome'], endMicrons: number) {
     { elapsedSeconds: 0, microns: 300 },
     { elapsedSeconds: 600, microns: endMicrons },
   ];
-  const limits = { targetMicrons: 500, limitMicrons: 1000, durationSeconds: 600 };
   return buildReadingSet({
     readings: [buildReading('vacuum', endMicrons)],
-    vacuumTest: { ...limits, startedAt: '2027-01-05T09:00:00.000Z', points, outcome },
+    vacuumTest: { ...PASSED_VACUUM_TEST, points, outcome },
   });
 }
 
@@ -153,16 +153,21 @@ describe('a chart', () => {
   });
 });
 
-it('marks a stale value and judges nothing by it', () => {
+describe('a stale value', () => {
   const readings = [
     buildReading('liquid_pressure', 2689, { ...PROBE, validated: true, isStale: true }),
     buildReading('liquid_line', 40),
   ];
 
-  const { charts, table } = buildFinding({ readings });
+  it('is marked in the table', () => {
+    expect(buildFinding({ readings }).table.rows[0]?.cells).toMatchObject([
+      { source: 'Out of date, not used', isValidated: false },
+    ]);
+  });
 
-  expect(table.rows[0]?.cells).toMatchObject([{ source: 'Out of date, not used', isValidated: false }]);
-  expect(charts).toEqual([]);
+  it('gives no chart', () => {
+    expect(buildFinding({ readings }).charts).toEqual([]);
+  });
 });
 
 it('says why a charge could not be judged', () => {

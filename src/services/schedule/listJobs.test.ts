@@ -1,6 +1,6 @@
 /** @jest-environment ./tests/support/timeZoneEnvironment.js */
 import { buildJob, buildSite } from '../../../tests/support/buildCompanyRecords';
-import { openAccountWithRecords } from '../../../tests/support/workRecords';
+import { openAccountWithRecords } from '../../../tests/support/openTestAccount';
 import { listDaysWithJobs, listJobs } from './listJobs';
 import { getWeek } from './scheduleDates';
 

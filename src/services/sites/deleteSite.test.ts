@@ -1,6 +1,6 @@
 import { buildEquipment, buildJob, buildSite } from '../../../tests/support/buildCompanyRecords';
 import { buildReadingSet } from '../../../tests/support/buildReadingSet';
-import { openAccountWithRecords } from '../../../tests/support/workRecords';
+import { openAccountWithRecords } from '../../../tests/support/openTestAccount';
 import { findRecord } from '../storage/recordTables';
 import { deleteSite } from './deleteSite';
 

@@ -1,5 +1,5 @@
 import { buildSite } from '../../../tests/support/buildCompanyRecords';
-import { openAccountWithRecords } from '../../../tests/support/workRecords';
+import { openAccountWithRecords } from '../../../tests/support/openTestAccount';
 import { listSitePins } from './listSitePins';
 
 it.each([

@@ -1,5 +1,5 @@
 import { buildSite } from '../../../tests/support/buildCompanyRecords';
-import { openAccountWithRecords } from '../../../tests/support/workRecords';
+import { openAccountWithRecords } from '../../../tests/support/openTestAccount';
 import { listSites, SITE_PAGE_SIZE } from './listSites';
 
 async function searchNames(names, searchText, pageIndex = 0) {

@@ -10,30 +10,30 @@ function createPoints(micronsByMinute) {
   }));
 }
 
-const classify = (micronsByMinute) => classifyDecay(createPoints(micronsByMinute), CRITERIA);
+const classifyCurve = (micronsByMinute) => classifyDecay(createPoints(micronsByMinute), CRITERIA);
 
 it('has no outcome before the duration has elapsed', () => {
-  expect(classify({ 0: 400, 9: 450 })).toBeNull();
+  expect(classifyCurve({ 0: 400, 9: 450 })).toBeNull();
 });
 
 it('passes below the limit after the duration', () => {
-  expect(classify({ 0: 400, 10: 999 })).toBe('pass');
+  expect(classifyCurve({ 0: 400, 10: 999 })).toBe('pass');
 });
 
 it('does not pass at exactly the limit', () => {
-  expect(classify({ 0: 400, 5: 700, 10: 1000 })).not.toBe('pass');
+  expect(classifyCurve({ 0: 400, 5: 700, 10: 1000 })).not.toBe('pass');
 });
 
 it('reports moisture for a plateau above the limit', () => {
-  expect(classify({ 0: 400, 5: 1700, 10: 1800 })).toBe('likely_moisture');
+  expect(classifyCurve({ 0: 400, 5: 1700, 10: 1800 })).toBe('likely_moisture');
 });
 
 it('reports a leak for a steady rise', () => {
-  expect(classify({ 0: 400, 5: 1100, 10: 1800 })).toBe('likely_leak');
+  expect(classifyCurve({ 0: 400, 5: 1100, 10: 1800 })).toBe('likely_leak');
 });
 
 it('does not guess the cause from the start and end values alone', () => {
-  expect(classify({ 0: 400, 10: 1800 })).toBeNull();
+  expect(classifyCurve({ 0: 400, 10: 1800 })).toBeNull();
 });
 
 it('finds the cause from one more point at the due time', () => {
