@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { BluetoothStatus, BluetoothTransport } from '../../src/services/device/bluetoothTransport';
-import { waitForDelay } from '../../src/services/probes/timer';
+import { waitForDelay } from '../../src/services/timer';
 import { createFakeGattConnection } from './fakeGattConnection';
 import { completeAdvertisement, type FakeProbe } from './fakeProbe';
 

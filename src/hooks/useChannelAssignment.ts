@@ -1,7 +1,7 @@
 import type { Slot } from '../../common/measurement/slots';
 import { useServices } from '../contexts/ServicesContext';
 import { findAssignment, isOnOtherCoil } from '../services/measurement/assignments';
-import { selectCoilName } from '../services/measurement/probeSelectors';
+import { selectCoilName } from '../services/measurement/selectors';
 import { useMeasurement } from './useMeasurement';
 
 interface ChannelAssignment {

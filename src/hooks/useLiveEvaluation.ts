@@ -3,8 +3,7 @@ import type { Evaluation } from '../../common/measurement/evaluation';
 import type { SystemSetup } from '../../common/measurement/systemSetup';
 import { evaluateReadingSet } from '../services/grading/evaluateReadingSet';
 import { createCoilInput } from '../services/measurement/createCoilInput';
-import { selectIsSteadyState } from '../services/measurement/probeSelectors';
-import { selectCoilSamples } from '../services/measurement/selectors';
+import { selectCoilSamples, selectIsSteadyState } from '../services/measurement/selectors';
 import { useMeasurement } from './useMeasurement';
 
 /** Evaluates the current samples of one coil. The result is not saved, so its readings need no ids. */

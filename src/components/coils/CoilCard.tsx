@@ -7,7 +7,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLiveEvaluation } from '../../hooks/useLiveEvaluation';
 import { useMeasurement } from '../../hooks/useMeasurement';
 import { useUnitFormatter } from '../../hooks/useUnitFormatter';
-import { selectCoilName } from '../../services/measurement/probeSelectors';
+import { selectCoilName } from '../../services/measurement/selectors';
 import { ChargeBadge } from '../history/ChargeBadge';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Row';

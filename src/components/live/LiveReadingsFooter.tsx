@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMeasurement } from '../../hooks/useMeasurement';
 import { useSaveCoil } from '../../hooks/useSaveDraft';
 import { selectHasSamples } from '../../services/measurement/selectors';
-import { ProbesButton } from '../probes/ProbesButton';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Row';
 import { SaveErrorBanner } from '../ui/SaveErrorBanner';
 
 export function LiveReadingsFooter({ coilIndex }: { coilIndex: number }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const systemType = useMeasurement((state) => state.draft?.setup.systemType);
   const hasSamples = useMeasurement((state) => selectHasSamples(state, coilIndex));
   const { saveCoil, hasFailed } = useSaveCoil(coilIndex);
@@ -18,7 +19,13 @@ export function LiveReadingsFooter({ coilIndex }: { coilIndex: number }): ReactE
     <>
       {hasFailed && <SaveErrorBanner />}
       <Row align="stretch">
-        <ProbesButton coilIndex={coilIndex} flex={2} />
+        <Button
+          flex={2}
+          variant="secondary"
+          icon="bluetooth"
+          label={t('probes.title')}
+          onPress={() => navigation.navigate('Probes', { coilIndex })}
+        />
         <Button
           flex={3}
           label={t(systemType === 'refrigeration' ? 'common.save' : 'measure.live.grade')}

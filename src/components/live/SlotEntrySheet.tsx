@@ -4,8 +4,11 @@ import type { Slot } from '../../../common/measurement/slots';
 import type { SystemSetup } from '../../../common/measurement/systemSetup';
 import { useServices } from '../../contexts/ServicesContext';
 import { useMeasurement } from '../../hooks/useMeasurement';
-import { selectAssignedChannelId } from '../../services/measurement/probeSelectors';
-import { selectHumiditySlot, selectSample } from '../../services/measurement/selectors';
+import {
+  selectAssignedChannelId,
+  selectHumiditySlot,
+  selectSample,
+} from '../../services/measurement/selectors';
 import {
   getNextSlot,
   HUMIDITY_SLOTS,

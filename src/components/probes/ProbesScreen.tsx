@@ -7,7 +7,7 @@ import { useProbes } from '../../hooks/useProbes';
 import { useSlotSuggestions } from '../../hooks/useSlotSuggestions';
 import { useWakeLock } from '../../hooks/useWakeLock';
 import { joinParts } from '../../services/i18n/joinParts';
-import { selectCoilName } from '../../services/measurement/probeSelectors';
+import { selectCoilName } from '../../services/measurement/selectors';
 import { CardList } from '../ui/CardList';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';

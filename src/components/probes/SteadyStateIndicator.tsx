@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMeasurement } from '../../hooks/useMeasurement';
-import { selectSteadyState } from '../../services/measurement/probeSelectors';
+import { selectSteadyState } from '../../services/measurement/selectors';
 import { StatusLine } from '../ui/StatusLine';
 
 /** "Settling" or "Settled for 3 min", in the colours of a ReadoutPanel. Typed values have neither. */

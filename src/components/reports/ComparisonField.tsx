@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ReadingSet } from '../../../common/records/readingSet';
-import { canCompareSets, shouldCompareSets } from '../../services/reports/readingSetSeries';
+import { canCompareSets, shouldCompareSets } from '../../services/reports/content/readingSetSeries';
 import { ListGroup } from '../ui/ListGroup';
 import { SwitchRow } from '../ui/SwitchRow';
 import type { ReportFieldProps } from './reportFieldProps';

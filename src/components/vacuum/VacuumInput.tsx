@@ -4,7 +4,7 @@ import type { SystemSetup } from '../../../common/measurement/systemSetup';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useEvacuation } from '../../hooks/useEvacuation';
 import { useMeasurement } from '../../hooks/useMeasurement';
-import { selectAssignedChannelId } from '../../services/measurement/probeSelectors';
+import { selectAssignedChannelId } from '../../services/measurement/selectors';
 import { VACUUM_ADDRESS } from '../../services/vacuum/vacuumRecorder';
 import { SlotEntrySheet } from '../live/SlotEntrySheet';
 import { SlotSource } from '../live/SlotSource';

@@ -10,9 +10,8 @@ import { createProbeServices } from '../probes/probeServices';
 import { suggestAssignments } from './assignmentSuggestions';
 import { hasUnsavedValues } from './measurementDraft';
 import { createMeasurementStore } from './measurementStore';
-import { selectSteadyState } from './probeSelectors';
 import { saveDraft } from './saveDraft';
-import { selectSample } from './selectors';
+import { selectSample, selectSteadyState } from './selectors';
 
 jest.useFakeTimers();
 

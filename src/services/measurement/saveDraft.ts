@@ -11,8 +11,7 @@ import { getCompletedTest, INITIAL_EVACUATION } from '../vacuum/evacuation';
 import { createCoilInput } from './createCoilInput';
 import { measurementSetupSchema, type DraftCoil, type MeasurementSetup } from './measurementDraft';
 import type { MeasurementState, MeasurementStore } from './measurementStore';
-import { selectIsSteadyState } from './probeSelectors';
-import { selectCoilSamples } from './selectors';
+import { selectCoilSamples, selectIsSteadyState } from './selectors';
 
 type ReadingSetContent = RecordContent<ReadingSet>;
 

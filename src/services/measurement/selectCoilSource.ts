@@ -1,7 +1,6 @@
 import { REFRIGERANT_SLOTS } from './liveSignals';
 import type { MeasurementState } from './measurementStore';
-import { selectAssignedChannelId, selectIsSteadyState } from './probeSelectors';
-import { selectSample } from './selectors';
+import { selectAssignedChannelId, selectIsSteadyState, selectSample } from './selectors';
 
 export type CoilSourceState =
   { kind: 'empty' | 'manual' | 'stale' | 'transient' | 'steady' } | { kind: 'held'; capturedAt: string };

@@ -1,7 +1,7 @@
 import type { Advertisement, BluetoothTransport, GattConnection } from '../device/bluetoothTransport';
+import { createTimer, waitForDelay } from '../timer';
 import type { GattDriver, ProbeUpdate } from './drivers/probeDriver';
 import { CONNECTION_TIMEOUT_MS, getRetryDelayMs, STALE_TIMEOUT_MS } from './linkTiming';
-import { createTimer, waitForDelay } from './timer';
 
 const RSSI_INTERVAL_MS = 5000;
 

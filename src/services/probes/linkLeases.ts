@@ -1,7 +1,7 @@
 import type { BluetoothTransport } from '../device/bluetoothTransport';
+import { createTimer } from '../timer';
 import type { LinkPool, LinkScope } from './linkPool';
 import type { ProbeStore } from './probeStore';
-import { createTimer } from './timer';
 
 /** Links outlast the last lease by this long, so that opening Result or the PT chart keeps the trends. */
 export const LINK_RELEASE_DELAY_MS = 120_000;

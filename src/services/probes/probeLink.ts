@@ -1,9 +1,9 @@
 import type { BluetoothTransport } from '../device/bluetoothTransport';
+import { createTimer } from '../timer';
 import type { ProbeUpdate } from './drivers/probeDriver';
 import type { ProbeDetection } from './drivers/probeDrivers';
 import { openGattSession, type GattSession } from './gattSession';
 import { LOST_TIMEOUT_MS, STALE_TIMEOUT_MS } from './linkTiming';
-import { createTimer } from './timer';
 
 /** `idle`: the app holds no link to the probe. A `lost` link still retries. */
 export type LinkState = 'idle' | 'scanning' | 'connecting' | 'live' | 'retrying' | 'lost';

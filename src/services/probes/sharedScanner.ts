@@ -1,5 +1,5 @@
 import type { Advertisement, BluetoothTransport } from '../device/bluetoothTransport';
-import { createTimer } from './timer';
+import { createTimer } from '../timer';
 
 /** Android silently ignores a sixth scan start within 30 s. */
 const MIN_START_INTERVAL_MS = 7000;

@@ -1,10 +1,10 @@
 import type { Report } from '../../../common/records/report';
 import type { SqlExecutor } from '../storage/database';
 import { findRecord } from '../storage/recordTables';
+import { getReportSubject } from './content/reportSystems';
 import { listQueuedReports, type QueuedReport } from './queuedReports';
 import { listReportDrafts, type StoredDraft } from './reportDrafts';
 import { loadReportSources } from './reportSources';
-import { getReportSubject } from './reportSystems';
 import { getSentReportStatus, type SentReportStatus } from './sentReports';
 
 export type FrozenReportEntry =

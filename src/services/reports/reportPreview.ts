@@ -1,8 +1,8 @@
 import { reportRequestSchema, type ReportRequest } from '../../../common/api/reports';
 import type { SqlExecutor } from '../storage/database';
-import { buildReportContent } from './buildReportContent';
+import { buildReportContent } from './content/buildReportContent';
+import type { ReportLocale } from './content/reportLocale';
 import type { ReportDraft } from './reportDrafts';
-import type { ReportLocale } from './reportLocale';
 import { findSelectionError, loadReportSources } from './reportSources';
 
 /** What the technician sees before sending, and what is then frozen. */

@@ -10,8 +10,12 @@ import {
 } from '../../../common/sharing/frame';
 import { calculateCoilSignals } from '../measurement/liveSignals';
 import { FIRST_COIL_INDEX, type MeasurementDraft } from '../measurement/measurementDraft';
-import { selectAssignedChannelId, selectIsSteadyState } from '../measurement/probeSelectors';
-import { selectHumiditySlot, selectSample } from '../measurement/selectors';
+import {
+  selectAssignedChannelId,
+  selectHumiditySlot,
+  selectIsSteadyState,
+  selectSample,
+} from '../measurement/selectors';
 import { AIR_SLOTS, getEntryOrder } from '../measurement/slotAddress';
 import type { ProbeState } from '../probes/probeStore';
 import type { TrendPoint } from '../probes/trend';

@@ -1,4 +1,4 @@
-import { createTimer } from '../probes/timer';
+import { createTimer } from '../timer';
 
 interface RepeatedRequest {
   /** The time between the end of one request and the start of the next. */

@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { waitForDelay } from '../timer';
+import { waitForDelay } from '../../timer';
 import { createDataView, decodeText, hasPrefix, parseHex } from './bytes';
 import { decodeElitechFrame, ELITECH_FUNCTIONS, encodeElitechFrame } from './elitechFrames';
 import { createFrameAssembler } from './frameAssembler';

@@ -1,6 +1,6 @@
 import type { CharacteristicId } from '../../device/bluetoothTransport';
+import { waitForDelay } from '../../timer';
 import { HYGROMETER_CHANNELS } from '../channels';
-import { waitForDelay } from '../timer';
 import { createDataView, LITTLE_ENDIAN, parseHex } from './bytes';
 import type { Battery, GattDriver, StreamContext } from './probeDriver';
 import { readOptionalValue } from './standardGatt';

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
-import type { ReadingSet } from '../../../common/records/readingSet';
-import type { LabeledText } from '../../../common/reports/snapshot';
+import type { ReadingSet } from '../../../../common/records/readingSet';
+import type { LabeledText } from '../../../../common/reports/snapshot';
 import { describeChosenFault } from './describeChosenFault';
 import { mergeEntries } from './mergeEntries';
 import { getLatestSet, isVacuumOnly, type ReadingSetSeries } from './readingSetSeries';

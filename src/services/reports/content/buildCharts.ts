@@ -1,8 +1,8 @@
-import { GRADE_TONES } from '../../../common/measurement/gradeTones';
-import { getRangeBarScale, type RangeBarValue } from '../../../common/rangeBarScale';
-import type { ReadingSet } from '../../../common/records/readingSet';
-import type { ReportChart, ReportRangeBar } from '../../../common/reports/snapshot';
-import type { SignalName } from '../grading/verdict';
+import { GRADE_TONES } from '../../../../common/measurement/gradeTones';
+import { getRangeBarScale, type RangeBarValue } from '../../../../common/rangeBarScale';
+import type { ReadingSet } from '../../../../common/records/readingSet';
+import type { ReportChart, ReportRangeBar } from '../../../../common/reports/snapshot';
+import type { SignalName } from '../../grading/verdict';
 import type { ComparedSet } from './comparedSet';
 import type { ReportLocale } from './reportLocale';
 import { createSignalValue, createVacuumValue } from './sourcedValues';

@@ -1,4 +1,4 @@
-import type { ReadingSet } from '../../../common/records/readingSet';
+import type { ReadingSet } from '../../../../common/records/readingSet';
 
 /** Repeated measurements of one coil, oldest first. */
 export type ReadingSetSeries = [ReadingSet, ...ReadingSet[]];

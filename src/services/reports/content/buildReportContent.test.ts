@@ -1,22 +1,22 @@
 import fc from 'fast-check';
-import { MAX_REPORT_BODY_BYTES } from '../../../common/api/reports';
-import { chosenFaultSchema } from '../../../common/measurement/diagnosis';
-import { getSlotLimits, SLOTS } from '../../../common/measurement/slots';
-import { meteringSchema, systemTypeSchema } from '../../../common/measurement/systemSetup';
-import type { VacuumTest } from '../../../common/measurement/vacuumTest';
-import type { ReadingSet } from '../../../common/records/readingSet';
-import { MAX_REPORT_SET_COUNT, type ReportComposition } from '../../../common/reports/composition';
-import { createUnitFormatter } from '../../../common/units/formatter';
-import { DEFAULT_UNITS } from '../../../common/units/units';
+import { MAX_REPORT_BODY_BYTES } from '../../../../common/api/reports';
+import { chosenFaultSchema } from '../../../../common/measurement/diagnosis';
+import { getSlotLimits, SLOTS } from '../../../../common/measurement/slots';
+import { meteringSchema, systemTypeSchema } from '../../../../common/measurement/systemSetup';
+import type { VacuumTest } from '../../../../common/measurement/vacuumTest';
+import type { ReadingSet } from '../../../../common/records/readingSet';
+import { MAX_REPORT_SET_COUNT, type ReportComposition } from '../../../../common/reports/composition';
+import { createUnitFormatter } from '../../../../common/units/formatter';
+import { DEFAULT_UNITS } from '../../../../common/units/units';
 import {
   buildReading,
   buildReadingSet,
   type ReadingSetOverrides,
-} from '../../../tests/support/buildReadingSet';
-import { buildComposition } from '../../../tests/support/buildReport';
-import { PASSED_VACUUM_TEST } from '../../../tests/support/passedVacuumTest';
-import { PROPERTY_OPTIONS } from '../../../tests/support/propertyOptions';
-import { createI18n } from '../i18n/createI18n';
+} from '../../../../tests/support/buildReadingSet';
+import { buildComposition } from '../../../../tests/support/buildReport';
+import { PASSED_VACUUM_TEST } from '../../../../tests/support/passedVacuumTest';
+import { PROPERTY_OPTIONS } from '../../../../tests/support/propertyOptions';
+import { createI18n } from '../../i18n/createI18n';
 import { buildReportContent } from './buildReportContent';
 
 const locale = { t: createI18n().t, formatter: createUnitFormatter(DEFAULT_UNITS.metric) };

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
-import type { ReadingSet } from '../../../common/records/readingSet';
-import { locateChosenFault } from '../diagnosis/faultChoice';
+import type { ReadingSet } from '../../../../common/records/readingSet';
+import { locateChosenFault } from '../../diagnosis/faultChoice';
 
 interface FaultDescription {
   title: string;

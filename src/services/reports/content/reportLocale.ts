@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import type { UnitFormatter } from '../../../common/units/formatter';
+import type { UnitFormatter } from '../../../../common/units/formatter';
 
 /** The language and units that a report is written in. */
 export interface ReportLocale {

@@ -1,4 +1,4 @@
-import type { ReadingSet } from '../../../common/records/readingSet';
+import type { ReadingSet } from '../../../../common/records/readingSet';
 
 export interface ComparedSet {
   readingSet: ReadingSet;

@@ -1,10 +1,10 @@
-import { getCurrentReadings } from '../../../common/measurement/reading';
-import type { Slot } from '../../../common/measurement/slots';
-import type { ReadingSet } from '../../../common/records/readingSet';
-import type { SourcedValue } from '../../../common/reports/snapshot';
-import { SUBCOOLING_SLOTS, SUPERHEAT_SLOTS } from '../grading/slotValues';
-import type { SignalName } from '../grading/verdict';
-import { getSetProvenance } from '../history/getSetProvenance';
+import { getCurrentReadings } from '../../../../common/measurement/reading';
+import type { Slot } from '../../../../common/measurement/slots';
+import type { ReadingSet } from '../../../../common/records/readingSet';
+import type { SourcedValue } from '../../../../common/reports/snapshot';
+import { SUBCOOLING_SLOTS, SUPERHEAT_SLOTS } from '../../grading/slotValues';
+import type { SignalName } from '../../grading/verdict';
+import { getSetProvenance } from '../../history/getSetProvenance';
 import type { ReportLocale } from './reportLocale';
 
 const SIGNAL_SLOTS = { superheat: SUPERHEAT_SLOTS, subcooling: SUBCOOLING_SLOTS };

@@ -1,13 +1,17 @@
 import dayjs from 'dayjs';
 import type { TFunction } from 'i18next';
-import type { ReadingSet } from '../../../common/records/readingSet';
-import { reportContentSchema, type LabeledText, type ReportContent } from '../../../common/reports/snapshot';
-import { formatDate } from '../i18n/formatDates';
+import type { ReadingSet } from '../../../../common/records/readingSet';
+import {
+  reportContentSchema,
+  type LabeledText,
+  type ReportContent,
+} from '../../../../common/reports/snapshot';
+import { formatDate } from '../../i18n/formatDates';
+import type { ReportSources } from '../reportSources';
 import { buildFindings } from './buildFindings';
 import { buildRecommendations } from './buildRecommendations';
 import { mergeEntries } from './mergeEntries';
 import type { ReportLocale } from './reportLocale';
-import type { ReportSources } from './reportSources';
 import { getReportSubject, listReportSystems } from './reportSystems';
 
 function formatVisitDates(t: TFunction, readingSets: ReadingSet[]): string {

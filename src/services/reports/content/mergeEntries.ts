@@ -1,4 +1,4 @@
-import type { LabeledText } from '../../../common/reports/snapshot';
+import type { LabeledText } from '../../../../common/reports/snapshot';
 
 /** Joins the labels of entries that have the same text, so that twelve coils do not repeat one sentence. */
 export function mergeEntries(entries: LabeledText[]): LabeledText[] {

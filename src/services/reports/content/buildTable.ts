@@ -1,10 +1,10 @@
-import { getCurrentReadings } from '../../../common/measurement/reading';
-import { SLOT_QUANTITIES, SLOTS, type Slot } from '../../../common/measurement/slots';
-import type { ReadingSet } from '../../../common/records/readingSet';
-import type { ReportTable, SourcedValue } from '../../../common/reports/snapshot';
-import { getSlotValues } from '../grading/slotValues';
-import type { SignalName } from '../grading/verdict';
-import { formatDateTime } from '../i18n/formatDates';
+import { getCurrentReadings } from '../../../../common/measurement/reading';
+import { SLOT_QUANTITIES, SLOTS, type Slot } from '../../../../common/measurement/slots';
+import type { ReadingSet } from '../../../../common/records/readingSet';
+import type { ReportTable, SourcedValue } from '../../../../common/reports/snapshot';
+import { getSlotValues } from '../../grading/slotValues';
+import type { SignalName } from '../../grading/verdict';
+import { formatDateTime } from '../../i18n/formatDates';
 import type { ComparedSet } from './comparedSet';
 import type { ReportLocale } from './reportLocale';
 import { createSignalValue, createSourcedValue, createVacuumValue } from './sourcedValues';

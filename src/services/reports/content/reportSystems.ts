@@ -1,10 +1,10 @@
 import type { TFunction } from 'i18next';
-import type { Equipment } from '../../../common/records/equipment';
-import type { ReadingSet } from '../../../common/records/readingSet';
-import { formatDateTime } from '../i18n/formatDates';
-import { joinParts } from '../i18n/joinParts';
+import type { Equipment } from '../../../../common/records/equipment';
+import type { ReadingSet } from '../../../../common/records/readingSet';
+import { formatDateTime } from '../../i18n/formatDates';
+import { joinParts } from '../../i18n/joinParts';
+import type { ReportSources } from '../reportSources';
 import { groupIntoSeries, isVacuumOnly, type ReadingSetSeries } from './readingSetSeries';
-import type { ReportSources } from './reportSources';
 
 /** One coil or vacuum test of a report. */
 export interface ReportSystem {

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
-import type { ReportFinding } from '../../../common/reports/snapshot';
-import { getSignalNames } from '../grading/verdict';
-import { joinParts } from '../i18n/joinParts';
+import type { ReportFinding } from '../../../../common/reports/snapshot';
+import { getSignalNames } from '../../grading/verdict';
+import { joinParts } from '../../i18n/joinParts';
 import { buildCharts } from './buildCharts';
 import { buildTable } from './buildTable';
 import { buildVerdicts } from './buildVerdicts';
