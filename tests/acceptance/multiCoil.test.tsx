@@ -61,3 +61,31 @@ it('keeps the values of a coil when the probes move to the next one', async () =
   expect(getTile('Coil 1')).toHaveTextContent(/SC7\.9K.*Held/);
   expect(getTile('Coil 2')).toHaveTextContent(/SC2\.9K.*Live/);
 });
+
+it('leaves nothing unsaved after the air readings are saved with the second coil', async () => {
+  const { adapters } = await startMultiCoil();
+  await enterNumber('Outdoor air', 35);
+  await pressButton('Coil 2');
+  await enterNumber('Suction pressure', 900);
+  await pressButton('Back');
+  await pressButton('Save 1 coil');
+  await screen.findByRole('heading', { name: 'Coil results' });
+  await pressButton('Back');
+  await pressButton('Back');
+
+  await pressButton('Start readings');
+
+  expect(adapters.dialogs.confirm).not.toHaveBeenCalled();
+});
+
+it('offers to resume an air reading that was typed after the first coil was removed', async () => {
+  await startMultiCoil();
+  await pressButton('Coil 1');
+  await pressButton('Remove this coil');
+  await screen.findByText('Coils · 1 of 12');
+
+  await enterNumber('Outdoor air', 35);
+  await pressButton('Back');
+
+  expect(screen.getByText('Resume these readings?')).toBeOnTheScreen();
+});

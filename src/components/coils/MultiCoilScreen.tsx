@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useMeasurement } from '../../hooks/useMeasurement';
 import { FIRST_COIL_INDEX } from '../../services/measurement/measurementDraft';
 import { AIR_SLOTS } from '../../services/measurement/slotAddress';
 import { MeasuringScreen } from '../live/MeasuringScreen';
@@ -11,6 +12,8 @@ import { MultiCoilFooter } from './MultiCoilFooter';
 
 export function MultiCoilScreen(): ReactElement {
   const { t } = useTranslation();
+  // An air reading marks this coil as unsaved, so it must be one that has not been removed.
+  const firstCoilIndex = useMeasurement(({ draft }) => draft?.coils[0]?.coilIndex ?? FIRST_COIL_INDEX);
 
   return (
     <MeasuringScreen title={t('coils.title')} footer={<MultiCoilFooter />}>
@@ -19,7 +22,7 @@ export function MultiCoilScreen(): ReactElement {
           <HazardNotice setup={setup} />
           <CoilGrid setup={setup} />
           <Section title={t('coils.sharedAir')}>
-            <SlotGrid setup={setup} coilIndex={FIRST_COIL_INDEX} visibleSlots={AIR_SLOTS} />
+            <SlotGrid setup={setup} coilIndex={firstCoilIndex} visibleSlots={AIR_SLOTS} />
           </Section>
         </>
       )}

@@ -2,7 +2,13 @@ import { SLOTS } from '../../../common/measurement/slots';
 import { MAX_COIL_COUNT } from '../../../common/records/readingSet';
 import { omitKeys } from './assignments';
 import { REFRIGERANT_SLOTS } from './liveSignals';
-import { createCoil, type DraftCoil, type MeasurementDraft, type ProbeAssignment } from './measurementDraft';
+import {
+  createCoil,
+  type DraftCoil,
+  type MeasurementDraft,
+  type ProbeAssignment,
+  updateCoil,
+} from './measurementDraft';
 import { AIR_SLOTS, getSlotKey } from './slotAddress';
 
 const COIL_INDEXES = Array.from({ length: MAX_COIL_COUNT }, (_, index) => index + 1);
@@ -40,6 +46,19 @@ export function listMeasuredCoilIndexes({ coils, samples }: MeasurementDraft): n
   return coils
     .map(({ coilIndex }) => coilIndex)
     .filter((coilIndex) => getOwnSlotKeys(coilIndex).some((slotKey) => slotKey in samples));
+}
+
+/** The set also holds the shared air readings, which are all that an unmeasured coil can have unsaved. */
+export function markCoilSaved(
+  draft: MeasurementDraft,
+  coilIndex: number,
+  savedReadingSetId: string,
+): Partial<MeasurementDraft> {
+  const measuredIndexes = listMeasuredCoilIndexes(draft);
+  const coils = draft.coils.map((coil) =>
+    measuredIndexes.includes(coil.coilIndex) ? coil : { ...coil, hasUnsavedValues: false },
+  );
+  return { coils: updateCoil(coils, coilIndex, { savedReadingSetId, hasUnsavedValues: false }) };
 }
 
 /** The pressure probes and clamps on one coil. */

@@ -4,6 +4,7 @@ import type { ReadingSet } from '../../../common/records/readingSet';
 import { createStoredValue, type KeyValueStorage } from '../storage/storedValue';
 import { applySetupChanges } from './applySetupChanges';
 import { clearSlot, markAssignedSamplesStale } from './assignments';
+import { markCoilSaved } from './coils';
 import {
   createDraft,
   hasUnsavedValues,
@@ -99,9 +100,7 @@ export function createMeasurementStore(storage: KeyValueStorage): MeasurementSto
 
   function markSaved(readingSets: ReadingSet[]): void {
     for (const { id, coilIndex } of readingSets) {
-      updateDraft(({ coils }) => ({
-        coils: updateCoil(coils, coilIndex, { savedReadingSetId: id, hasUnsavedValues: false }),
-      }));
+      updateDraft((draft) => markCoilSaved(draft, coilIndex, id));
     }
   }
 
