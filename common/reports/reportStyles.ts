@@ -56,7 +56,7 @@ footer p + p { margin-top: var(--space-xs); }
   .cover { padding: var(--space-lg); }
   .photos { grid-template-columns: repeat(2, 1fr); }
   table { table-layout: auto; }
-  tbody th { font-size: var(--font-caption); }
+  tbody th { font-size: var(--font-caption); overflow-wrap: normal; }
   td strong { white-space: nowrap; }
 }
 
