@@ -6,7 +6,7 @@ import { ErrorState } from '../components/ui/ErrorState';
 import { AccountProvider } from '../contexts/AccountContext';
 import { SessionProvider } from '../contexts/SessionContext';
 import { useTheme } from '../contexts/ThemeContext';
-import { useLaunch } from '../hooks/useLaunch';
+import { useLaunch } from '../hooks/app/useLaunch';
 import { RootNavigator } from './RootNavigator';
 
 export function RootLayout(): ReactElement {

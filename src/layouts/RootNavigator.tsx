@@ -2,7 +2,7 @@ import { PortalProvider } from '@gorhom/portal';
 import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTheme, type Theme } from '../contexts/ThemeContext';
-import { usePhotoFileCleanup } from '../hooks/usePhotoFileCleanup';
+import { usePhotoFileCleanup } from '../hooks/photos/usePhotoFileCleanup';
 import { LINKING } from './linking';
 import { TabNavigator } from './TabNavigator';
 

@@ -8,9 +8,9 @@ import { FONT_FAMILIES } from '../components/ui/Text';
 import { useAccount } from '../contexts/AccountContext';
 import { HistoryScopeProvider } from '../contexts/HistoryScopeContext';
 import { useTheme } from '../contexts/ThemeContext';
-import type { TabParamList } from '../hooks/useAppNavigation';
-import { useAutomaticSync } from '../hooks/useAutomaticSync';
-import { useNeedsSyncAttention } from '../hooks/useSyncStatus';
+import type { TabParamList } from '../hooks/app/useAppNavigation';
+import { useAutomaticSync } from '../hooks/sync/useAutomaticSync';
+import { useNeedsSyncAttention } from '../hooks/sync/useSyncStatus';
 import { TabStack } from './TabStack';
 
 const TAB_BAR_HEIGHT = 58;

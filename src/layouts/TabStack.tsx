@@ -36,7 +36,7 @@ import { ReadingsScreen } from '../components/work/ReadingsScreen';
 import { SiteSetupScreen } from '../components/work/SiteSetupScreen';
 import { WorkScreen } from '../components/work/WorkScreen';
 import { useAccount } from '../contexts/AccountContext';
-import type { StackParamList } from '../hooks/useAppNavigation';
+import type { StackParamList } from '../hooks/app/useAppNavigation';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 

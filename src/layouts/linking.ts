@@ -1,6 +1,6 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import { APP_LINK_PREFIX, SHARE_FORM_PATH } from '../../common/sharing/links';
-import type { TabParamList } from '../hooks/useAppNavigation';
+import type { TabParamList } from '../hooks/app/useAppNavigation';
 
 /** sightglass://s/TOKEN opens a live share. The share's web page links to it. */
 export const LINKING: LinkingOptions<TabParamList> = {

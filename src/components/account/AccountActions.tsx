@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SPACING } from '../../../common/theme';
-import type { Crew } from '../../hooks/useCrew';
-import { useLeaveCompany } from '../../hooks/useLeaveCompany';
-import { useSignOut } from '../../hooks/useSignOut';
+import type { Crew } from '../../hooks/account/useCrew';
+import { useLeaveCompany } from '../../hooks/account/useLeaveCompany';
+import { useSignOut } from '../../hooks/account/useSignOut';
 import { Column } from '../ui/Column';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CurrentMember } from '../../../common/api/auth';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useCrew } from '../../hooks/useCrew';
+import { useCrew } from '../../hooks/account/useCrew';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { SyncPausedBanner } from '../sync/SyncPausedBanner';
 import { Badge } from '../ui/Badge';
 import { ListGroup } from '../ui/ListGroup';

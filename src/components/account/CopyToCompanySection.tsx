@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReadingSet } from '../../../common/records/readingSet';
 import { useSession } from '../../contexts/SessionContext';
-import { useCopyToCompany } from '../../hooks/useCopyToCompany';
+import { useCopyToCompany } from '../../hooks/account/useCopyToCompany';
 import type { AccountServices } from '../../services/session/accountServices';
 import { Banner } from '../ui/Banner';
 import { SaveErrorBanner } from '../ui/SaveErrorBanner';

@@ -7,8 +7,8 @@ import {
   SIGN_IN_CODE_LIFETIME_MINUTES,
   verifyRequestSchema,
 } from '../../../common/api/auth';
-import type { RouteProps } from '../../hooks/useAppNavigation';
-import { useRequestSignInCode, useSignIn } from '../../hooks/useSignIn';
+import { useRequestSignInCode, useSignIn } from '../../hooks/account/useSignIn';
+import type { RouteProps } from '../../hooks/app/useAppNavigation';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Column } from '../ui/Column';

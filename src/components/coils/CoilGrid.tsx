@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SystemSetup } from '../../../common/measurement/systemSetup';
 import { MAX_COIL_COUNT } from '../../../common/records/readingSet';
-import { useMeasurement } from '../../hooks/useMeasurement';
+import { useMeasurement } from '../../hooks/measurement/useMeasurement';
 import { Grid } from '../ui/Grid';
 import { Section } from '../ui/Section';
 import { CoilCard } from './CoilCard';

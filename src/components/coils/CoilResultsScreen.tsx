@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation, type RouteProps } from '../../hooks/useAppNavigation';
-import { useRecord } from '../../hooks/useRecord';
+import { useAppNavigation, type RouteProps } from '../../hooks/app/useAppNavigation';
+import { useRecord } from '../../hooks/records/useRecord';
 import { ReadingSetCard } from '../history/ReadingSetCard';
 import { Banner } from '../ui/Banner';
 import { QueryContent } from '../ui/QueryContent';

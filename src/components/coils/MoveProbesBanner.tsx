@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../contexts/ServicesContext';
-import { useMeasurement } from '../../hooks/useMeasurement';
+import { useMeasurement } from '../../hooks/measurement/useMeasurement';
 import { findOnlyProbedCoil } from '../../services/measurement/coils';
 import { Banner } from '../ui/Banner';
 

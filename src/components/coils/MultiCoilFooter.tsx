@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_COIL_COUNT } from '../../../common/records/readingSet';
-import { useAddCoil } from '../../hooks/useAddCoil';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useMeasurement } from '../../hooks/useMeasurement';
-import { useSaveDraft } from '../../hooks/useSaveDraft';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { useAddCoil } from '../../hooks/measurement/useAddCoil';
+import { useMeasurement } from '../../hooks/measurement/useMeasurement';
+import { useSaveDraft } from '../../hooks/measurement/useSaveDraft';
 import { listMeasuredCoilIndexes } from '../../services/measurement/coils';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';

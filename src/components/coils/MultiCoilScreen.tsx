@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMeasurement } from '../../hooks/useMeasurement';
+import { useMeasurement } from '../../hooks/measurement/useMeasurement';
 import { FIRST_COIL_INDEX } from '../../services/measurement/measurementDraft';
 import { AIR_SLOTS } from '../../services/measurement/slotAddress';
 import { MeasuringScreen } from '../live/MeasuringScreen';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { AddButton } from '../work/AddButton';
 
 export function AddEquipmentButton({ siteId }: { siteId: string }): ReactElement {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { RouteProps } from '../../hooks/useAppNavigation';
+import type { RouteProps } from '../../hooks/app/useAppNavigation';
 import { createEquipmentValues } from '../../services/equipment/equipmentForm';
 import { RecordLoader } from '../records/RecordLoader';
 import { EquipmentForm } from './EquipmentForm';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDisclosure } from '../../hooks/useDisclosure';
-import { useRecordName } from '../../hooks/useRecordName';
+import { useDisclosure } from '../../hooks/forms/useDisclosure';
+import { useRecordName } from '../../hooks/records/useRecordName';
 import { ListRow } from '../ui/ListRow';
 import { UnitSheet } from './UnitSheet';
 

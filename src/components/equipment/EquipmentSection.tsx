@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useSiteEquipment } from '../../hooks/useSiteEquipment';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { useSiteEquipment } from '../../hooks/equipment/useSiteEquipment';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { QueryContent } from '../ui/QueryContent';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReadingSet } from '../../../common/records/readingSet';
-import { useLastHealthySet } from '../../hooks/useLastHealthySet';
+import { useLastHealthySet } from '../../hooks/equipment/useLastHealthySet';
 import { compareReadingSets, type ComparedField } from '../../services/history/compareReadingSets';
 import { formatDate } from '../../services/i18n/formatDates';
 import { ComparisonTable } from '../history/ComparisonTable';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Equipment } from '../../../common/records/equipment';
-import { useUnitFormatter } from '../../hooks/useUnitFormatter';
+import { useUnitFormatter } from '../../hooks/app/useUnitFormatter';
 import { listTargetFields } from '../../services/equipment/unitSetup';
 import { SafetyClassBadge } from '../refrigerants/SafetyClassBadge';
 import { ListGroup } from '../ui/ListGroup';

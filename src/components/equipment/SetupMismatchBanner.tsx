@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRecord } from '../../hooks/useRecord';
-import { useUnitFormatter } from '../../hooks/useUnitFormatter';
+import { useUnitFormatter } from '../../hooks/app/useUnitFormatter';
+import { useRecord } from '../../hooks/records/useRecord';
 import { findSetupCorrection, type UnitSetup } from '../../services/equipment/unitSetup';
 import { joinParts } from '../../services/i18n/joinParts';
 import type { MeasurementSetup } from '../../services/measurement/measurementDraft';

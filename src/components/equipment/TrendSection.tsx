@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUnitFormatter } from '../../hooks/useUnitFormatter';
+import { useUnitFormatter } from '../../hooks/app/useUnitFormatter';
 import { MIN_BASELINE_SET_COUNT } from '../../services/diagnosis/calculateUnitBaseline';
 import { createTrendChart } from '../../services/equipment/createTrendChart';
 import type { UnitTrend } from '../../services/equipment/unitTrends';

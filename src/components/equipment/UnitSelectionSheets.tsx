@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { UnitSelection } from '../../hooks/useUnitSelection';
+import type { UnitSelection } from '../../hooks/equipment/useUnitSelection';
 import { OperatingModeSheet } from './OperatingModeSheet';
 import { UnitSheet } from './UnitSheet';
 

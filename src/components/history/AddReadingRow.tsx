@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Slot } from '../../../common/measurement/slots';
-import { useDisclosure } from '../../hooks/useDisclosure';
+import { useDisclosure } from '../../hooks/forms/useDisclosure';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReadingSet } from '../../../common/records/readingSet';
-import type { RouteProps } from '../../hooks/useAppNavigation';
+import type { RouteProps } from '../../hooks/app/useAppNavigation';
 import { compareReadingSets } from '../../services/history/compareReadingSets';
 import { formatDateTime } from '../../services/i18n/formatDates';
 import { RecordLoader } from '../records/RecordLoader';

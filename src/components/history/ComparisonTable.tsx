@@ -1,6 +1,6 @@
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUnitFormatter } from '../../hooks/useUnitFormatter';
+import { useUnitFormatter } from '../../hooks/app/useUnitFormatter';
 import type { ComparisonRow } from '../../services/history/compareReadingSets';
 import { Card } from '../ui/Card';
 import { Column } from '../ui/Column';

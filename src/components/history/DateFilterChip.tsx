@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDisclosure } from '../../hooks/useDisclosure';
+import { useDisclosure } from '../../hooks/forms/useDisclosure';
 import type { DateRange } from '../../services/history/dateRange';
 import { formatDateRange } from '../../services/i18n/formatDates';
 import { Chip } from '../ui/Chip';

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useCsvExport } from '../../hooks/useCsvExport';
-import { useReadingSets } from '../../hooks/useReadingSets';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { useCsvExport } from '../../hooks/history/useCsvExport';
+import { useReadingSets } from '../../hooks/history/useReadingSets';
 import type { HistoryFilter } from '../../services/history/listReadingSets';
 import { HistoryScopeControl } from '../account/HistoryScopeControl';
 import { ReportsButton } from '../reports/ReportsButton';

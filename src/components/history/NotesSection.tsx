@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReadingSet } from '../../../common/records/readingSet';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useCanEditReadingSet } from '../../hooks/useCanEditReadingSet';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { useCanEditReadingSet } from '../../hooks/history/useCanEditReadingSet';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';

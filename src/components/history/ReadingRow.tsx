@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Reading } from '../../../common/measurement/reading';
 import { SLOT_COLORS } from '../../../common/measurement/slotColors';
 import { SLOT_QUANTITIES } from '../../../common/measurement/slots';
-import { useUnitFormatter } from '../../hooks/useUnitFormatter';
+import { useUnitFormatter } from '../../hooks/app/useUnitFormatter';
 import type { SlotRevisions } from '../../services/history/getSlotRevisions';
 import { formatTimeOnDay } from '../../services/i18n/formatDates';
 import { formatProvenance } from '../../services/i18n/formatReadingSet';

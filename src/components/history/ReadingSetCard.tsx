@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReadingSet } from '../../../common/records/readingSet';
-import { useAuthorName } from '../../hooks/useAuthorName';
-import { useRecord } from '../../hooks/useRecord';
+import { useAuthorName } from '../../hooks/account/useAuthorName';
+import { useRecord } from '../../hooks/records/useRecord';
 import { getSetProvenance } from '../../services/history/getSetProvenance';
 import { formatTime } from '../../services/i18n/formatDates';
 import { formatReadingSetTitle } from '../../services/i18n/formatReadingSet';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReadingSet } from '../../../common/records/readingSet';
-import { useReadingSets } from '../../hooks/useReadingSets';
-import { useSyncRefreshControl } from '../../hooks/useSyncRefreshControl';
+import { useReadingSets } from '../../hooks/history/useReadingSets';
+import { useSyncRefreshControl } from '../../hooks/sync/useSyncRefreshControl';
 import { groupByDay } from '../../services/history/groupByDay';
 import type { HistoryFilter } from '../../services/history/listReadingSets';
 import { formatDay } from '../../services/i18n/formatDates';

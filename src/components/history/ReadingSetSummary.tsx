@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReadingSet } from '../../../common/records/readingSet';
-import { useUnitFormatter } from '../../hooks/useUnitFormatter';
+import { useUnitFormatter } from '../../hooks/app/useUnitFormatter';
 import { formatChosenFault } from '../../services/i18n/formatDiagnosis';
 import { formatSignalSummary } from '../../services/i18n/formatReadingSet';
 import { formatDecaySummary } from '../../services/i18n/formatVacuum';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReadingSet } from '../../../common/records/readingSet';
-import { useAuthorName } from '../../hooks/useAuthorName';
-import { useUnitFormatter } from '../../hooks/useUnitFormatter';
+import { useAuthorName } from '../../hooks/account/useAuthorName';
+import { useUnitFormatter } from '../../hooks/app/useUnitFormatter';
 import { formatDateTime } from '../../services/i18n/formatDates';
 import { formatElevation } from '../../services/i18n/formatReadingSet';
 import { RecordSyncRow } from '../sync/RecordSyncRow';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useMeasurement } from '../../hooks/useMeasurement';
-import { useSaveCoil } from '../../hooks/useSaveDraft';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { useMeasurement } from '../../hooks/measurement/useMeasurement';
+import { useSaveCoil } from '../../hooks/measurement/useSaveDraft';
 import { selectHasSamples } from '../../services/measurement/selectors';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Row';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { RouteProps } from '../../hooks/useAppNavigation';
-import { useMeasurement } from '../../hooks/useMeasurement';
+import type { RouteProps } from '../../hooks/app/useAppNavigation';
+import { useMeasurement } from '../../hooks/measurement/useMeasurement';
 import { selectCoilName } from '../../services/measurement/selectors';
 import { CoilFields } from '../coils/CoilFields';
 import { MoveProbesBanner } from '../coils/MoveProbesBanner';

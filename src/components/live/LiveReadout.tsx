@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SystemSetup } from '../../../common/measurement/systemSetup';
-import { useLiveEvaluation } from '../../hooks/useLiveEvaluation';
-import { useMeasurement } from '../../hooks/useMeasurement';
-import { useUnitFormatter } from '../../hooks/useUnitFormatter';
+import { useUnitFormatter } from '../../hooks/app/useUnitFormatter';
+import { useLiveEvaluation } from '../../hooks/measurement/useLiveEvaluation';
+import { useMeasurement } from '../../hooks/measurement/useMeasurement';
 import { formatSaturation } from '../../services/i18n/formatSaturation';
 import { selectCoilSamples } from '../../services/measurement/selectors';
 import { SteadyStateIndicator } from '../probes/SteadyStateIndicator';

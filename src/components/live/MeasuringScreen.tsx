@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useMeasurement } from '../../hooks/useMeasurement';
-import { useProbeLinks } from '../../hooks/useProbeLinks';
-import { useWakeLock } from '../../hooks/useWakeLock';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { useWakeLock } from '../../hooks/device/useWakeLock';
+import { useMeasurement } from '../../hooks/measurement/useMeasurement';
+import { useProbeLinks } from '../../hooks/probes/useProbeLinks';
 import { formatSetup } from '../../services/i18n/formatReadingSet';
 import type { MeasurementSetup } from '../../services/measurement/measurementDraft';
 import { BluetoothBanner } from '../probes/BluetoothBanner';

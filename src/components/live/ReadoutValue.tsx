@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
-import { useUnitFormatter } from '../../hooks/useUnitFormatter';
+import { useUnitFormatter } from '../../hooks/app/useUnitFormatter';
+import { useIsNarrowWindow } from '../../hooks/device/useIsNarrowWindow';
 import { Column } from '../ui/Column';
 import { Text } from '../ui/Text';
 import { ValueWithUnit } from '../ui/ValueWithUnit';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Sample } from '../../../common/measurement/reading';
-import { AGE_REFRESH_INTERVAL_MS, useNowMs } from '../../hooks/useNowMs';
+import { AGE_REFRESH_INTERVAL_MS, useNowMs } from '../../hooks/device/useNowMs';
 import { formatAge, formatTime } from '../../services/i18n/formatDates';
 import { formatProvenance } from '../../services/i18n/formatReadingSet';
 import { joinParts } from '../../services/i18n/joinParts';

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { SLOT_COLORS } from '../../../common/measurement/slotColors';
 import { SLOT_QUANTITIES, type Slot } from '../../../common/measurement/slots';
 import { SPACING } from '../../../common/theme';
-import { useUnitFormatter } from '../../hooks/useUnitFormatter';
+import { useUnitFormatter } from '../../hooks/app/useUnitFormatter';
 import { Card, type CardProps } from '../ui/Card';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';

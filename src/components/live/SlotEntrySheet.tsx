@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Slot } from '../../../common/measurement/slots';
 import type { SystemSetup } from '../../../common/measurement/systemSetup';
 import { useServices } from '../../contexts/ServicesContext';
-import { useMeasurement } from '../../hooks/useMeasurement';
+import { useMeasurement } from '../../hooks/measurement/useMeasurement';
 import {
   selectAssignedChannelId,
   selectHumiditySlot,

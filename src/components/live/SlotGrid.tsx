@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { SLOTS, type Slot } from '../../../common/measurement/slots';
 import type { SystemSetup } from '../../../common/measurement/systemSetup';
-import { useMeasurement } from '../../hooks/useMeasurement';
+import { useMeasurement } from '../../hooks/measurement/useMeasurement';
 import { selectHumiditySlot } from '../../services/measurement/selectors';
 import { getEntryOrder } from '../../services/measurement/slotAddress';
 import { Column } from '../ui/Column';

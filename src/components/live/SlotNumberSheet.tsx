@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { SLOT_COLORS } from '../../../common/measurement/slotColors';
 import { getSlotLimits, SLOT_QUANTITIES, type Slot } from '../../../common/measurement/slots';
 import type { SystemSetup } from '../../../common/measurement/systemSetup';
-import { useUnitFormatter } from '../../hooks/useUnitFormatter';
+import { useUnitFormatter } from '../../hooks/app/useUnitFormatter';
 import { formatSaturation } from '../../services/i18n/formatSaturation';
 import { NumberSheet, type NumberSheetProps } from '../ui/NumberSheet';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { SLOT_QUANTITIES } from '../../../common/measurement/slots';
-import { useMeasurement } from '../../hooks/useMeasurement';
-import { useUnitFormatter } from '../../hooks/useUnitFormatter';
+import { useUnitFormatter } from '../../hooks/app/useUnitFormatter';
+import { useMeasurement } from '../../hooks/measurement/useMeasurement';
 import { selectAssignedChannelId, selectSample } from '../../services/measurement/selectors';
 import type { SlotAddress } from '../../services/measurement/slotAddress';
 import { ChannelSparkline } from '../probes/ChannelSparkline';

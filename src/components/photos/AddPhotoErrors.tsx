@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { PhotoAddition } from '../../hooks/useAddPhotos';
+import type { PhotoAddition } from '../../hooks/photos/useAddPhotos';
 import {
   countOutcomes,
   IMAGE_REFUSALS,

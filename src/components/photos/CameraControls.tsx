@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { PhotoAddition } from '../../hooks/useAddPhotos';
-import type { CameraStatus } from '../../hooks/useCameraStatus';
+import type { CameraStatus } from '../../hooks/device/useCameraStatus';
+import type { PhotoAddition } from '../../hooks/photos/useAddPhotos';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Row';

@@ -1,7 +1,7 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAddPhotos } from '../../hooks/useAddPhotos';
-import { useCameraStatus } from '../../hooks/useCameraStatus';
+import { useCameraStatus } from '../../hooks/device/useCameraStatus';
+import { useAddPhotos } from '../../hooks/photos/useAddPhotos';
 import type { CameraHandle } from '../../services/device/camera';
 import type { PhotoParent } from '../../services/photos/photoStore';
 import { AddPhotoErrors } from './AddPhotoErrors';

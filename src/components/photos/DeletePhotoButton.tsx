@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../contexts/AccountContext';
-import { usePhotoPermissions } from '../../hooks/usePhotoPermissions';
+import { usePhotoPermissions } from '../../hooks/photos/usePhotoPermissions';
 import type { ListedPhoto } from '../../services/photos/listPhotos';
 import { DeleteButton } from '../records/DeleteButton';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePhotos } from '../../hooks/usePhotos';
+import { usePhotos } from '../../hooks/photos/usePhotos';
 import { Section } from '../ui/Section';
 import { PhotoList } from './PhotoList';
 

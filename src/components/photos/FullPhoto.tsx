@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { fitContainer } from 'react-native-zoom-toolkit';
-import { usePhotoUri } from '../../hooks/usePhotos';
+import { usePhotoUri } from '../../hooks/photos/usePhotos';
 import { Icon } from '../ui/Icon';
 import { LoadingState } from '../ui/LoadingState';
 import { LocalImage } from './LocalImage';

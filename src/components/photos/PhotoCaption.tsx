@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAuthorName } from '../../hooks/useAuthorName';
+import { useAuthorName } from '../../hooks/account/useAuthorName';
 import { formatDateTime } from '../../services/i18n/formatDates';
 import type { ListedPhoto } from '../../services/photos/listPhotos';
 import { Badge } from '../ui/Badge';

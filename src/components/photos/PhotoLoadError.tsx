@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePhotoUri } from '../../hooks/usePhotos';
+import { usePhotoUri } from '../../hooks/photos/usePhotos';
 import { isConnectivityError } from '../../services/api/apiFailure';
 import { Banner } from '../ui/Banner';
 

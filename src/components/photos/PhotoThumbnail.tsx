@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CORNER_RADIUS } from '../../../common/theme';
 import { useTheme } from '../../contexts/ThemeContext';
-import { usePhotoUri } from '../../hooks/usePhotos';
+import { usePhotoUri } from '../../hooks/photos/usePhotos';
 import { Icon } from '../ui/Icon';
 import { LocalImage } from './LocalImage';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDisclosure } from '../../hooks/useDisclosure';
-import { usePhotoPermissions } from '../../hooks/usePhotoPermissions';
-import { usePhotos } from '../../hooks/usePhotos';
+import { useDisclosure } from '../../hooks/forms/useDisclosure';
+import { usePhotoPermissions } from '../../hooks/photos/usePhotoPermissions';
+import { usePhotos } from '../../hooks/photos/usePhotos';
 import type { PhotoParent } from '../../services/photos/photoStore';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../contexts/AccountContext';
-import { useExclusiveMutation } from '../../hooks/useExclusiveMutation';
+import { useExclusiveMutation } from '../../hooks/forms/useExclusiveMutation';
 import type { ListedPhoto } from '../../services/photos/listPhotos';
 import { Banner } from '../ui/Banner';
 import { StatusLine } from '../ui/StatusLine';

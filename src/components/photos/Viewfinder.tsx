@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useServices } from '../../contexts/ServicesContext';
-import type { CameraStatus } from '../../hooks/useCameraStatus';
+import type { CameraStatus } from '../../hooks/device/useCameraStatus';
 import type { CameraPreviewProps } from '../../services/device/camera';
 import { EmptyState } from '../ui/EmptyState';
 import { LoadingState } from '../ui/LoadingState';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../contexts/ServicesContext';
-import { useProbes } from '../../hooks/useProbes';
+import { useProbes } from '../../hooks/probes/useProbes';
 import { Banner } from '../ui/Banner';
 
 interface BluetoothBannerProps {

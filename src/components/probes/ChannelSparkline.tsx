@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import type { Slot } from '../../../common/measurement/slots';
 import { getSparklinePoints } from '../../../common/sparkline';
-import { useProbes } from '../../hooks/useProbes';
+import { useProbes } from '../../hooks/probes/useProbes';
 import { Sparkline } from './Sparkline';
 
 interface ChannelSparklineProps {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../../common/theme';
 import { useServices } from '../../contexts/ServicesContext';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { applySuggestedSlots, getDefaultProbeName } from '../../services/probes/probeNames';
 import { listProbeChannels, type Probe } from '../../services/probes/probeStore';
 import type { SlotSuggestions } from '../../services/probes/slotSuggestions';

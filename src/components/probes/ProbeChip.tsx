@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useProbes } from '../../hooks/useProbes';
-import { useUnitFormatter } from '../../hooks/useUnitFormatter';
+import { useUnitFormatter } from '../../hooks/app/useUnitFormatter';
+import { useProbes } from '../../hooks/probes/useProbes';
 import { formatChannelName } from '../../services/i18n/formatProbe';
 import { joinParts } from '../../services/i18n/joinParts';
 import { CHANNEL_QUANTITIES } from '../../services/probes/channels';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import type { RouteProps } from '../../hooks/useAppNavigation';
-import { useProbeLinks } from '../../hooks/useProbeLinks';
-import { useProbes } from '../../hooks/useProbes';
+import type { RouteProps } from '../../hooks/app/useAppNavigation';
+import { useProbeLinks } from '../../hooks/probes/useProbeLinks';
+import { useProbes } from '../../hooks/probes/useProbes';
 import { ProbeForm } from './ProbeForm';
 
 export function ProbeDetailScreen({ route }: RouteProps<'ProbeDetail'>): ReactElement | null {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Sample } from '../../../common/measurement/reading';
-import { useProbes } from '../../hooks/useProbes';
+import { useProbes } from '../../hooks/probes/useProbes';
 import { formatProvenance } from '../../services/i18n/formatReadingSet';
 import { joinParts } from '../../services/i18n/joinParts';
 import { getProbeId } from '../../services/probes/channels';

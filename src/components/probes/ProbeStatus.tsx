@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SPACING } from '../../../common/theme';
-import { useUnitFormatter } from '../../hooks/useUnitFormatter';
+import { useUnitFormatter } from '../../hooks/app/useUnitFormatter';
 import { formatBattery } from '../../services/i18n/formatProbe';
 import { isValidated } from '../../services/probes/allowList';
 import type { Probe, SignalStrength } from '../../services/probes/probeStore';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation, type RouteProps } from '../../hooks/useAppNavigation';
-import { useMeasurement } from '../../hooks/useMeasurement';
-import { useProbeLinks } from '../../hooks/useProbeLinks';
-import { useProbes } from '../../hooks/useProbes';
-import { useSlotSuggestions } from '../../hooks/useSlotSuggestions';
-import { useWakeLock } from '../../hooks/useWakeLock';
+import { useAppNavigation, type RouteProps } from '../../hooks/app/useAppNavigation';
+import { useWakeLock } from '../../hooks/device/useWakeLock';
+import { useMeasurement } from '../../hooks/measurement/useMeasurement';
+import { useProbeLinks } from '../../hooks/probes/useProbeLinks';
+import { useProbes } from '../../hooks/probes/useProbes';
+import { useSlotSuggestions } from '../../hooks/probes/useSlotSuggestions';
 import { joinParts } from '../../services/i18n/joinParts';
 import { selectCoilName } from '../../services/measurement/selectors';
 import { CardList } from '../ui/CardList';

@@ -5,7 +5,7 @@ import { SLOT_COLORS } from '../../../common/measurement/slotColors';
 import type { Slot } from '../../../common/measurement/slots';
 import { SPARKLINE, SPARKLINE_VIEW_BOX } from '../../../common/sparkline';
 import { useTheme } from '../../contexts/ThemeContext';
-import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
+import { useIsNarrowWindow } from '../../hooks/device/useIsNarrowWindow';
 
 interface SparklineProps {
   /** From getSparklinePoints. */

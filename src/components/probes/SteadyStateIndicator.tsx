@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMeasurement } from '../../hooks/useMeasurement';
+import { useMeasurement } from '../../hooks/measurement/useMeasurement';
 import { selectSteadyState } from '../../services/measurement/selectors';
 import { StatusLine } from '../ui/StatusLine';
 

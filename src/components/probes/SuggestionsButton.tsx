@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../contexts/ServicesContext';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import type { SlotSuggestions } from '../../services/probes/slotSuggestions';
 import { Button } from '../ui/Button';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SPACING } from '../../../common/theme';
-import { useUnitFormatter } from '../../hooks/useUnitFormatter';
+import { useUnitFormatter } from '../../hooks/app/useUnitFormatter';
 import { GLIDE_DEW_TEMPERATURE_C, type Refrigerant } from '../../services/refrigerants/refrigerants';
 import { Badge } from '../ui/Badge';
 import { ListRow } from '../ui/ListRow';

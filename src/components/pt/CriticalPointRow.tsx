@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUnitFormatter } from '../../hooks/useUnitFormatter';
+import { useUnitFormatter } from '../../hooks/app/useUnitFormatter';
 import { formatGaugeAndAbsolute } from '../../services/i18n/formatPt';
 import type { Refrigerant } from '../../services/refrigerants/refrigerants';
 import { ListRow } from '../ui/ListRow';

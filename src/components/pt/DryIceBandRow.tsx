@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Range } from '../../../common/range';
-import { useUnitFormatter } from '../../hooks/useUnitFormatter';
+import { useUnitFormatter } from '../../hooks/app/useUnitFormatter';
 import { formatGaugeAndAbsolute } from '../../services/i18n/formatPt';
 import { ListRow } from '../ui/ListRow';
 

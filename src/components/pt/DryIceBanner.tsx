@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUnitFormatter } from '../../hooks/useUnitFormatter';
+import { useUnitFormatter } from '../../hooks/app/useUnitFormatter';
 import { formatGaugeAndAbsolute } from '../../services/i18n/formatPt';
 import { findRefrigerant } from '../../services/refrigerants/refrigerants';
 import { Banner } from '../ui/Banner';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../../common/theme';
-import { useUnitFormatter } from '../../hooks/useUnitFormatter';
+import { useUnitFormatter } from '../../hooks/app/useUnitFormatter';
 import type { Refrigerant } from '../../services/refrigerants/refrigerants';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';

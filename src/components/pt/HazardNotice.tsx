@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { SystemSetup } from '../../../common/measurement/systemSetup';
-import { useDisclosure } from '../../hooks/useDisclosure';
+import { useDisclosure } from '../../hooks/forms/useDisclosure';
 import { findRefrigerant } from '../../services/refrigerants/refrigerants';
 import { ListGroup } from '../ui/ListGroup';
 import { FactsSheet } from './FactsSheet';

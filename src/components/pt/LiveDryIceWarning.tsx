@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { SystemSetup } from '../../../common/measurement/systemSetup';
-import { useLiveEvaluation } from '../../hooks/useLiveEvaluation';
+import { useLiveEvaluation } from '../../hooks/measurement/useLiveEvaluation';
 import { DryIceBanner } from './DryIceBanner';
 
 interface LiveDryIceWarningProps {

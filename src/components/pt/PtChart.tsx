@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useUnitFormatter } from '../../hooks/useUnitFormatter';
+import { useUnitFormatter } from '../../hooks/app/useUnitFormatter';
 import { buildPtChart, findNearestRowIndex, type PtChartRow } from '../../services/refrigerants/ptChart';
 import type { Refrigerant } from '../../services/refrigerants/refrigerants';
 import { Card } from '../ui/Card';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from '../../contexts/ThemeContext';
-import { useUnitFormatter } from '../../hooks/useUnitFormatter';
+import { useUnitFormatter } from '../../hooks/app/useUnitFormatter';
 import { SATURATION_POINTS } from '../../services/refrigerants/saturation';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useTheme } from '../../contexts/ThemeContext';
-import { useUnitFormatter } from '../../hooks/useUnitFormatter';
+import { useUnitFormatter } from '../../hooks/app/useUnitFormatter';
 import { formatInchesOfMercury } from '../../services/i18n/formatPt';
 import type { PtChartRow } from '../../services/refrigerants/ptChart';
 import { SATURATION_POINTS } from '../../services/refrigerants/saturation';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDisclosure } from '../../hooks/useDisclosure';
-import { useUnitFormatter } from '../../hooks/useUnitFormatter';
+import { useUnitFormatter } from '../../hooks/app/useUnitFormatter';
+import { useDisclosure } from '../../hooks/forms/useDisclosure';
 import { formatInputCaption } from '../../services/i18n/formatPt';
 import { joinParts } from '../../services/i18n/joinParts';
 import type { PtInput } from '../../services/refrigerants/ptConversion';

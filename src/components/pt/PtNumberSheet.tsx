@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { INPUT_LIMITS } from '../../../common/measurement/slots';
-import { useUnitFormatter } from '../../hooks/useUnitFormatter';
+import { useUnitFormatter } from '../../hooks/app/useUnitFormatter';
 import { formatInputCaption } from '../../services/i18n/formatPt';
 import { convertPtInput, type PtInput } from '../../services/refrigerants/ptConversion';
 import { NumberSheet } from '../ui/NumberSheet';

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePtCalculator } from '../../hooks/usePtCalculator';
+import { usePtCalculator } from '../../hooks/measurement/usePtCalculator';
 import {
   convertPtInput,
   getPointTemperatureC,

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../../common/theme';
-import { useDisclosure } from '../../hooks/useDisclosure';
+import { useDisclosure } from '../../hooks/forms/useDisclosure';
 import type { Refrigerant } from '../../services/refrigerants/refrigerants';
 import { RefrigerantPicker } from '../refrigerants/RefrigerantPicker';
 import { SafetyClassBadge } from '../refrigerants/SafetyClassBadge';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUnitFormatter } from '../../hooks/useUnitFormatter';
+import { useUnitFormatter } from '../../hooks/app/useUnitFormatter';
 import type { PtInput, TableRangeError } from '../../services/refrigerants/ptConversion';
 import { Banner } from '../ui/Banner';
 import { Text } from '../ui/Text';

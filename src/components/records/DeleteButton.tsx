@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useConfirm } from '../../hooks/useConfirm';
-import { useExclusiveMutation } from '../../hooks/useExclusiveMutation';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { useConfirm } from '../../hooks/forms/useConfirm';
+import { useExclusiveMutation } from '../../hooks/forms/useExclusiveMutation';
 import { Button } from '../ui/Button';
 import { SaveErrorBanner } from '../ui/SaveErrorBanner';
 

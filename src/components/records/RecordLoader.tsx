@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Entity, RecordByEntity } from '../../../common/records/entities';
-import { useRecord } from '../../hooks/useRecord';
+import { useRecord } from '../../hooks/records/useRecord';
 import { RecordFallbackScreen } from './RecordFallbackScreen';
 
 interface RecordLoaderProps<TEntity extends Entity> {

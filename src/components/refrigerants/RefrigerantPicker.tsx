@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { SPACING } from '../../../common/theme';
 import { useServices } from '../../contexts/ServicesContext';
-import { useSettings } from '../../hooks/useSettings';
+import { useSettings } from '../../hooks/app/useSettings';
 import { searchRefrigerants } from '../../services/refrigerants/searchRefrigerants';
 import { EmptyState } from '../ui/EmptyState';
 import { ListGroup } from '../ui/ListGroup';

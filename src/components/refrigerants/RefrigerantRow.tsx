@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDisclosure } from '../../hooks/useDisclosure';
+import { useDisclosure } from '../../hooks/forms/useDisclosure';
 import { ListRow } from '../ui/ListRow';
 import { RefrigerantPicker } from './RefrigerantPicker';
 import { SafetyClassBadge } from './SafetyClassBadge';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useCrew } from '../../hooks/useCrew';
+import { useCrew } from '../../hooks/account/useCrew';
 import { draftChannelSchema } from '../../services/reports/reportDrafts';
 import { FormTextField } from '../ui/FormTextField';
 import { Section } from '../ui/Section';

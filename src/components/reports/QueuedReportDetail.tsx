@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../contexts/AccountContext';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useExclusiveMutation } from '../../hooks/useExclusiveMutation';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { useExclusiveMutation } from '../../hooks/forms/useExclusiveMutation';
 import { formatDateTime } from '../../services/i18n/formatDates';
 import {
   cancelQueuedReport,

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReadingSet } from '../../../common/records/readingSet';
-import { useRecord } from '../../hooks/useRecord';
-import { useUnitFormatter } from '../../hooks/useUnitFormatter';
+import { useUnitFormatter } from '../../hooks/app/useUnitFormatter';
+import { useRecord } from '../../hooks/records/useRecord';
 import { formatDateTime } from '../../services/i18n/formatDates';
 import { formatChosenFault } from '../../services/i18n/formatDiagnosis';
 import { formatReadingSetTitle, formatSignalSummary } from '../../services/i18n/formatReadingSet';

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useDisclosure } from '../../hooks/useDisclosure';
-import { useSelectableSets } from '../../hooks/useReportSelection';
+import { useDisclosure } from '../../hooks/forms/useDisclosure';
+import { useSelectableSets } from '../../hooks/reports/useReportSelection';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { QueryContent } from '../ui/QueryContent';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../contexts/AccountContext';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useAuthorName } from '../../hooks/useAuthorName';
+import { useAuthorName } from '../../hooks/account/useAuthorName';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { formatDate, formatTime } from '../../services/i18n/formatDates';
 import { joinParts } from '../../services/i18n/joinParts';
 import { summarizeReport, type ReportEntry } from '../../services/reports/reportEntries';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { RouteProps } from '../../hooks/useAppNavigation';
-import { useStoredReportDraft } from '../../hooks/useReportDraft';
+import type { RouteProps } from '../../hooks/app/useAppNavigation';
+import { useStoredReportDraft } from '../../hooks/reports/useReportDraft';
 import { EMPTY_DRAFT } from '../../services/reports/reportDrafts';
 import { RecordFallbackScreen } from '../records/RecordFallbackScreen';
 import { ReportForm } from './ReportForm';

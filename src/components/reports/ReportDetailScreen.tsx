@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { RouteProps } from '../../hooks/useAppNavigation';
-import { useCrew } from '../../hooks/useCrew';
-import { useReportEntry } from '../../hooks/useReports';
+import { useCrew } from '../../hooks/account/useCrew';
+import type { RouteProps } from '../../hooks/app/useAppNavigation';
+import { useReportEntry } from '../../hooks/reports/useReports';
 import { RecordFallbackScreen } from '../records/RecordFallbackScreen';
 import { QueuedReportDetail } from './QueuedReportDetail';
 import { SentReportDetail } from './SentReportDetail';

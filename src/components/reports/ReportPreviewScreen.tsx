@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { RouteProps } from '../../hooks/useAppNavigation';
-import { useCrew } from '../../hooks/useCrew';
-import { useReportPreview } from '../../hooks/useReportPreview';
+import { useCrew } from '../../hooks/account/useCrew';
+import type { RouteProps } from '../../hooks/app/useAppNavigation';
+import { useReportPreview } from '../../hooks/reports/useReportPreview';
 import { EmptyState } from '../ui/EmptyState';
 import { QueryContent } from '../ui/QueryContent';
 import { Screen } from '../ui/Screen';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useCrew } from '../../hooks/useCrew';
+import { useCrew } from '../../hooks/account/useCrew';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { BLANK_DRAFT_ID } from '../../services/reports/reportDrafts';
 import { IconButton } from '../ui/IconButton';
 

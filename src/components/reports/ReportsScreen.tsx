@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation, type RouteProps } from '../../hooks/useAppNavigation';
-import { useRecord } from '../../hooks/useRecord';
-import { useReportEntries } from '../../hooks/useReports';
-import { useSyncRefreshControl } from '../../hooks/useSyncRefreshControl';
+import { useAppNavigation, type RouteProps } from '../../hooks/app/useAppNavigation';
+import { useRecord } from '../../hooks/records/useRecord';
+import { useReportEntries } from '../../hooks/reports/useReports';
+import { useSyncRefreshControl } from '../../hooks/sync/useSyncRefreshControl';
 import { BLANK_DRAFT_ID } from '../../services/reports/reportDrafts';
 import { SyncPausedBanner } from '../sync/SyncPausedBanner';
 import { Button } from '../ui/Button';

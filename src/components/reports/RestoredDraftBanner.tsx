@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConfirm } from '../../hooks/useConfirm';
-import { useExclusiveMutation } from '../../hooks/useExclusiveMutation';
-import { useRemoveReportDraft } from '../../hooks/useReportDraft';
+import { useConfirm } from '../../hooks/forms/useConfirm';
+import { useExclusiveMutation } from '../../hooks/forms/useExclusiveMutation';
+import { useRemoveReportDraft } from '../../hooks/reports/useReportDraft';
 import { formatDateTime } from '../../services/i18n/formatDates';
 import type { StoredDraft } from '../../services/reports/reportDrafts';
 import { Banner } from '../ui/Banner';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../contexts/ServicesContext';
-import { useCloseReportComposer } from '../../hooks/useCloseReportComposer';
-import { useSendReport, type SendResult } from '../../hooks/useSendReport';
+import { useCloseReportComposer } from '../../hooks/reports/useCloseReportComposer';
+import { useSendReport, type SendResult } from '../../hooks/reports/useSendReport';
 import { isConnectivityError } from '../../services/api/apiFailure';
 import type { ReportDraft } from '../../services/reports/reportDrafts';
 import type { ReportPreview } from '../../services/reports/reportPreview';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCloseReportComposer } from '../../hooks/useCloseReportComposer';
-import { useExclusiveMutation } from '../../hooks/useExclusiveMutation';
-import { useRemoveReportDraft } from '../../hooks/useReportDraft';
-import { useSharePreviewPdf } from '../../hooks/useSendReport';
+import { useExclusiveMutation } from '../../hooks/forms/useExclusiveMutation';
+import { useCloseReportComposer } from '../../hooks/reports/useCloseReportComposer';
+import { useRemoveReportDraft } from '../../hooks/reports/useReportDraft';
+import { useSharePreviewPdf } from '../../hooks/reports/useSendReport';
 import { isConnectivityError } from '../../services/api/apiFailure';
 import type { ReportPreview } from '../../services/reports/reportPreview';
 import { Banner } from '../ui/Banner';

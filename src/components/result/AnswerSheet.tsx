@@ -7,8 +7,8 @@ import {
   type CheckAnswer,
 } from '../../../common/measurement/checks';
 import type { ReadingSet } from '../../../common/records/readingSet';
-import { useAnswerCheck } from '../../hooks/useAnswerCheck';
-import { useUnitFormatter } from '../../hooks/useUnitFormatter';
+import { useUnitFormatter } from '../../hooks/app/useUnitFormatter';
+import { useAnswerCheck } from '../../hooks/history/useAnswerCheck';
 import { formatFinding } from '../../services/i18n/formatDiagnosis';
 import { Button } from '../ui/Button';
 import { ListGroup } from '../ui/ListGroup';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useDisclosure } from '../../hooks/useDisclosure';
+import { useDisclosure } from '../../hooks/forms/useDisclosure';
 import { Button } from '../ui/Button';
 import { Divider } from '../ui/Divider';
 import { CheckRow } from './CheckRow';

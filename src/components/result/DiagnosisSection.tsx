@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AnswerableCheckCode } from '../../../common/measurement/checks';
 import type { ReadingSet } from '../../../common/records/readingSet';
-import { useCanEditReadingSet } from '../../hooks/useCanEditReadingSet';
+import { useCanEditReadingSet } from '../../hooks/history/useCanEditReadingSet';
 import { Section } from '../ui/Section';
 import { AnswerSheet } from './AnswerSheet';
 import { DiagnosisConditions } from './DiagnosisConditions';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { ReadingSet } from '../../../common/records/readingSet';
-import { useUpdateUnitFields } from '../../hooks/useUpdateUnitFields';
+import { useUpdateUnitFields } from '../../hooks/equipment/useUpdateUnitFields';
 import { isEfficiencyClassNeeded } from '../../services/diagnosis/isEfficiencyClassNeeded';
 import { EfficiencyClassRow } from '../setup/EfficiencyClassRow';
 import { ListGroup } from '../ui/ListGroup';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FaultRank } from '../../../common/measurement/diagnosis';
 import type { SystemType } from '../../../common/measurement/systemSetup';
-import { useUnitFormatter } from '../../hooks/useUnitFormatter';
+import { useUnitFormatter } from '../../hooks/app/useUnitFormatter';
 import { formatEvidence } from '../../services/i18n/formatDiagnosis';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReadingSet } from '../../../common/records/readingSet';
-import { useAppNavigation, type RouteProps } from '../../hooks/useAppNavigation';
-import { useCanEditReadingSet } from '../../hooks/useCanEditReadingSet';
+import { useAppNavigation, type RouteProps } from '../../hooks/app/useAppNavigation';
+import { useCanEditReadingSet } from '../../hooks/history/useCanEditReadingSet';
 import { formatTimeOnDay } from '../../services/i18n/formatDates';
 import { joinParts } from '../../services/i18n/joinParts';
 import { LastHealthySection } from '../equipment/LastHealthySection';

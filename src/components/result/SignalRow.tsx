@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { Evaluation } from '../../../common/measurement/evaluation';
 import type { GradedSignal } from '../../../common/measurement/grade';
 import { GRADE_TONES } from '../../../common/measurement/gradeTones';
-import { useUnitFormatter } from '../../hooks/useUnitFormatter';
+import { useUnitFormatter } from '../../hooks/app/useUnitFormatter';
 import type { SignalName } from '../../services/grading/verdict';
 import { Badge } from '../ui/Badge';
 import { Column } from '../ui/Column';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { ReadingSet } from '../../../common/records/readingSet';
-import { useCanEditReadingSet } from '../../hooks/useCanEditReadingSet';
-import { useUpdateUnitFields } from '../../hooks/useUpdateUnitFields';
+import { useUpdateUnitFields } from '../../hooks/equipment/useUpdateUnitFields';
+import { useCanEditReadingSet } from '../../hooks/history/useCanEditReadingSet';
 import { findRequiredEdit } from '../../services/grading/findRequiredEdit';
 import { TargetRow } from '../setup/TargetRow';
 import { ListGroup } from '../ui/ListGroup';

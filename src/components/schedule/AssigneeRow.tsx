@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMembers } from '../../hooks/useMembers';
-import { useRecordName } from '../../hooks/useRecordName';
+import { useMembers } from '../../hooks/account/useMembers';
+import { useRecordName } from '../../hooks/records/useRecordName';
 import { OptionRow } from '../ui/OptionRow';
 
 interface AssigneeRowProps {

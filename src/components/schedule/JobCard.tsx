@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SPACING } from '../../../common/theme';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useAssigneeName } from '../../hooks/useAssigneeName';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { useAssigneeName } from '../../hooks/schedule/useAssigneeName';
 import { formatTime } from '../../services/i18n/formatDates';
 import { joinParts } from '../../services/i18n/joinParts';
 import type { ScheduleEntry } from '../../services/schedule/listJobs';

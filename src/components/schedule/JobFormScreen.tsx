@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../contexts/AccountContext';
-import type { RouteProps } from '../../hooks/useAppNavigation';
+import type { RouteProps } from '../../hooks/app/useAppNavigation';
 import { createJobValues } from '../../services/schedule/jobForm';
 import { RecordLoader } from '../records/RecordLoader';
 import { JobForm } from './JobForm';

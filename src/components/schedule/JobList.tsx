@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../contexts/AccountContext';
-import { useIsSeatActive } from '../../hooks/useCrew';
-import type { Schedule } from '../../hooks/useSchedule';
-import { useSyncRefreshControl } from '../../hooks/useSyncRefreshControl';
+import { useIsSeatActive } from '../../hooks/account/useCrew';
+import type { Schedule } from '../../hooks/schedule/useSchedule';
+import { useSyncRefreshControl } from '../../hooks/sync/useSyncRefreshControl';
 import { findNextEntry, type ScheduleEntry } from '../../services/schedule/listJobs';
 import { Button } from '../ui/Button';
 import { CardList } from '../ui/CardList';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Job } from '../../../common/records/job';
 import { useAccount } from '../../contexts/AccountContext';
-import { useExclusiveMutation } from '../../hooks/useExclusiveMutation';
+import { useExclusiveMutation } from '../../hooks/forms/useExclusiveMutation';
 import { Button } from '../ui/Button';
 import { SaveErrorBanner } from '../ui/SaveErrorBanner';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useAssigneeName } from '../../hooks/useAssigneeName';
-import { useRecord } from '../../hooks/useRecord';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { useRecord } from '../../hooks/records/useRecord';
+import { useAssigneeName } from '../../hooks/schedule/useAssigneeName';
 import type { ScheduleEntry } from '../../services/schedule/listJobs';
 import { EquipmentListRow } from '../equipment/EquipmentListRow';
 import { Card } from '../ui/Card';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Job } from '../../../common/records/job';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useAssigneeName } from '../../hooks/useAssigneeName';
-import { usePlannedJobs } from '../../hooks/usePlannedJobs';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { useAssigneeName } from '../../hooks/schedule/useAssigneeName';
+import { usePlannedJobs } from '../../hooks/schedule/usePlannedJobs';
 import { formatDay, formatTime } from '../../services/i18n/formatDates';
 import { joinParts } from '../../services/i18n/joinParts';
 import { ListGroup } from '../ui/ListGroup';

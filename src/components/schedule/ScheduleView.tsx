@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { Schedule } from '../../hooks/useSchedule';
+import type { Schedule } from '../../hooks/schedule/useSchedule';
 import { QueryContent } from '../ui/QueryContent';
 import { JobList } from './JobList';
 import { ScheduleToolbar } from './ScheduleToolbar';

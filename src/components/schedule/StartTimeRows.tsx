@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useServices } from '../../contexts/ServicesContext';
-import { useDisclosure } from '../../hooks/useDisclosure';
+import { useDisclosure } from '../../hooks/forms/useDisclosure';
 import { getLocalDay } from '../../services/history/dateRange';
 import { formatDay, formatTime } from '../../services/i18n/formatDates';
 import { combineDayAndTime } from '../../services/schedule/scheduleDates';

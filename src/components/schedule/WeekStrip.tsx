@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CalendarProvider, WeekCalendar } from 'react-native-calendars';
 import { SPACING } from '../../../common/theme';
-import type { Schedule } from '../../hooks/useSchedule';
+import type { Schedule } from '../../hooks/schedule/useSchedule';
 import { listDays } from '../../services/history/dateRange';
 import { FIRST_WEEKDAY, getWeek } from '../../services/schedule/scheduleDates';
 import { WeekDay } from './WeekDay';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCrew } from '../../hooks/useCrew';
+import { useCrew } from '../../hooks/account/useCrew';
 import { AccountActions } from '../account/AccountActions';
 import { AccountSection } from '../account/AccountSection';
 import { FailedPhotosSection } from '../photos/FailedPhotosSection';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../contexts/ServicesContext';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useMeasurement } from '../../hooks/useMeasurement';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { useMeasurement } from '../../hooks/measurement/useMeasurement';
 import type { MeasurementSetup } from '../../services/measurement/measurementDraft';
 import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';

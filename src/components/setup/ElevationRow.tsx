@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDisclosure } from '../../hooks/useDisclosure';
-import { useUnitFormatter } from '../../hooks/useUnitFormatter';
+import { useUnitFormatter } from '../../hooks/app/useUnitFormatter';
+import { useDisclosure } from '../../hooks/forms/useDisclosure';
 import { formatElevation } from '../../services/i18n/formatReadingSet';
 import { ListRow } from '../ui/ListRow';
 import { ElevationSheet } from './ElevationSheet';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ELEVATION_LIMITS_M } from '../../../common/measurement/systemSetup';
-import { usePositionLookup } from '../../hooks/usePositionLookup';
+import { usePositionLookup } from '../../hooks/device/usePositionLookup';
 import { getElevationM } from '../../services/geo/getElevationM';
 import { PositionFailureBanner } from '../sites/PositionFailureBanner';
 import { Chip } from '../ui/Chip';

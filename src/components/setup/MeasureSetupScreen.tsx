@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDraftActions } from '../../hooks/useDraftActions';
-import { useDraftRestoration } from '../../hooks/useDraftRestoration';
-import { useSetupForm } from '../../hooks/useSetupForm';
+import { useDraftActions } from '../../hooks/measurement/useDraftActions';
+import { useDraftRestoration } from '../../hooks/measurement/useDraftRestoration';
+import { useSetupForm } from '../../hooks/measurement/useSetupForm';
 import { SharingStatus } from '../sharing/SharingStatus';
 import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDraftActions } from '../../hooks/useDraftActions';
-import { useMeasurement } from '../../hooks/useMeasurement';
-import { AGE_REFRESH_INTERVAL_MS, useNowMs } from '../../hooks/useNowMs';
+import { AGE_REFRESH_INTERVAL_MS, useNowMs } from '../../hooks/device/useNowMs';
+import { useDraftActions } from '../../hooks/measurement/useDraftActions';
+import { useMeasurement } from '../../hooks/measurement/useMeasurement';
 import { formatAge } from '../../services/i18n/formatDates';
 import { joinParts } from '../../services/i18n/joinParts';
 import { hasUnsavedValues, isDraftIdle, isResumable } from '../../services/measurement/measurementDraft';

@@ -5,7 +5,7 @@ import {
   getOperatingMode,
   TARGET_LIMITS_K,
 } from '../../../common/measurement/systemSetup';
-import { useUnitFormatter } from '../../hooks/useUnitFormatter';
+import { useUnitFormatter } from '../../hooks/app/useUnitFormatter';
 import { NumberRow } from '../ui/NumberRow';
 import type { SetupFieldProps } from './setupFieldProps';
 

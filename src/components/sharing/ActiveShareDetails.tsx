@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { CORNER_RADIUS, LIGHT_COLORS, SPACING } from '../../../common/theme';
 import { useServices } from '../../contexts/ServicesContext';
-import { useExclusiveMutation } from '../../hooks/useExclusiveMutation';
+import { useExclusiveMutation } from '../../hooks/forms/useExclusiveMutation';
 import { formatTime } from '../../services/i18n/formatDates';
 import { formatCodeFormAddress, formatShareCode } from '../../services/i18n/formatSharing';
 import type { ActiveShare } from '../../services/sharing/sharePublisher';

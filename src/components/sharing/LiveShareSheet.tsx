@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSharing } from '../../hooks/useSharing';
+import { useSharing } from '../../hooks/sharing/useSharing';
 import { Sheet } from '../ui/Sheet';
 import { ActiveShareDetails } from './ActiveShareDetails';
 import { StartSharePrompt } from './StartSharePrompt';

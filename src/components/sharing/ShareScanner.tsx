@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { parseShareLink } from '../../../common/sharing/links';
-import { useCameraStatus } from '../../hooks/useCameraStatus';
+import { useCameraStatus } from '../../hooks/device/useCameraStatus';
 import { DarkModal } from '../photos/DarkModal';
 import { Viewfinder } from '../photos/Viewfinder';
 import { Text } from '../ui/Text';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation, type RouteProps } from '../../hooks/useAppNavigation';
-import { useShareViewer } from '../../hooks/useShareViewer';
+import { useAppNavigation, type RouteProps } from '../../hooks/app/useAppNavigation';
+import { useShareViewer } from '../../hooks/sharing/useShareViewer';
 import { EmptyState } from '../ui/EmptyState';
 import { LoadingState } from '../ui/LoadingState';
 import { Screen } from '../ui/Screen';

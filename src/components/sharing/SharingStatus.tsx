@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../contexts/ServicesContext';
-import { useSharing } from '../../hooks/useSharing';
+import { useSharing } from '../../hooks/sharing/useSharing';
 import { formatShareCode } from '../../services/i18n/formatSharing';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';

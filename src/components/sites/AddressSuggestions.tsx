@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type { AddressResult } from '../../../common/api/geo';
-import { useAddressSearch } from '../../hooks/useAddressSearch';
+import { useAddressSearch } from '../../hooks/sites/useAddressSearch';
 import { Column } from '../ui/Column';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';

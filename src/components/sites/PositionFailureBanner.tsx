@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../contexts/ServicesContext';
-import type { PositionFailure } from '../../hooks/usePositionLookup';
+import type { PositionFailure } from '../../hooks/device/usePositionLookup';
 import { Banner } from '../ui/Banner';
 
 interface PositionFailureBannerProps {

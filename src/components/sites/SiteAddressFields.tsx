@@ -3,7 +3,7 @@ import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { AddressResult } from '../../../common/api/geo';
 import { MAX_DESCRIPTION_LENGTH } from '../../../common/text';
-import { usePositionLookup } from '../../hooks/usePositionLookup';
+import { usePositionLookup } from '../../hooks/device/usePositionLookup';
 import { completeAddress } from '../../services/geo/addressText';
 import { getCoordinates } from '../../services/geo/directions';
 import { getValidPin, type SiteValues } from '../../services/sites/siteForm';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../contexts/AccountContext';
-import { useDisclosure } from '../../hooks/useDisclosure';
-import { useRecordName } from '../../hooks/useRecordName';
+import { useDisclosure } from '../../hooks/forms/useDisclosure';
+import { useRecordName } from '../../hooks/records/useRecordName';
 import { Chip } from '../ui/Chip';
 import { SitePicker } from './SitePicker';
 

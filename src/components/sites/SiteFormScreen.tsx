@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { RouteProps } from '../../hooks/useAppNavigation';
+import type { RouteProps } from '../../hooks/app/useAppNavigation';
 import { RecordLoader } from '../records/RecordLoader';
 import { SiteForm } from './SiteForm';
 

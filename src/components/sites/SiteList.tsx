@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Site } from '../../../common/records/site';
-import { useIsSeatActive } from '../../hooks/useCrew';
-import { useSites } from '../../hooks/useSites';
-import { useSyncRefreshControl } from '../../hooks/useSyncRefreshControl';
+import { useIsSeatActive } from '../../hooks/account/useCrew';
+import { useSites } from '../../hooks/sites/useSites';
+import { useSyncRefreshControl } from '../../hooks/sync/useSyncRefreshControl';
 import { CardList } from '../ui/CardList';
 import { EmptyState } from '../ui/EmptyState';
 import { loadNextPage } from '../ui/loadNextPage';

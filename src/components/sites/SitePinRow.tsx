@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Site } from '../../../common/records/site';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useIsSeatActive } from '../../hooks/useCrew';
-import { useDirections } from '../../hooks/useDirections';
+import { useIsSeatActive } from '../../hooks/account/useCrew';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { useDirections } from '../../hooks/sites/useDirections';
 import { getCoordinates } from '../../services/geo/directions';
 import { ListRow } from '../ui/ListRow';
 

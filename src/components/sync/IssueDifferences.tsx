@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../../common/theme';
 import { useTheme } from '../../contexts/ThemeContext';
-import { useRecord } from '../../hooks/useRecord';
+import { useRecord } from '../../hooks/records/useRecord';
 import { compareIssue, type FieldComparison } from '../../services/i18n/formatSyncIssue';
 import { joinParts } from '../../services/i18n/joinParts';
 import type { SyncIssue } from '../../services/sync/syncIssues';

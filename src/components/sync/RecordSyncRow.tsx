@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PushEntity } from '../../../common/records/entities';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useRecordSyncState } from '../../hooks/useRecordSyncState';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { useRecordSyncState } from '../../hooks/sync/useRecordSyncState';
 import { ListRow } from '../ui/ListRow';
 
 /** Renders nothing for the signed-out account. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConfirm } from '../../hooks/useConfirm';
-import { useResolveIssue } from '../../hooks/useSyncIssues';
+import { useConfirm } from '../../hooks/forms/useConfirm';
+import { useResolveIssue } from '../../hooks/sync/useSyncIssues';
 import { formatDateTime } from '../../services/i18n/formatDates';
 import { formatIssueActions, formatRecordTitle } from '../../services/i18n/formatSyncIssue';
 import { joinParts } from '../../services/i18n/joinParts';

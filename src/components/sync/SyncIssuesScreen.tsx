@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useSyncIssues } from '../../hooks/useSyncIssues';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { useSyncIssues } from '../../hooks/sync/useSyncIssues';
 import { CardList } from '../ui/CardList';
 import { EmptyState } from '../ui/EmptyState';
 import { QueryContent } from '../ui/QueryContent';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useCrew } from '../../hooks/useCrew';
+import { useCrew } from '../../hooks/account/useCrew';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { Banner } from '../ui/Banner';
 
 /** Explains an expired sign-in or an inactive seat. Otherwise it renders nothing. */

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { AGE_REFRESH_INTERVAL_MS, useNowMs } from '../../hooks/useNowMs';
-import { useSyncNow } from '../../hooks/useSyncNow';
-import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { AGE_REFRESH_INTERVAL_MS, useNowMs } from '../../hooks/device/useNowMs';
+import { useSyncNow } from '../../hooks/sync/useSyncNow';
+import { useSyncStatus } from '../../hooks/sync/useSyncStatus';
 import { formatAge } from '../../services/i18n/formatDates';
 import { Badge } from '../ui/Badge';
 import { Banner } from '../ui/Banner';

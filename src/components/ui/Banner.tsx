@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { CORNER_RADIUS, SPACING, TONE_COLORS, type Tone } from '../../../common/theme';
 import { useTheme } from '../../contexts/ThemeContext';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAnnouncement } from '../../hooks/device/useAnnouncement';
 import { Button, type ButtonAction } from './Button';
 import { Column } from './Column';
 import { Icon, type IconName } from './Icon';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../../common/theme';
 import { useServices } from '../../contexts/ServicesContext';
-import { useUnitFormatter } from '../../hooks/useUnitFormatter';
+import { useUnitFormatter } from '../../hooks/app/useUnitFormatter';
 import type { DigitKey, EntryKey } from '../../services/measurement/numberEntry';
 import type { ButtonAction } from './Button';
 import { Column } from './Column';

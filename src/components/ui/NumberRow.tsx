@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useDisclosure } from '../../hooks/useDisclosure';
-import type { NumberField } from '../../hooks/useNumberEntry';
-import { useUnitFormatter } from '../../hooks/useUnitFormatter';
+import { useUnitFormatter } from '../../hooks/app/useUnitFormatter';
+import { useDisclosure } from '../../hooks/forms/useDisclosure';
+import type { NumberField } from '../../hooks/forms/useNumberEntry';
 import { ListRow } from './ListRow';
 import { NumberSheet } from './NumberSheet';
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useDisclosure } from '../../hooks/useDisclosure';
+import { useDisclosure } from '../../hooks/forms/useDisclosure';
 import { ListRow } from './ListRow';
 import { OptionSheet } from './OptionSheet';
 import type { ChoiceProps } from './SegmentedControl';

@@ -11,7 +11,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING, type ColorName } from '../../../common/theme';
 import { useTheme } from '../../contexts/ThemeContext';
-import { useBackButton } from '../../hooks/useBackButton';
+import { useBackButton } from '../../hooks/device/useBackButton';
 import type { ButtonAction } from './Button';
 import { OverlayHeader } from './OverlayHeader';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useNowMs } from '../../hooks/useNowMs';
-import { useUnitFormatter } from '../../hooks/useUnitFormatter';
+import { useUnitFormatter } from '../../hooks/app/useUnitFormatter';
+import { useNowMs } from '../../hooks/device/useNowMs';
 import { formatCountdown } from '../../services/i18n/formatVacuum';
 import type { Evacuation, VacuumSeries } from '../../services/vacuum/evacuation';
 import { getDecayProgress, isPumpConnected } from '../../services/vacuum/getDecayProgress';

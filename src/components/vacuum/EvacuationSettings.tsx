@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../contexts/ServicesContext';
-import { useEvacuation } from '../../hooks/useEvacuation';
+import { useEvacuation } from '../../hooks/measurement/useEvacuation';
 import { formatMinutes } from '../../services/i18n/formatVacuum';
 import {
   DECAY_DURATIONS_SECONDS,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useEvacuation } from '../../hooks/useEvacuation';
+import { useEvacuation } from '../../hooks/measurement/useEvacuation';
 import { getCompletedTest } from '../../services/vacuum/evacuation';
 import { Card } from '../ui/Card';
 import { Section } from '../ui/Section';

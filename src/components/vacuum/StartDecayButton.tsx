@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../contexts/ServicesContext';
-import { useEvacuation } from '../../hooks/useEvacuation';
-import { AGE_REFRESH_INTERVAL_MS, useNowMs } from '../../hooks/useNowMs';
-import { useUnitFormatter } from '../../hooks/useUnitFormatter';
+import { useUnitFormatter } from '../../hooks/app/useUnitFormatter';
+import { AGE_REFRESH_INTERVAL_MS, useNowMs } from '../../hooks/device/useNowMs';
+import { useEvacuation } from '../../hooks/measurement/useEvacuation';
 import { canStartDecayTest } from '../../services/vacuum/canStartDecayTest';
 import { Button } from '../ui/Button';
 import { StatusLine } from '../ui/StatusLine';

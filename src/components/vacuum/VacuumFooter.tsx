@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../contexts/ServicesContext';
-import { useConfirm } from '../../hooks/useConfirm';
-import { useEvacuation } from '../../hooks/useEvacuation';
-import { useMeasurement } from '../../hooks/useMeasurement';
-import { useSaveCoil } from '../../hooks/useSaveDraft';
+import { useConfirm } from '../../hooks/forms/useConfirm';
+import { useEvacuation } from '../../hooks/measurement/useEvacuation';
+import { useMeasurement } from '../../hooks/measurement/useMeasurement';
+import { useSaveCoil } from '../../hooks/measurement/useSaveDraft';
 import { FIRST_COIL_INDEX, hasUnsavedValues } from '../../services/measurement/measurementDraft';
 import { getCompletedTest } from '../../services/vacuum/evacuation';
 import { Button } from '../ui/Button';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SystemSetup } from '../../../common/measurement/systemSetup';
-import { useDisclosure } from '../../hooks/useDisclosure';
-import { useEvacuation } from '../../hooks/useEvacuation';
-import { useMeasurement } from '../../hooks/useMeasurement';
+import { useDisclosure } from '../../hooks/forms/useDisclosure';
+import { useEvacuation } from '../../hooks/measurement/useEvacuation';
+import { useMeasurement } from '../../hooks/measurement/useMeasurement';
 import { selectAssignedChannelId } from '../../services/measurement/selectors';
 import { VACUUM_ADDRESS } from '../../services/vacuum/vacuumRecorder';
 import { SlotEntrySheet } from '../live/SlotEntrySheet';

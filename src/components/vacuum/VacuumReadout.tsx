@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useEvacuation } from '../../hooks/useEvacuation';
-import { useUnitFormatter } from '../../hooks/useUnitFormatter';
+import { useUnitFormatter } from '../../hooks/app/useUnitFormatter';
+import { useEvacuation } from '../../hooks/measurement/useEvacuation';
 import { ReadoutPanel } from '../ui/ReadoutPanel';
 import { StatusLine, type StatusLineProps } from '../ui/StatusLine';
 import { ValueWithUnit } from '../ui/ValueWithUnit';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useIsSeatActive } from '../../hooks/useCrew';
+import { useIsSeatActive } from '../../hooks/account/useCrew';
 import { Button, type ButtonAction } from '../ui/Button';
 
 /** Adds a record to a list. It is hidden without an active seat. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReadingSet } from '../../../common/records/readingSet';
-import { useRecordName } from '../../hooks/useRecordName';
+import { useRecordName } from '../../hooks/records/useRecordName';
 import { joinParts } from '../../services/i18n/joinParts';
 import { StatusLine } from '../ui/StatusLine';
 

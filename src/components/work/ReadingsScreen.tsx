@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation, type RouteProps } from '../../hooks/useAppNavigation';
-import { useRecordName } from '../../hooks/useRecordName';
+import { useAppNavigation, type RouteProps } from '../../hooks/app/useAppNavigation';
+import { useRecordName } from '../../hooks/records/useRecordName';
 import { ReadingSetList } from '../history/ReadingSetList';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation, type StackParamList } from '../../hooks/useAppNavigation';
-import { useReadingSets } from '../../hooks/useReadingSets';
+import { useAppNavigation, type StackParamList } from '../../hooks/app/useAppNavigation';
+import { useReadingSets } from '../../hooks/history/useReadingSets';
 import { formatDay } from '../../services/i18n/formatDates';
 import { joinParts } from '../../services/i18n/joinParts';
 import { ReadingSetCard } from '../history/ReadingSetCard';

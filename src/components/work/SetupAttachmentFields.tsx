@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../contexts/AccountContext';
-import { useRecordName } from '../../hooks/useRecordName';
-import { useUnitSelection } from '../../hooks/useUnitSelection';
+import { useUnitSelection } from '../../hooks/equipment/useUnitSelection';
+import { useRecordName } from '../../hooks/records/useRecordName';
 import { detachUnit } from '../../services/equipment/unitSetup';
 import { SetupMismatchBanner } from '../equipment/SetupMismatchBanner';
 import { UnitSelectionSheets } from '../equipment/UnitSelectionSheets';

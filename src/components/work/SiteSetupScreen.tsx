@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation, type RouteProps } from '../../hooks/useAppNavigation';
-import { useDraftActions } from '../../hooks/useDraftActions';
-import { useRecordName } from '../../hooks/useRecordName';
-import { useSetupForm } from '../../hooks/useSetupForm';
+import { useAppNavigation, type RouteProps } from '../../hooks/app/useAppNavigation';
+import { useDraftActions } from '../../hooks/measurement/useDraftActions';
+import { useSetupForm } from '../../hooks/measurement/useSetupForm';
+import { useRecordName } from '../../hooks/records/useRecordName';
 import { SystemFields } from '../setup/SystemFields';
 import { UnitFields } from '../setup/UnitFields';
 import { Button } from '../ui/Button';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useDraftActions } from '../../hooks/useDraftActions';
-import { useSettings } from '../../hooks/useSettings';
-import { useSiteEquipment } from '../../hooks/useSiteEquipment';
-import { useUnitSelection } from '../../hooks/useUnitSelection';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { useSettings } from '../../hooks/app/useSettings';
+import { useSiteEquipment } from '../../hooks/equipment/useSiteEquipment';
+import { useUnitSelection } from '../../hooks/equipment/useUnitSelection';
+import { useDraftActions } from '../../hooks/measurement/useDraftActions';
 import { createSetup } from '../../services/measurement/measurementDraft';
 import { UnitSelectionSheets } from '../equipment/UnitSelectionSheets';
 import { Button } from '../ui/Button';

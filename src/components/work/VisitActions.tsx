@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Site } from '../../../common/records/site';
-import { useDirections } from '../../hooks/useDirections';
+import { useDirections } from '../../hooks/sites/useDirections';
 import { getDestination } from '../../services/geo/directions';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';

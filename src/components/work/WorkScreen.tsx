@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useSchedule } from '../../hooks/useSchedule';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { useSchedule } from '../../hooks/schedule/useSchedule';
 import { SiteMapView } from '../map/SiteMapView';
 import { ScheduleView } from '../schedule/ScheduleView';
 import { AddSiteButton } from '../sites/AddSiteButton';

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useReportBranding } from '../../../hooks/useReportPreview';
+import { useReportBranding } from '../../../hooks/reports/useReportPreview';
 import type { ReportPreview } from '../../../services/reports/reportPreview';
 import { PhotoThumbnail } from '../../photos/PhotoThumbnail';
 import { ReportView } from './ReportView';
