@@ -3,6 +3,7 @@ import { and, eq, gt, sql } from 'drizzle-orm';
 import { MEMBERSHIP_COLUMNS, type MemberKey, type Membership } from '../companies/membership';
 import { companies, members, users } from '../companies/tables';
 import type { Queryable } from '../database/database';
+import { memoizeByObject } from '../database/memoizeByObject';
 import { sessions } from './tables';
 
 const TOKEN_BYTES = 32;
@@ -21,13 +22,8 @@ export async function createSession(queryable: Queryable, { userId, companyId }:
   return token;
 }
 
-/** Returns the present state of the token's membership, or undefined if the token is unknown or expired. */
-export async function authenticateToken(
-  queryable: Queryable,
-  token: string,
-): Promise<Membership | undefined> {
-  const isSession = eq(sessions.tokenHash, hashToken(token));
-  const [session] = await queryable
+const getSessionQuery = memoizeByObject((queryable: Queryable) =>
+  queryable
     .select({
       membership: MEMBERSHIP_COLUMNS,
       // Extending once a day keeps almost every request read-only.
@@ -37,9 +33,19 @@ export async function authenticateToken(
     .innerJoin(members, and(eq(members.id, sessions.userId), eq(members.companyId, sessions.companyId)))
     .innerJoin(users, eq(users.id, sessions.userId))
     .innerJoin(companies, eq(companies.id, sessions.companyId))
-    .where(and(isSession, gt(sessions.expiresAt, sql`now()`)));
+    .where(and(eq(sessions.tokenHash, sql.placeholder('tokenHash')), gt(sessions.expiresAt, sql`now()`)))
+    .prepare('find_session'),
+);
+
+/** Returns the present state of the token's membership, or undefined if the token is unknown or expired. */
+export async function authenticateToken(
+  queryable: Queryable,
+  token: string,
+): Promise<Membership | undefined> {
+  const tokenHash = hashToken(token);
+  const [session] = await getSessionQuery(queryable).execute({ tokenHash });
   if (session?.needsExtension) {
-    await queryable.update(sessions).set({ expiresAt: IDLE_EXPIRY }).where(isSession);
+    await queryable.update(sessions).set({ expiresAt: IDLE_EXPIRY }).where(eq(sessions.tokenHash, tokenHash));
   }
   return session?.membership;
 }

@@ -1,8 +1,9 @@
 import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
-import { Pool, type PoolConfig } from 'pg';
+import { Pool, type PoolClient, type PoolConfig } from 'pg';
 import { DEFAULT_CONNECTION_TIMEOUT_MS } from '../config';
 import type { Logger } from '../logger';
+import { memoizeByObject } from './memoizeByObject';
 
 export type Database = NodePgDatabase & { $client: Pool };
 
@@ -46,6 +47,8 @@ export function createDatabase(options: {
   return drizzle(createPool(poolConfig, options.logger));
 }
 
+const getClientDatabase = memoizeByObject((client: PoolClient) => drizzle(client));
+
 /** Use this instead of `database.transaction`, which never releases its connection if BEGIN fails. */
 export async function runTransaction<TResult>(
   database: Database,
@@ -53,7 +56,7 @@ export async function runTransaction<TResult>(
 ): Promise<TResult> {
   const client = await database.$client.connect();
   try {
-    return await drizzle(client).transaction(callback, { isolationLevel: 'read committed' });
+    return await getClientDatabase(client).transaction(callback, { isolationLevel: 'read committed' });
   } finally {
     client.release();
   }

@@ -1,8 +1,9 @@
-import { and, eq, gt, not, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, not, sql } from 'drizzle-orm';
 import type { LatestFrame } from '../../../common/api/shares';
 import { sessions } from '../auth/tables';
 import { companies, members } from '../companies/tables';
 import type { Queryable } from '../database/database';
+import { memoizeByObject } from '../database/memoizeByObject';
 import { ApiError } from '../http/ApiError';
 import { isPublicToken } from '../pages/publicToken';
 import {
@@ -28,27 +29,39 @@ export const WRONG_CODES_IN_TOTAL: RateLimit = {
 };
 
 /** A share is active until it expires or its publisher loses the membership or seat. */
-async function findActiveShare(
-  queryable: Queryable,
-  condition: SQL,
-): Promise<(LatestFrame & { token: string }) | undefined> {
-  const [share] = await queryable
-    .select({
-      token: shares.publicToken,
-      companyName: companies.name,
-      frame: shares.frame,
-      ageMs: sql<number>`greatest(extract(epoch from now() - ${shares.frameReceivedAt}) * 1000, 0)::integer`,
-    })
-    .from(shares)
-    .innerJoin(sessions, eq(sessions.tokenHash, shares.sessionTokenHash))
-    .innerJoin(members, and(eq(members.id, sessions.userId), eq(members.companyId, sessions.companyId)))
-    .innerJoin(companies, eq(companies.id, sessions.companyId))
-    .where(and(condition, gt(shares.expiresAt, sql`now()`), members.seatActive, not(members.deleted)));
-  return share;
+function createShareFinder(
+  keyName: 'publicToken' | 'code',
+): (queryable: Queryable, key: string) => Promise<(LatestFrame & { token: string }) | undefined> {
+  const getQuery = memoizeByObject((queryable: Queryable) =>
+    queryable
+      .select({
+        token: shares.publicToken,
+        companyName: companies.name,
+        frame: shares.frame,
+        ageMs: sql<number>`greatest(extract(epoch from now() - ${shares.frameReceivedAt}) * 1000, 0)::integer`,
+      })
+      .from(shares)
+      .innerJoin(sessions, eq(sessions.tokenHash, shares.sessionTokenHash))
+      .innerJoin(members, and(eq(members.id, sessions.userId), eq(members.companyId, sessions.companyId)))
+      .innerJoin(companies, eq(companies.id, sessions.companyId))
+      .where(
+        and(
+          eq(shares[keyName], sql.placeholder('key')),
+          gt(shares.expiresAt, sql`now()`),
+          members.seatActive,
+          not(members.deleted),
+        ),
+      )
+      .prepare(`find_share_by_${keyName}`),
+  );
+  return async (queryable, key) => (await getQuery(queryable).execute({ key }))[0];
 }
 
+const findShareByToken = createShareFinder('publicToken');
+const findShareByCode = createShareFinder('code');
+
 export async function findLatestFrame(queryable: Queryable, token: string): Promise<LatestFrame | undefined> {
-  return isPublicToken(token) ? findActiveShare(queryable, eq(shares.publicToken, token)) : undefined;
+  return isPublicToken(token) ? findShareByToken(queryable, token) : undefined;
 }
 
 /** Exchanges a code for the token of the share's link. Only wrong codes count against the limits. */
@@ -60,7 +73,7 @@ export async function exchangeShareCode(
   // The address comes first, so that one blocked client cannot exhaust the global limit.
   await consumeRateLimit(queryable, WRONG_CODES_PER_ADDRESS, clientAddress);
   await consumeRateLimit(queryable, WRONG_CODES_IN_TOTAL, GLOBAL_KEY);
-  const share = await findActiveShare(queryable, eq(shares.code, code));
+  const share = await findShareByCode(queryable, code);
   if (!share) {
     throw new ApiError('not_found', 'No active share has this code');
   }
