@@ -22,7 +22,10 @@ export function isEvaluationCurrent({
   evaluation,
 }: Pick<ReadingSet, 'readings' | 'evaluation'>): boolean {
   const currentIds = Object.values(getCurrentReadings(readings)).map(({ id }) => id);
-  return dequal(new Set(currentIds), new Set(evaluation.inputReadingIds));
+  const { inputReadingIds } = evaluation;
+  return (
+    currentIds.length === inputReadingIds.length && currentIds.every((id) => inputReadingIds.includes(id))
+  );
 }
 
 /**

@@ -27,7 +27,7 @@ export const syncRoutes: RoutesPlugin = (server, { database }, done) => {
     },
   );
 
-  server.get<{ Querystring: PullQuery; Reply: string }>(
+  server.get<{ Querystring: PullQuery; Reply: Buffer }>(
     '/sync/pull',
     {
       config: { access: 'active_seat' },
@@ -39,7 +39,7 @@ export const syncRoutes: RoutesPlugin = (server, { database }, done) => {
     },
     async (request, reply) => {
       const json = await pullChanges(database, getCaller(request).companyId, request.query);
-      return reply.type('application/json').send(json);
+      return reply.type('application/json').send(Buffer.from(json));
     },
   );
   done();
