@@ -3,7 +3,7 @@ import { createManualSample } from '../../common/measurement/reading';
 import type { Slot } from '../../common/measurement/slots';
 import type { ReadingSet } from '../../common/records/readingSet';
 import type { RecordContent } from '../../common/records/recordFields';
-import { SYSTEM_TYPES_BY_KIND } from '../../src/services/equipment/unitSetup';
+import { SYSTEM_TYPES_BY_KIND } from '../../src/services/equipment/equipmentSetup';
 import { evaluateReadingSet } from '../../src/services/grading/evaluateReadingSet';
 import { createCoilInput } from '../../src/services/measurement/createCoilInput';
 import { TEST_LOGINS, type TestLogin } from '../testLogins';

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildReadingSet } from '../support/buildReadingSet';
-import { saveUnit, saveUnitReadingSet } from '../support/phoneActions';
+import { saveEquipment, saveEquipmentReadingSet } from '../support/phoneActions';
 import { renderSignedInApp } from '../support/renderSignedInApp';
 import { setUpApi } from '../support/setUpApi';
 import {
@@ -21,16 +21,16 @@ let unit;
 
 beforeEach(async () => {
   app = await renderSignedInApp(api);
-  unit = await saveUnit(app);
+  unit = await saveEquipment(app);
 });
 
 async function saveHealthySets(setCount, overrides = {}) {
   for (let index = 0; index < setCount; index += 1) {
-    await saveUnitReadingSet(app, unit, { isHealthy: true, ...overrides });
+    await saveEquipmentReadingSet(app, unit, { isHealthy: true, ...overrides });
   }
 }
 
-async function openUnit() {
+async function openEquipment() {
   await openSite();
   await pressButton(/^Front office condenser,/);
   await screen.findByRole('heading', { name: 'Nameplate' });
@@ -53,7 +53,7 @@ it('adds a heat pump with a heating target', async () => {
 });
 
 it('edits a unit', async () => {
-  await openUnit();
+  await openEquipment();
   await pressButton('Edit equipment');
   await typeText('Serial number', 'X-2027');
 
@@ -63,7 +63,7 @@ it('edits a unit', async () => {
 });
 
 it('deletes a unit', async () => {
-  await openUnit();
+  await openEquipment();
 
   await pressButton('Delete equipment');
 
@@ -74,14 +74,14 @@ it('charts cooling and heating separately', async () => {
   await saveHealthySets(2);
   await saveHealthySets(1, { systemType: 'heat_pump_heating' });
 
-  await openUnit();
+  await openEquipment();
 
   expect(await screen.findAllByLabelText(/^Superheat and subcooling over/)).toHaveLength(2);
 });
 
 it("says that a new set is diagnosed with the unit's baseline", async () => {
   await saveHealthySets(3);
-  await openUnit();
+  await openEquipment();
 
   await gradeReadings(READINGS);
 
@@ -90,7 +90,7 @@ it("says that a new set is diagnosed with the unit's baseline", async () => {
 
 it("shows the last healthy subcooling on a new set's Result", async () => {
   await saveHealthySets(1, { subcoolingK: 5 });
-  await openUnit();
+  await openEquipment();
 
   await gradeReadings(READINGS);
 
@@ -115,7 +115,7 @@ it('attaches a graded set to a unit and marks it as healthy', async () => {
 });
 
 it('filters History by site', async () => {
-  await saveUnitReadingSet(app, unit, { label: 'At the site' });
+  await saveEquipmentReadingSet(app, unit, { label: 'At the site' });
   await app.account.records.create('reading_set', buildReadingSet({ label: 'Elsewhere' }));
   await openTab('History');
   await screen.findByText('Elsewhere');
@@ -128,7 +128,7 @@ it('filters History by site', async () => {
 });
 
 it("keeps a deleted site's readings in History under its name", async () => {
-  await saveUnitReadingSet(app, unit);
+  await saveEquipmentReadingSet(app, unit);
   await openSite();
   await pressButton('Delete site');
   await screen.findByText('No sites yet');

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { saveJob, saveUnit } from '../support/phoneActions';
+import { saveJob, saveEquipment } from '../support/phoneActions';
 import { renderPhone, renderSignedInApp } from '../support/renderSignedInApp';
 import { setUpApi } from '../support/setUpApi';
 import { startSignedInPhone } from '../support/startPhone';
@@ -14,7 +14,7 @@ let app;
 
 /** The unit's refrigerant and target differ from the app's defaults. */
 async function scheduleJob(phone) {
-  const unit = await saveUnit(phone, { refrigerantId: 'R-32', coolingTargetSubcoolingK: 5 });
+  const unit = await saveEquipment(phone, { refrigerantId: 'R-32', coolingTargetSubcoolingK: 5 });
   await saveJob(phone, { siteId: unit.siteId, equipmentId: unit.id });
   await phone.syncNow();
 }

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { saveJob, saveSite, saveUnit } from '../support/phoneActions';
+import { saveJob, saveSite, saveEquipment } from '../support/phoneActions';
 import { renderSignedInApp } from '../support/renderSignedInApp';
 import { setUpApi } from '../support/setUpApi';
 import { openTab, pressButton, selectOption } from '../support/userActions';
@@ -19,14 +19,14 @@ async function startJob(jobFields) {
   await pressButton('Start readings');
 }
 
-async function startUnitJob(unitFields) {
-  const unit = await saveUnit(app, unitFields);
+async function startEquipmentJob(equipmentFields) {
+  const unit = await saveEquipment(app, equipmentFields);
   await startJob({ siteId: unit.siteId, equipmentId: unit.id });
   return unit;
 }
 
 it("carries the job's unit into Measure", async () => {
-  const unit = await startUnitJob({
+  const unit = await startEquipmentJob({
     refrigerantId: 'R-32',
     coolingTargetSubcoolingK: 4,
     efficiencyClass: 'seer_16_plus',
@@ -45,7 +45,7 @@ it("carries the job's unit into Measure", async () => {
 });
 
 it("uses the heating target after the technician chooses a heat pump's mode", async () => {
-  await startUnitJob({ kind: 'heat_pump', coolingTargetSubcoolingK: 4, heatingTargetSubcoolingK: 9 });
+  await startEquipmentJob({ kind: 'heat_pump', coolingTargetSubcoolingK: 4, heatingTargetSubcoolingK: 9 });
 
   await pressButton('Heating');
 
@@ -53,7 +53,7 @@ it("uses the heating target after the technician chooses a heat pump's mode", as
 });
 
 it('does not assume that a mini-split is in test mode', async () => {
-  await startUnitJob({ kind: 'mini_split' });
+  await startEquipmentJob({ kind: 'mini_split' });
 
   await pressButton('Cooling');
 
@@ -61,13 +61,13 @@ it('does not assume that a mini-split is in test mode', async () => {
 });
 
 it('asks which unit when the job names none', async () => {
-  const { siteId } = await saveUnit(app, { name: 'RTU-1' });
-  const secondUnit = await saveUnit(app, { siteId, name: 'RTU-2' });
+  const { siteId } = await saveEquipment(app, { name: 'RTU-1' });
+  const secondEquipment = await saveEquipment(app, { siteId, name: 'RTU-2' });
   await startJob({ siteId });
 
   await pressButton(/^RTU-2/);
 
-  expect(getDraftSetup(app).equipmentId).toBe(secondUnit.id);
+  expect(getDraftSetup(app).equipmentId).toBe(secondEquipment.id);
 });
 
 it('asks for the setup at a site without equipment', async () => {
@@ -82,7 +82,7 @@ it('asks for the setup at a site without equipment', async () => {
 });
 
 it('fills the Measure setup from an attached unit', async () => {
-  const unit = await saveUnit(app, { refrigerantId: 'R-22', coolingTargetSubcoolingK: 4 });
+  const unit = await saveEquipment(app, { refrigerantId: 'R-22', coolingTargetSubcoolingK: 4 });
   await pressButton('Site, None');
   await pressButton(/^Harbor Dental/);
   await pressButton('Equipment, None');

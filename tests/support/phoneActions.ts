@@ -17,12 +17,12 @@ export function saveReadingSet(phone, overrides) {
 }
 
 /** Saves a unit, at a new site unless `overrides` names one. */
-export async function saveUnit(phone, overrides = {}) {
+export async function saveEquipment(phone, overrides = {}) {
   const siteId = overrides.siteId ?? (await saveSite(phone)).id;
   return phone.account.records.create('equipment', buildEquipment({ siteId, ...overrides }));
 }
 
-export function saveUnitReadingSet(phone, unit, overrides) {
+export function saveEquipmentReadingSet(phone, unit, overrides) {
   const readingSet = buildReadingSetFromSignals({ siteId: unit.siteId, equipmentId: unit.id, ...overrides });
   return phone.account.records.create('reading_set', readingSet);
 }

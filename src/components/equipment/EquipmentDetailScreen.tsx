@@ -4,7 +4,7 @@ import type { Equipment } from '../../../common/records/equipment';
 import { useAccount } from '../../contexts/AccountContext';
 import { useIsSeatActive } from '../../hooks/account/useCrew';
 import { useAppNavigation, type RouteProps } from '../../hooks/app/useAppNavigation';
-import { useUnitTrends } from '../../hooks/equipment/useUnitTrends';
+import { useEquipmentTrends } from '../../hooks/equipment/useEquipmentTrends';
 import { useRecordName } from '../../hooks/records/useRecordName';
 import { joinParts } from '../../services/i18n/joinParts';
 import { DeleteButton } from '../records/DeleteButton';
@@ -34,7 +34,7 @@ function EquipmentDetail({ equipment }: { equipment: Equipment }): ReactElement 
   const canEdit = useIsSeatActive();
   const { id: equipmentId, siteId, name } = equipment;
   const siteName = useRecordName('site', siteId);
-  const trends = useUnitTrends(equipmentId);
+  const trends = useEquipmentTrends(equipmentId);
 
   return (
     <Screen
@@ -52,8 +52,8 @@ function EquipmentDetail({ equipment }: { equipment: Equipment }): ReactElement 
     >
       <RecordHeading name={name} details={joinParts([t(`equipment.kinds.${equipment.kind}`), siteName])} />
       <QueryContent query={trends}>
-        {(unitTrends) =>
-          unitTrends.map((trend) => <TrendSection key={trend.readingSets[0].id} trend={trend} />)
+        {(equipmentTrends) =>
+          equipmentTrends.map((trend) => <TrendSection key={trend.readingSets[0].id} trend={trend} />)
         }
       </QueryContent>
       <NameplateSection equipment={equipment} />

@@ -3,21 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { useDisclosure } from '../../hooks/forms/useDisclosure';
 import { useRecordName } from '../../hooks/records/useRecordName';
 import { ListRow } from '../ui/ListRow';
-import { UnitSheet } from './UnitSheet';
+import { EquipmentSheet } from './EquipmentSheet';
 
 interface EquipmentRowProps {
   siteId: string;
   equipmentId: string | null;
-  noUnitLabel: string;
+  noEquipmentLabel: string;
   /** Without it the row is read-only. */
   onChange?: (equipmentId: string | null) => void;
 }
 
-/** Shows the chosen unit of a site and opens a UnitSheet. */
+/** Shows the chosen unit of a site and opens a EquipmentSheet. */
 export function EquipmentRow({
   siteId,
   equipmentId,
-  noUnitLabel,
+  noEquipmentLabel,
   onChange,
 }: EquipmentRowProps): ReactElement {
   const { t } = useTranslation();
@@ -28,14 +28,14 @@ export function EquipmentRow({
     <>
       <ListRow
         title={t('equipment.title')}
-        value={equipmentId ? name : noUnitLabel}
+        value={equipmentId ? name : noEquipmentLabel}
         valuePosition="below"
         onPress={onChange && sheet.open}
       />
       {sheet.isOpen && (
-        <UnitSheet
+        <EquipmentSheet
           siteId={siteId}
-          noUnitLabel={noUnitLabel}
+          noEquipmentLabel={noEquipmentLabel}
           onSelect={(equipment) => onChange?.(equipment?.id ?? null)}
           onClose={sheet.close}
         />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { meteringSchema, TARGET_LIMITS_K } from '../../../common/measurement/systemSetup';
 import { equipmentKindSchema } from '../../../common/records/equipment';
 import type { EquipmentValues } from '../../services/equipment/equipmentForm';
-import { listTargetFields } from '../../services/equipment/unitSetup';
+import { listTargetFields } from '../../services/equipment/equipmentSetup';
 import { RefrigerantRow } from '../refrigerants/RefrigerantRow';
 import { EfficiencyClassRow } from '../setup/EfficiencyClassRow';
 import { ListGroup } from '../ui/ListGroup';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Equipment } from '../../../common/records/equipment';
 import { useUnitFormatter } from '../../hooks/app/useUnitFormatter';
-import { listTargetFields } from '../../services/equipment/unitSetup';
+import { listTargetFields } from '../../services/equipment/equipmentSetup';
 import { SafetyClassBadge } from '../refrigerants/SafetyClassBadge';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';

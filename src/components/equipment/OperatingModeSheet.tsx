@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getOperatingMode, type OperatingMode } from '../../../common/measurement/systemSetup';
 import type { Equipment } from '../../../common/records/equipment';
-import { SYSTEM_TYPES_BY_KIND, type OperatingState } from '../../services/equipment/unitSetup';
+import { SYSTEM_TYPES_BY_KIND, type OperatingState } from '../../services/equipment/equipmentSetup';
 import { Grid } from '../ui/Grid';
 import type { IconName } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';

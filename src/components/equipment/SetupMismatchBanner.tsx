@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUnitFormatter } from '../../hooks/app/useUnitFormatter';
 import { useRecord } from '../../hooks/records/useRecord';
-import { findSetupCorrection, type UnitSetup } from '../../services/equipment/unitSetup';
+import { findSetupCorrection, type EquipmentSetup } from '../../services/equipment/equipmentSetup';
 import { joinParts } from '../../services/i18n/joinParts';
 import type { MeasurementSetup } from '../../services/measurement/measurementDraft';
 import { Banner } from '../ui/Banner';
 
 interface SetupMismatchBannerProps {
   setup: MeasurementSetup;
-  onCorrect: (correction: Partial<UnitSetup>) => void;
+  onCorrect: (correction: Partial<EquipmentSetup>) => void;
 }
 
 /** Offers to correct a setup that differs from the record of its unit. */

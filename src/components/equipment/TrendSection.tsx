@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useUnitFormatter } from '../../hooks/app/useUnitFormatter';
 import { MIN_BASELINE_SET_COUNT } from '../../services/diagnosis/calculateUnitBaseline';
 import { createTrendChart } from '../../services/equipment/createTrendChart';
-import type { UnitTrend } from '../../services/equipment/unitTrends';
+import type { EquipmentTrend } from '../../services/equipment/equipmentTrends';
 import { formatDate } from '../../services/i18n/formatDates';
 import { joinParts } from '../../services/i18n/joinParts';
 import { Card } from '../ui/Card';
@@ -13,7 +13,7 @@ import { Section } from '../ui/Section';
 import { StatusLine } from '../ui/StatusLine';
 
 /** Superheat and subcooling over the visits in one mode, and the state of that mode's baseline. */
-export function TrendSection({ trend }: { trend: UnitTrend }): ReactElement {
+export function TrendSection({ trend }: { trend: EquipmentTrend }): ReactElement {
   const { t } = useTranslation();
   const { units, formatNumber, getUnitSymbol } = useUnitFormatter();
   const { readingSets } = trend;
@@ -48,7 +48,7 @@ export function TrendSection({ trend }: { trend: UnitTrend }): ReactElement {
   );
 }
 
-function BaselineStatus({ trend: { baseline, healthySetCount } }: { trend: UnitTrend }): ReactElement {
+function BaselineStatus({ trend: { baseline, healthySetCount } }: { trend: EquipmentTrend }): ReactElement {
   const { t } = useTranslation();
 
   return baseline ? (

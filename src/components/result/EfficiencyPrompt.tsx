@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { ReadingSet } from '../../../common/records/readingSet';
-import { useUpdateUnitFields } from '../../hooks/equipment/useUpdateUnitFields';
+import { useUpdateSavedSetup } from '../../hooks/equipment/useUpdateSavedSetup';
 import { isEfficiencyClassNeeded } from '../../services/diagnosis/isEfficiencyClassNeeded';
 import { EfficiencyClassRow } from '../setup/EfficiencyClassRow';
 import { ListGroup } from '../ui/ListGroup';
@@ -8,7 +8,7 @@ import { SaveErrorBanner } from '../ui/SaveErrorBanner';
 
 /** Asks for the unit's efficiency class. It stays after a choice, so that the choice can be corrected. */
 export function EfficiencyPrompt({ readingSet }: { readingSet: ReadingSet }): ReactElement | null {
-  const update = useUpdateUnitFields(readingSet.id);
+  const update = useUpdateSavedSetup(readingSet.id);
 
   if (!isEfficiencyClassNeeded(readingSet) && update.isIdle) {
     return null;

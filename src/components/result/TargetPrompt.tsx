@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { ReadingSet } from '../../../common/records/readingSet';
-import { useUpdateUnitFields } from '../../hooks/equipment/useUpdateUnitFields';
+import { useUpdateSavedSetup } from '../../hooks/equipment/useUpdateSavedSetup';
 import { useCanEditReadingSet } from '../../hooks/history/useCanEditReadingSet';
 import { findRequiredEdit } from '../../services/grading/findRequiredEdit';
 import { TargetRow } from '../setup/TargetRow';
@@ -10,7 +10,7 @@ import { SaveErrorBanner } from '../ui/SaveErrorBanner';
 /** Asks for the unit's own target. It stays after an entry, so that a mistyped target can be corrected. */
 export function TargetPrompt({ readingSet }: { readingSet: ReadingSet }): ReactElement | null {
   const canEdit = useCanEditReadingSet(readingSet);
-  const revision = useUpdateUnitFields(readingSet.id);
+  const revision = useUpdateSavedSetup(readingSet.id);
   const isTargetRequired = findRequiredEdit(readingSet.evaluation) === 'enterTarget';
 
   if (!canEdit || (!isTargetRequired && revision.isIdle)) {

@@ -32,7 +32,7 @@ export function JobSiteFields({
         <EquipmentRow
           siteId={siteId.value}
           equipmentId={equipmentId.value}
-          noUnitLabel={t('schedule.form.anyUnit')}
+          noEquipmentLabel={t('schedule.form.anyUnit')}
           onChange={equipmentId.onChange}
         />
       )}

@@ -8,7 +8,7 @@ import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
 import { SetupAttachmentFields } from '../work/SetupAttachmentFields';
 import { SystemFields } from './SystemFields';
-import { UnitFields } from './UnitFields';
+import { OptionalSetupFields } from './OptionalSetupFields';
 
 /** Corrects the setup of the measurement in progress and keeps its values. */
 export function DraftSetupScreen(): ReactElement | null {
@@ -32,7 +32,7 @@ export function DraftSetupScreen(): ReactElement | null {
     >
       <SetupAttachmentFields setup={setup} onChange={changeSetup} />
       <SystemFields setup={setup} onChange={changeSetup} />
-      <UnitFields setup={setup} onChange={changeSetup} />
+      <OptionalSetupFields setup={setup} onChange={changeSetup} />
     </Screen>
   );
 }

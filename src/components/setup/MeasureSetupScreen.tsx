@@ -10,7 +10,7 @@ import { SetupAttachmentFields } from '../work/SetupAttachmentFields';
 import { ResumeDraftBanner } from './ResumeDraftBanner';
 import { SystemFields } from './SystemFields';
 import { ToolsSection } from './ToolsSection';
-import { UnitFields } from './UnitFields';
+import { OptionalSetupFields } from './OptionalSetupFields';
 
 export function MeasureSetupScreen(): ReactElement {
   const { t } = useTranslation();
@@ -32,7 +32,7 @@ export function MeasureSetupScreen(): ReactElement {
       <SetupAttachmentFields setup={setup} onChange={changeSetup} />
       <SystemFields setup={setup} onChange={changeSetup} />
       <ToolsSection onStart={(kind) => startDraft(setup, kind, resetSetup)} />
-      <UnitFields setup={setup} onChange={changeSetup} />
+      <OptionalSetupFields setup={setup} onChange={changeSetup} />
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReadingSet } from '../../../common/records/readingSet';
 import type { RouteProps } from '../../hooks/app/useAppNavigation';
-import { useUpdateUnitFields } from '../../hooks/equipment/useUpdateUnitFields';
+import { useUpdateSavedSetup } from '../../hooks/equipment/useUpdateSavedSetup';
 import { useFormSave } from '../../hooks/forms/useFormSave';
 import { applySetupChanges } from '../../services/measurement/applySetupChanges';
 import { measurementSetupSchema, type MeasurementSetup } from '../../services/measurement/measurementDraft';
@@ -11,7 +11,7 @@ import { RecordLoader } from '../records/RecordLoader';
 import { SaveFooter } from '../ui/SaveFooter';
 import { Screen } from '../ui/Screen';
 import { SystemFields } from './SystemFields';
-import { UnitFields } from './UnitFields';
+import { OptionalSetupFields } from './OptionalSetupFields';
 
 /** Corrects the setup of a saved reading set and grades it again. */
 export function SavedSetupScreen({ route }: RouteProps<'SavedSetup'>): ReactElement {
@@ -28,7 +28,7 @@ function SavedSetupForm({ readingSet }: { readingSet: ReadingSet }): ReactElemen
   const { t } = useTranslation();
   const savedSetup = measurementSetupSchema.parse(readingSet);
   const [setup, setSetup] = useState(savedSetup);
-  const update = useUpdateUnitFields(readingSet.id);
+  const update = useUpdateSavedSetup(readingSet.id);
   const save = useFormSave({
     isDirty: !dequal(setup, savedSetup),
     save: (values: MeasurementSetup) => update.mutateAsync(values),
@@ -50,7 +50,7 @@ function SavedSetupForm({ readingSet }: { readingSet: ReadingSet }): ReactElemen
       }
     >
       <SystemFields setup={setup} onChange={changeSetup} />
-      <UnitFields setup={setup} onChange={changeSetup} />
+      <OptionalSetupFields setup={setup} onChange={changeSetup} />
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReadingSet } from '../../../common/records/readingSet';
 import { useAccount } from '../../contexts/AccountContext';
-import { useUpdateUnitFields } from '../../hooks/equipment/useUpdateUnitFields';
+import { useUpdateSavedSetup } from '../../hooks/equipment/useUpdateSavedSetup';
 import { useCanEditReadingSet } from '../../hooks/history/useCanEditReadingSet';
 import { canBeHealthy } from '../../services/equipment/healthySets';
 import { EquipmentRow } from '../equipment/EquipmentRow';
@@ -18,7 +18,7 @@ export function AttachmentSection({ readingSet }: { readingSet: ReadingSet }): R
   const { t } = useTranslation();
   const { companyId } = useAccount();
   const canEdit = useCanEditReadingSet(readingSet);
-  const update = useUpdateUnitFields(readingSet.id);
+  const update = useUpdateSavedSetup(readingSet.id);
 
   if (companyId === null) {
     return null;
@@ -34,7 +34,7 @@ export function AttachmentSection({ readingSet }: { readingSet: ReadingSet }): R
           <EquipmentRow
             siteId={readingSet.siteId}
             equipmentId={readingSet.equipmentId}
-            noUnitLabel={t('work.none')}
+            noEquipmentLabel={t('work.none')}
             onChange={canEdit ? (equipmentId) => update.mutate({ equipmentId }) : undefined}
           />
         )}

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../contexts/AccountContext';
-import { useUnitSelection } from '../../hooks/equipment/useUnitSelection';
+import { useEquipmentSelection } from '../../hooks/equipment/useEquipmentSelection';
 import { useRecordName } from '../../hooks/records/useRecordName';
-import { detachUnit } from '../../services/equipment/unitSetup';
+import { detachEquipment } from '../../services/equipment/equipmentSetup';
 import { SetupMismatchBanner } from '../equipment/SetupMismatchBanner';
-import { UnitSelectionSheets } from '../equipment/UnitSelectionSheets';
+import { EquipmentSelectionSheets } from '../equipment/EquipmentSelectionSheets';
 import type { SetupFieldProps } from '../setup/setupFieldProps';
 import { SiteRow } from '../sites/SiteRow';
 import { ListGroup } from '../ui/ListGroup';
@@ -16,7 +16,7 @@ export function SetupAttachmentFields({ setup, onChange }: SetupFieldProps): Rea
   const { t } = useTranslation();
   const { companyId } = useAccount();
   const equipmentName = useRecordName('equipment', setup.equipmentId);
-  const selection = useUnitSelection((unitSetup) => onChange(unitSetup ?? detachUnit(setup)));
+  const selection = useEquipmentSelection((equipmentSetup) => onChange(equipmentSetup ?? detachEquipment(setup)));
 
   if (companyId === null) {
     return null;
@@ -24,7 +24,7 @@ export function SetupAttachmentFields({ setup, onChange }: SetupFieldProps): Rea
   return (
     <>
       <ListGroup>
-        <SiteRow siteId={setup.siteId} onChange={(siteId) => onChange({ ...detachUnit(setup), siteId })} />
+        <SiteRow siteId={setup.siteId} onChange={(siteId) => onChange({ ...detachEquipment(setup), siteId })} />
         {setup.siteId && (
           <>
             <ListRow
@@ -33,7 +33,7 @@ export function SetupAttachmentFields({ setup, onChange }: SetupFieldProps): Rea
               valuePosition="below"
               onPress={selection.unitSheet.open}
             />
-            <UnitSelectionSheets siteId={setup.siteId} selection={selection} />
+            <EquipmentSelectionSheets siteId={setup.siteId} selection={selection} />
           </>
         )}
       </ListGroup>

@@ -5,7 +5,7 @@ import { useDraftActions } from '../../hooks/measurement/useDraftActions';
 import { useSetupForm } from '../../hooks/measurement/useSetupForm';
 import { useRecordName } from '../../hooks/records/useRecordName';
 import { SystemFields } from '../setup/SystemFields';
-import { UnitFields } from '../setup/UnitFields';
+import { OptionalSetupFields } from '../setup/OptionalSetupFields';
 import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
 
@@ -30,7 +30,7 @@ export function SiteSetupScreen({ route }: RouteProps<'SiteSetup'>): ReactElemen
       }
     >
       <SystemFields setup={setup} onChange={changeSetup} />
-      <UnitFields setup={setup} onChange={changeSetup} />
+      <OptionalSetupFields setup={setup} onChange={changeSetup} />
     </Screen>
   );
 }

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { useSettings } from '../../hooks/app/useSettings';
 import { useSiteEquipment } from '../../hooks/equipment/useSiteEquipment';
-import { useUnitSelection } from '../../hooks/equipment/useUnitSelection';
+import { useEquipmentSelection } from '../../hooks/equipment/useEquipmentSelection';
 import { useDraftActions } from '../../hooks/measurement/useDraftActions';
 import { createSetup } from '../../services/measurement/measurementDraft';
-import { UnitSelectionSheets } from '../equipment/UnitSelectionSheets';
+import { EquipmentSelectionSheets } from '../equipment/EquipmentSelectionSheets';
 import { Button } from '../ui/Button';
 
 interface StartReadingsButtonProps {
@@ -23,16 +23,16 @@ export function StartReadingsButton({ siteId, equipmentId, flex }: StartReadings
   const { startDraft } = useDraftActions();
   const rememberedSetup = useSettings((settings) => settings.rememberedSetup);
   const { data: units = [], isPending } = useSiteEquipment(siteId);
-  const selection = useUnitSelection((unitSetup) =>
-    unitSetup
-      ? startDraft({ ...createSetup(rememberedSetup), ...unitSetup })
+  const selection = useEquipmentSelection((equipmentSetup) =>
+    equipmentSetup
+      ? startDraft({ ...createSetup(rememberedSetup), ...equipmentSetup })
       : navigation.navigate('SiteSetup', { siteId }),
   );
 
   function startReadings(): void {
-    const namedUnit = units.find(({ id }) => id === equipmentId) ?? null;
-    if (namedUnit || units.length === 0) {
-      selection.selectUnit(namedUnit);
+    const namedEquipment = units.find(({ id }) => id === equipmentId) ?? null;
+    if (namedEquipment || units.length === 0) {
+      selection.selectEquipment(namedEquipment);
     } else {
       selection.unitSheet.open();
     }
@@ -41,7 +41,7 @@ export function StartReadingsButton({ siteId, equipmentId, flex }: StartReadings
   return (
     <>
       <Button label={t('measure.start')} flex={flex} isDisabled={isPending} onPress={startReadings} />
-      <UnitSelectionSheets siteId={siteId} selection={selection} />
+      <EquipmentSelectionSheets siteId={siteId} selection={selection} />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import { equipmentSchema } from '../../../common/records/equipment';
 import { DEFAULT_REFRIGERANT_ID } from '../refrigerants/refrigerants';
-import { listTargetFields } from './unitSetup';
+import { listTargetFields } from './equipmentSetup';
 
 /** Parsing clears the targets that the form hides for the chosen kind and metering device. */
 export const equipmentFormSchema = equipmentSchema

@@ -1,7 +1,7 @@
 import { dequal } from 'dequal';
 import type { ReadingSet } from '../../../common/records/readingSet';
 import type { RecordContent } from '../../../common/records/recordFields';
-import { resolveUnitFields } from '../equipment/resolveUnitFields';
+import { resolveEquipmentFields } from '../equipment/resolveEquipmentFields';
 import { evaluateReadingSet } from '../grading/evaluateReadingSet';
 import { getSlotValues } from '../grading/slotValues';
 import type { SqlExecutor } from '../storage/database';
@@ -37,8 +37,8 @@ export async function saveDraft(
   const readingSets = await records.runTransaction(async (writer, transaction) => {
     const savedSets: ReadingSet[] = [];
     for (const coil of draft.coils.filter(({ coilIndex }) => coilIndexes.includes(coilIndex))) {
-      const unitFields = await resolveUnitFields(transaction, draft.setup, coil.coilIndex);
-      const content = createContent({ ...draft.setup, ...unitFields }, coil, state, createId);
+      const equipmentFields = await resolveEquipmentFields(transaction, draft.setup, coil.coilIndex);
+      const content = createContent({ ...draft.setup, ...equipmentFields }, coil, state, createId);
       const previousSet =
         coil.savedReadingSetId && (await findRecord(transaction, 'reading_set', coil.savedReadingSetId));
       const savedSet =

@@ -9,20 +9,20 @@ import { Sheet } from '../ui/Sheet';
 import { AddEquipmentButton } from './AddEquipmentButton';
 import { EquipmentListRow } from './EquipmentListRow';
 
-interface UnitSheetProps {
+interface EquipmentSheetProps {
   siteId: string;
   /** The last option, which selects null. */
-  noUnitLabel: string;
+  noEquipmentLabel: string;
   onSelect: (equipment: Equipment | null) => void;
   onClose: () => void;
 }
 
 /** Chooses one of a site's units, then closes. */
-export function UnitSheet({ siteId, noUnitLabel, onSelect, onClose }: UnitSheetProps): ReactElement {
+export function EquipmentSheet({ siteId, noEquipmentLabel, onSelect, onClose }: EquipmentSheetProps): ReactElement {
   const { t } = useTranslation();
   const query = useSiteEquipment(siteId);
 
-  function selectUnit(equipment: Equipment | null): void {
+  function selectEquipment(equipment: Equipment | null): void {
     onClose();
     onSelect(equipment);
   }
@@ -36,10 +36,10 @@ export function UnitSheet({ siteId, noUnitLabel, onSelect, onClose }: UnitSheetP
               <EquipmentListRow
                 key={equipment.id}
                 equipment={equipment}
-                onPress={() => selectUnit(equipment)}
+                onPress={() => selectEquipment(equipment)}
               />
             ))}
-            <ListRow title={noUnitLabel} onPress={() => selectUnit(null)} />
+            <ListRow title={noEquipmentLabel} onPress={() => selectEquipment(null)} />
           </ListGroup>
         )}
       </QueryContent>

@@ -9,7 +9,7 @@ import { findUnitBaseline } from './healthySets';
  * Changes a saved set's site, equipment or setup, and evaluates it with the baseline that then applies.
  * A healthy mark describes one unit, so it does not move to another.
  */
-export function updateUnitFields(
+export function updateSavedSetup(
   records: RecordStore,
   readingSetId: string,
   changes: Partial<MeasurementSetup>,

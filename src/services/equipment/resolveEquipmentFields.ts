@@ -4,17 +4,17 @@ import type { SqlExecutor } from '../storage/database';
 import { findRecord } from '../storage/recordTables';
 import { findUnitBaseline } from './healthySets';
 
-export type ResolvedUnitFields = Pick<ReadingSet, 'siteId' | 'equipmentId' | 'unitBaseline'>;
+export type EquipmentFields = Pick<ReadingSet, 'siteId' | 'equipmentId' | 'unitBaseline'>;
 
 /**
  * The site, equipment and baseline of a set that is about to be saved. A draft outlives a change of account,
  * so its site can be unknown here. The server would refuse that set, so it is saved unattached.
  */
-export async function resolveUnitFields(
+export async function resolveEquipmentFields(
   executor: SqlExecutor,
   setup: MeasurementSetup,
   coilIndex: number,
-): Promise<ResolvedUnitFields> {
+): Promise<EquipmentFields> {
   const { siteId, equipmentId } = setup;
   const site = siteId && (await findRecord(executor, 'site', siteId, { includeDeleted: true }));
   if (!site) {

@@ -6,7 +6,7 @@ import { selectRecords } from '../storage/recordTables';
 import { canBeHealthy, hasValidSignal, isComparable } from './healthySets';
 
 /** The comparable sets of one unit: one coil in one operating mode. */
-export interface UnitTrend {
+export interface EquipmentTrend {
   /** Newest first. */
   readingSets: [ReadingSet, ...ReadingSet[]];
   healthySetCount: number;
@@ -14,7 +14,7 @@ export interface UnitTrend {
 }
 
 /** The most recently measured trend is first. Sets with invalid readings are left out. */
-export async function listUnitTrends(executor: SqlExecutor, equipmentId: string): Promise<UnitTrend[]> {
+export async function listEquipmentTrends(executor: SqlExecutor, equipmentId: string): Promise<EquipmentTrend[]> {
   const unitSets = await selectRecords(
     executor,
     'reading_set',
@@ -27,8 +27,8 @@ export async function listUnitTrends(executor: SqlExecutor, equipmentId: string)
   });
 }
 
-function groupComparableSets(readingSets: ReadingSet[]): UnitTrend['readingSets'][] {
-  const groups: UnitTrend['readingSets'][] = [];
+function groupComparableSets(readingSets: ReadingSet[]): EquipmentTrend['readingSets'][] {
+  const groups: EquipmentTrend['readingSets'][] = [];
   for (const readingSet of readingSets) {
     const group = groups.find(([newestSet]) => isComparable(newestSet, readingSet));
     if (group) {

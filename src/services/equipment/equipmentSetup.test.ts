@@ -1,6 +1,6 @@
 import { buildEquipment } from '../../../tests/support/buildCompanyRecords';
 import { buildReadingSet } from '../../../tests/support/buildReadingSet';
-import { createUnitSetup, detachUnit, findOnlyOperatingState, findSetupCorrection } from './unitSetup';
+import { createEquipmentSetup, detachEquipment, findOnlyOperatingState, findSetupCorrection } from './equipmentSetup';
 
 const heatPump = buildEquipment({
   kind: 'heat_pump',
@@ -12,7 +12,7 @@ it.each([
   ['heat_pump_cooling', 5],
   ['heat_pump_heating', 8],
 ])('takes the target of %s', (systemType, expectedTargetK) => {
-  expect(createUnitSetup(heatPump, { systemType }).targetSubcoolingK).toBe(expectedTargetK);
+  expect(createEquipmentSetup(heatPump, { systemType }).targetSubcoolingK).toBe(expectedTargetK);
 });
 
 it.each(['heat_pump', 'mini_split'])('does not guess the mode of a %s', (kind) => {
@@ -20,7 +20,7 @@ it.each(['heat_pump', 'mini_split'])('does not guess the mode of a %s', (kind) =
 });
 
 it("clears a detached unit's target", () => {
-  expect(detachUnit({ equipmentId: heatPump.id })).toMatchObject({
+  expect(detachEquipment({ equipmentId: heatPump.id })).toMatchObject({
     equipmentId: null,
     targetSubcoolingK: null,
   });

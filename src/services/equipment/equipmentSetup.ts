@@ -22,7 +22,7 @@ type NameplateSetup = Pick<
   'refrigerantId' | 'metering' | 'efficiencyClass' | 'targetSubcoolingK'
 >;
 
-export type UnitSetup = Omit<MeasurementSetup, 'elevationM' | 'label'>;
+export type EquipmentSetup = Omit<MeasurementSetup, 'elevationM' | 'label'>;
 
 /** The subcooling targets that apply to the unit. A fixed orifice and refrigeration have none. */
 export function listTargetFields({ kind, metering }: Pick<Equipment, 'kind' | 'metering'>): TargetField[] {
@@ -46,7 +46,7 @@ function getNameplateSetup(equipment: Equipment, systemType: SystemType): Namepl
   };
 }
 
-export function createUnitSetup(equipment: Equipment, operatingState: OperatingState): UnitSetup {
+export function createEquipmentSetup(equipment: Equipment, operatingState: OperatingState): EquipmentSetup {
   return {
     ...operatingState,
     ...getNameplateSetup(equipment, operatingState.systemType),
@@ -71,7 +71,7 @@ export function findSetupCorrection(setup: SystemSetup, equipment: Equipment): N
 }
 
 /** The changes that detach the unit from `setup`. Its target and efficiency class must not carry over. */
-export function detachUnit(setup: Pick<UnitSetup, 'equipmentId'>): Partial<UnitSetup> {
+export function detachEquipment(setup: Pick<EquipmentSetup, 'equipmentId'>): Partial<EquipmentSetup> {
   if (setup.equipmentId === null) {
     return {};
   }

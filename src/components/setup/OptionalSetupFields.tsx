@@ -9,7 +9,7 @@ import { EfficiencyClassRow } from './EfficiencyClassRow';
 import type { SetupFieldProps } from './setupFieldProps';
 
 /** The optional details that apply to one unit only. */
-export function UnitFields({ setup, onChange }: SetupFieldProps): ReactElement {
+export function OptionalSetupFields({ setup, onChange }: SetupFieldProps): ReactElement {
   const { t } = useTranslation();
 
   return (

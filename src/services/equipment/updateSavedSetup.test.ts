@@ -2,7 +2,7 @@ import { buildRecordFields } from '../../../tests/support/buildCompanyRecords';
 import { buildReadingSet } from '../../../tests/support/buildReadingSet';
 import { buildReadingSetFromSignals } from '../../../tests/support/buildReadingSetFromSignals';
 import { openAccountWithHistory } from '../../../tests/support/openTestAccount';
-import { updateUnitFields } from './updateUnitFields';
+import { updateSavedSetup } from './updateSavedSetup';
 
 const equipmentId = buildRecordFields().id;
 const healthySets = [1, 2, 3].map(() =>
@@ -13,7 +13,7 @@ async function attachSet(readingSet, ...equipmentIds) {
   const { records } = await openAccountWithHistory([...healthySets, readingSet]);
   let attachedSet;
   for (const id of equipmentIds) {
-    attachedSet = await updateUnitFields(records, readingSet.id, { equipmentId: id });
+    attachedSet = await updateSavedSetup(records, readingSet.id, { equipmentId: id });
   }
   return attachedSet;
 }
