@@ -41,11 +41,7 @@ it('queries no reading set until History is opened', async () => {
   const adapters = createTestAdapters();
   const connection = await adapters.databaseFiles.open('local.db');
   const getAllAsync = jest.spyOn(connection, 'getAllAsync');
-  // The photo file cleanup, which starts after the first render, looks up each photo's set by id.
-  const hasQueriedSets = () =>
-    getAllAsync.mock.calls.some(
-      ([sql]) => sql.includes('reading_sets') && !sql.startsWith('SELECT id FROM photos'),
-    );
+  const hasQueriedSets = () => getAllAsync.mock.calls.some(([sql]) => sql.includes('reading_sets'));
 
   await renderApp({ ...adapters, databaseFiles: { open: async () => connection } });
   expect(hasQueriedSets()).toBe(false);

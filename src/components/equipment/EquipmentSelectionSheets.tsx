@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { EquipmentSelection } from '../../hooks/equipment/useEquipmentSelection';
-import { OperatingModeSheet } from './OperatingModeSheet';
 import { EquipmentSheet } from './EquipmentSheet';
+import { OperatingModeSheet } from './OperatingModeSheet';
 
 interface EquipmentSelectionSheetsProps {
   siteId: string;

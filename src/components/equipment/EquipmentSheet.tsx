@@ -18,7 +18,12 @@ interface EquipmentSheetProps {
 }
 
 /** Chooses one of a site's units, then closes. */
-export function EquipmentSheet({ siteId, noEquipmentLabel, onSelect, onClose }: EquipmentSheetProps): ReactElement {
+export function EquipmentSheet({
+  siteId,
+  noEquipmentLabel,
+  onSelect,
+  onClose,
+}: EquipmentSheetProps): ReactElement {
   const { t } = useTranslation();
   const query = useSiteEquipment(siteId);
 

@@ -4,6 +4,7 @@ import { useAccount } from '../../contexts/AccountContext';
 import { useExclusiveMutation } from '../../hooks/forms/useExclusiveMutation';
 import type { ListedPhoto } from '../../services/photos/listPhotos';
 import { Banner } from '../ui/Banner';
+import { SaveErrorBanner } from '../ui/SaveErrorBanner';
 import { StatusLine } from '../ui/StatusLine';
 import { UPLOAD_STATE_STYLES } from './uploadStateStyles';
 
@@ -30,6 +31,7 @@ export function UploadSummary({ photos }: { photos: ListedPhoto[] }): ReactEleme
           actions={[{ label: t('common.retry'), onPress: retry.mutate }]}
         />
       )}
+      {retry.isError && <SaveErrorBanner />}
     </>
   );
 }

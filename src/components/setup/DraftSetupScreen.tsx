@@ -7,8 +7,8 @@ import type { MeasurementSetup } from '../../services/measurement/measurementDra
 import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
 import { SetupAttachmentFields } from '../work/SetupAttachmentFields';
-import { SystemFields } from './SystemFields';
 import { OptionalSetupFields } from './OptionalSetupFields';
+import { SystemFields } from './SystemFields';
 
 /** Corrects the setup of the measurement in progress and keeps its values. */
 export function DraftSetupScreen(): ReactElement | null {

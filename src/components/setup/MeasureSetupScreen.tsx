@@ -7,10 +7,10 @@ import { SharingStatus } from '../sharing/SharingStatus';
 import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
 import { SetupAttachmentFields } from '../work/SetupAttachmentFields';
+import { OptionalSetupFields } from './OptionalSetupFields';
 import { ResumeDraftBanner } from './ResumeDraftBanner';
 import { SystemFields } from './SystemFields';
 import { ToolsSection } from './ToolsSection';
-import { OptionalSetupFields } from './OptionalSetupFields';
 
 export function MeasureSetupScreen(): ReactElement {
   const { t } = useTranslation();

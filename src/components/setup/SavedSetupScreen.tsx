@@ -10,8 +10,8 @@ import { measurementSetupSchema, type MeasurementSetup } from '../../services/me
 import { RecordLoader } from '../records/RecordLoader';
 import { SaveFooter } from '../ui/SaveFooter';
 import { Screen } from '../ui/Screen';
-import { SystemFields } from './SystemFields';
 import { OptionalSetupFields } from './OptionalSetupFields';
+import { SystemFields } from './SystemFields';
 
 /** Corrects the setup of a saved reading set and grades it again. */
 export function SavedSetupScreen({ route }: RouteProps<'SavedSetup'>): ReactElement {

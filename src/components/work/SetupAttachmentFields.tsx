@@ -4,8 +4,8 @@ import { useAccount } from '../../contexts/AccountContext';
 import { useEquipmentSelection } from '../../hooks/equipment/useEquipmentSelection';
 import { useRecordName } from '../../hooks/records/useRecordName';
 import { detachEquipment } from '../../services/equipment/equipmentSetup';
-import { SetupMismatchBanner } from '../equipment/SetupMismatchBanner';
 import { EquipmentSelectionSheets } from '../equipment/EquipmentSelectionSheets';
+import { SetupMismatchBanner } from '../equipment/SetupMismatchBanner';
 import type { SetupFieldProps } from '../setup/setupFieldProps';
 import { SiteRow } from '../sites/SiteRow';
 import { ListGroup } from '../ui/ListGroup';
@@ -16,7 +16,9 @@ export function SetupAttachmentFields({ setup, onChange }: SetupFieldProps): Rea
   const { t } = useTranslation();
   const { companyId } = useAccount();
   const equipmentName = useRecordName('equipment', setup.equipmentId);
-  const selection = useEquipmentSelection((equipmentSetup) => onChange(equipmentSetup ?? detachEquipment(setup)));
+  const selection = useEquipmentSelection((equipmentSetup) =>
+    onChange(equipmentSetup ?? detachEquipment(setup)),
+  );
 
   if (companyId === null) {
     return null;
@@ -24,7 +26,10 @@ export function SetupAttachmentFields({ setup, onChange }: SetupFieldProps): Rea
   return (
     <>
       <ListGroup>
-        <SiteRow siteId={setup.siteId} onChange={(siteId) => onChange({ ...detachEquipment(setup), siteId })} />
+        <SiteRow
+          siteId={setup.siteId}
+          onChange={(siteId) => onChange({ ...detachEquipment(setup), siteId })}
+        />
         {setup.siteId && (
           <>
             <ListRow

@@ -4,8 +4,8 @@ import { useAppNavigation, type RouteProps } from '../../hooks/app/useAppNavigat
 import { useDraftActions } from '../../hooks/measurement/useDraftActions';
 import { useSetupForm } from '../../hooks/measurement/useSetupForm';
 import { useRecordName } from '../../hooks/records/useRecordName';
-import { SystemFields } from '../setup/SystemFields';
 import { OptionalSetupFields } from '../setup/OptionalSetupFields';
+import { SystemFields } from '../setup/SystemFields';
 import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
 

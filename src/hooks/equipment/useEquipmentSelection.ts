@@ -19,7 +19,9 @@ export interface EquipmentSelection {
 }
 
 /** The two questions before a measurement: which unit, and, if it has several modes, which mode. */
-export function useEquipmentSelection(onSelected: (equipmentSetup: EquipmentSetup | null) => void): EquipmentSelection {
+export function useEquipmentSelection(
+  onSelected: (equipmentSetup: EquipmentSetup | null) => void,
+): EquipmentSelection {
   const unitSheet = useDisclosure();
   const [pendingEquipment, setPendingEquipment] = useState<Equipment | null>(null);
 
@@ -41,5 +43,11 @@ export function useEquipmentSelection(onSelected: (equipmentSetup: EquipmentSetu
     }
   }
 
-  return { unitSheet, selectEquipment, pendingEquipment, confirmEquipment, clearPendingEquipment: () => setPendingEquipment(null) };
+  return {
+    unitSheet,
+    selectEquipment,
+    pendingEquipment,
+    confirmEquipment,
+    clearPendingEquipment: () => setPendingEquipment(null),
+  };
 }

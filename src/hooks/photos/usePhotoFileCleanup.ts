@@ -1,10 +1,19 @@
 import { useEffect } from 'react';
 import { useAccount } from '../../contexts/AccountContext';
 
-/** Removes the account's unreferenced photo files in an effect, so that the first screen does not wait. */
+/** The cleanup grows with the photo count, so it stays clear of the launch. */
+const CLEANUP_DELAY_MS = 30_000;
+
+/** Removes the account's unreferenced photo files once per launch. */
 export function usePhotoFileCleanup(): void {
   const { photos } = useAccount();
 
-  // A failure loses nothing, and the next launch repeats the cleanup.
-  useEffect(() => void Promise.allSettled([photos.removeUnreferencedFiles()]), [photos]);
+  useEffect(() => {
+    // A failure loses nothing, and the next launch repeats the cleanup.
+    const timer = setTimeout(
+      () => void photos.removeUnreferencedFiles().catch(console.warn),
+      CLEANUP_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [photos]);
 }

@@ -1,6 +1,11 @@
 import { buildEquipment } from '../../../tests/support/buildCompanyRecords';
 import { buildReadingSet } from '../../../tests/support/buildReadingSet';
-import { createEquipmentSetup, detachEquipment, findOnlyOperatingState, findSetupCorrection } from './equipmentSetup';
+import {
+  createEquipmentSetup,
+  detachEquipment,
+  findOnlyOperatingState,
+  findSetupCorrection,
+} from './equipmentSetup';
 
 const heatPump = buildEquipment({
   kind: 'heat_pump',

@@ -14,7 +14,10 @@ export interface EquipmentTrend {
 }
 
 /** The most recently measured trend is first. Sets with invalid readings are left out. */
-export async function listEquipmentTrends(executor: SqlExecutor, equipmentId: string): Promise<EquipmentTrend[]> {
+export async function listEquipmentTrends(
+  executor: SqlExecutor,
+  equipmentId: string,
+): Promise<EquipmentTrend[]> {
   const unitSets = await selectRecords(
     executor,
     'reading_set',
