@@ -15,13 +15,22 @@ const MIN_SPANS: Record<SlotQuantity, number> = {
 };
 
 /** The `points` of an SVG polyline in SPARKLINE_VIEW_BOX. Undefined when `trend` has fewer than two points. */
-export function getSparklinePoints(trend: readonly { timeMs: number; value: number }[], slot: Slot): string | undefined {
+export function getSparklinePoints(
+  trend: readonly { timeMs: number; value: number }[],
+  slot: Slot,
+): string | undefined {
   if (trend.length < 2) {
     return undefined;
   }
   const { min, max } = getExtent(trend.map(({ value }) => value));
   const margin = Math.max(MIN_SPANS[SLOT_QUANTITIES[slot]] - (max - min), 0) / 2;
-  const scaleX = createLinearScale(getExtent(trend.map(({ timeMs }) => timeMs)), INSET, SPARKLINE.width - INSET);
+  const scaleX = createLinearScale(
+    getExtent(trend.map(({ timeMs }) => timeMs)),
+    INSET,
+    SPARKLINE.width - INSET,
+  );
   const scaleY = createLinearScale({ min: min - margin, max: max + margin }, SPARKLINE.height - INSET, INSET);
-  return trend.map(({ timeMs, value }) => `${scaleX(timeMs).toFixed(1)},${scaleY(value).toFixed(1)}`).join(' ');
+  return trend
+    .map(({ timeMs, value }) => `${scaleX(timeMs).toFixed(1)},${scaleY(value).toFixed(1)}`)
+    .join(' ');
 }
