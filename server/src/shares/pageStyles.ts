@@ -35,10 +35,10 @@ input:focus { outline: 2px solid var(--color-primary); outline-offset: -1px; }
 
 export const VIEWER_STYLES = `${BRAND_STYLES}
 header { display: grid; gap: var(--space-md); align-items: end; }
-nav { display: flex; padding: 2px; border-radius: var(--radius); background: var(--color-border); }
+nav { display: flex; padding: 2px; border-radius: var(--radius); background: var(--color-segmentTrack); }
 nav a, footer a { display: grid; place-items: center; min-height: ${MIN_TOUCH_SIZE}px; font-weight: 600; }
 nav a { flex: 1; border-radius: calc(var(--radius) - 2px); color: inherit; text-decoration: none; }
-nav a[aria-current='true'] { background: var(--color-surface); color: var(--color-primary); }
+nav a[aria-current='true'] { background: var(--color-selectedSegment); color: var(--color-primary); }
 
 .status {
   position: sticky;
@@ -87,9 +87,20 @@ section { margin-bottom: var(--space-lg); }
 .tile .value { font-size: var(--font-value); }
 .tile b { color: var(--color-text); }
 .tile svg { flex: 0 1 ${SPARKLINE.width}px; min-width: 0; height: ${SPARKLINE.height}px; }
-.tile polyline { fill: none; stroke: currentColor; stroke-width: ${SPARKLINE.strokeWidth}; stroke-linejoin: round; }
+.tile polyline {
+  fill: none;
+  stroke: currentColor;
+  stroke-width: ${SPARKLINE.strokeWidth};
+  stroke-linejoin: round;
+  vector-effect: non-scaling-stroke;
+}
 .tile.is-stale .caption { color: var(--color-warning); font-weight: 600; }
 .is-stale .value b { color: inherit; font-weight: 400; }
+
+@media (max-width: 359px) {
+  .tile-row { flex-wrap: wrap; }
+  .tile svg { flex-basis: 100%; }
+}
 
 @media (min-width: 700px) {
   header { grid-template-columns: 1fr 300px; }

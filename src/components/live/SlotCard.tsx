@@ -34,7 +34,7 @@ export function SlotCard({
       <Text size="caption" weight="semibold" color={SLOT_COLORS[slot] ?? 'textSecondary'}>
         {t(`terms.slots.${slot}`)}
       </Text>
-      <Row gap="xs" justify="space-between">
+      <Row wrap gap="xs" justify="space-between">
         <ValueWithUnit
           size="value"
           valueText={valueText}

@@ -21,7 +21,7 @@ export function SegmentedControl<TValue extends string>({
   const { colors } = useTheme();
 
   return (
-    <View role="radiogroup" style={[styles.track, { backgroundColor: colors.border }]}>
+    <View role="radiogroup" style={[styles.track, { backgroundColor: colors.segmentTrack }]}>
       {options.map((option) => {
         const isSelected = option === value;
         return (
@@ -30,7 +30,7 @@ export function SegmentedControl<TValue extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => !isSelected && onChange(option)}
-            style={[styles.segment, isSelected && { backgroundColor: colors.surface }]}
+            style={[styles.segment, isSelected && { backgroundColor: colors.selectedSegment }]}
           >
             <Text weight="semibold" color={isSelected ? 'primary' : 'text'} align="center">
               {getLabel(option)}
