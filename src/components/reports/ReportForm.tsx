@@ -28,12 +28,16 @@ export function ReportForm({ draftId, siteId, defaultValues, children }: ReportF
   const navigation = useAppNavigation();
   const { form, hasSaveFailed } = useReportForm(draftId, defaultValues);
   const { control, formState, handleSubmit } = form;
-  const { data: selection } = useReportSelection(useWatch({ control, name: 'composition.readingSetIds' }));
+  const { data: selection, refetch } = useReportSelection(
+    useWatch({ control, name: 'composition.readingSetIds' }),
+  );
   // An empty selection is how the form starts, so it is an error only after a submission.
   const selectionError =
     selection?.error === 'empty' && !formState.isSubmitted ? undefined : selection?.error;
-  const openPreview = handleSubmit((draft) => {
-    if (!selection?.error) {
+  const openPreview = handleSubmit(async (draft) => {
+    // `selection` can still be loading when the button is pressed.
+    const { data: currentSelection } = await refetch();
+    if (!currentSelection?.error) {
       navigation.navigate('ReportPreview', { draftId, draft });
     }
   });
