@@ -27,13 +27,15 @@ export function ReportForm({ draftId, siteId, defaultValues, children }: ReportF
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { form, hasSaveFailed } = useReportForm(draftId, defaultValues);
-  const { control, formState, handleSubmit } = form;
+  const { control, handleSubmit } = form;
+  // react-hook-form tracks a formState property only once a render has read it.
+  const { isSubmitted } = form.formState;
   const { data: selection, refetch } = useReportSelection(
     useWatch({ control, name: 'composition.readingSetIds' }),
   );
   // An empty selection is how the form starts, so it is an error only after a submission.
   const selectionError =
-    selection?.error === 'empty' && !formState.isSubmitted ? undefined : selection?.error;
+    selection?.error === 'empty' && !isSubmitted ? undefined : selection?.error;
   const openPreview = handleSubmit(async (draft) => {
     // `selection` can still be loading when the button is pressed.
     const { data: currentSelection } = await refetch();

@@ -21,6 +21,9 @@ export interface CsvColumn {
 }
 
 export function createCsvColumns(t: TFunction, formatter: UnitFormatter): CsvColumn[] {
+  // Translating the slot names for every row would take over a third of an export's time.
+  const slotNames = new Map(SLOTS.map((slot) => [slot, t(`terms.slots.${slot}`)]));
+
   function createQuantityColumn(
     name: string,
     quantity: Quantity,
@@ -44,7 +47,7 @@ export function createCsvColumns(t: TFunction, formatter: UnitFormatter): CsvCol
       getCell: ({ currentReadings }) =>
         Object.values(currentReadings)
           .filter(isListed)
-          .map(({ slot }) => t(`terms.slots.${slot}`))
+          .map(({ slot }) => slotNames.get(slot))
           .join(', '),
     };
   }
