@@ -15,9 +15,6 @@ import {
 import { createConnectedAdapters } from '../support/startPhone';
 import { enterNumber, pressButton, typeText } from '../support/userActions';
 
-/** A frame turns stale after 5 s of real time, which is most of the default timeout. */
-const STALE_WAIT_OPTIONS = { timeout: 30_000 };
-
 const api = setUpApi();
 
 describe('the technician', () => {
@@ -219,7 +216,7 @@ describe('a signed-out viewer', () => {
 
     publisher.setConnected(false);
 
-    expect(await screen.findByText('Not live', {}, STALE_WAIT_OPTIONS)).toBeVisible();
+    expect(await screen.findByText('Not live')).toBeVisible();
     expect(screen.getByText(/Updated \d+ s ago/)).toBeVisible();
   });
 
@@ -228,9 +225,7 @@ describe('a signed-out viewer', () => {
 
     viewer.adapters.network.setConnected(false);
 
-    expect(
-      await screen.findByText('This device cannot reach the server.', {}, STALE_WAIT_OPTIONS),
-    ).toBeVisible();
+    expect(await screen.findByText('This device cannot reach the server.')).toBeVisible();
     expect(screen.getByText('Not live')).toBeVisible();
   });
 
