@@ -34,8 +34,7 @@ export function ReportForm({ draftId, siteId, defaultValues, children }: ReportF
     useWatch({ control, name: 'composition.readingSetIds' }),
   );
   // An empty selection is how the form starts, so it is an error only after a submission.
-  const selectionError =
-    selection?.error === 'empty' && !isSubmitted ? undefined : selection?.error;
+  const selectionError = selection?.error === 'empty' && !isSubmitted ? undefined : selection?.error;
   const openPreview = handleSubmit(async (draft) => {
     // `selection` can still be loading when the button is pressed.
     const { data: currentSelection } = await refetch();
