@@ -3,6 +3,7 @@ import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from
 import type { ReactElement } from 'react';
 import { useTheme, type Theme } from '../contexts/ThemeContext';
 import { usePhotoFileCleanup } from '../hooks/photos/usePhotoFileCleanup';
+import { useShareRestoration } from '../hooks/sharing/useShareRestoration';
 import { LINKING } from './linking';
 import { TabNavigator } from './TabNavigator';
 
@@ -18,6 +19,7 @@ function createNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
 export function RootNavigator(): ReactElement {
   const theme = useTheme();
   usePhotoFileCleanup();
+  useShareRestoration();
 
   return (
     <NavigationContainer linking={LINKING} theme={createNavigationTheme(theme)}>

@@ -58,7 +58,6 @@ export function createDeviceServices(adapters: DeviceAdapters): DeviceServices {
     async load() {
       await Promise.all([settingsStore.load(), measurementStore.load(), probeServices.probeManager.load()]);
       await sessionStore.load();
-      await sharePublisher.load();
     },
     async close() {
       sharePublisher.close();

@@ -59,6 +59,14 @@ describe('the technician', () => {
     expect(await app.listRecords('reading_set')).toEqual([]);
   });
 
+  it('keeps sharing after the app restarts', async () => {
+    const { app, share } = await startSharing();
+
+    setSuctionPressure(await app.restartApp(), 850);
+
+    await waitForSharedPressure(share, 850);
+  });
+
   it('stops a share from the coil grid', async () => {
     const { share } = await startSharing('Multi-coil');
     await pressButton('Close');

@@ -42,6 +42,7 @@ export function createPhoneControls(services, adapters) {
 export async function startPhone(adapters) {
   const services = createDeviceServices(adapters);
   await services.load();
+  await services.sharePublisher.load();
   let closing;
   const close = () => (closing ??= services.close());
   registerCleanup(close);
