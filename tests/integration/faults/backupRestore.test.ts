@@ -3,7 +3,6 @@ import { cpSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { eq } from 'drizzle-orm';
-import { createAdminProgram } from '../../../server/src/admin/createAdminProgram';
 import { readingSets } from '../../../server/src/records/tables';
 import { requestSignInCode } from '../../../src/services/auth/authRequests';
 import { downloadPhoto } from '../../../src/services/photos/photoFiles';
@@ -12,6 +11,7 @@ import { createTemporaryDirectory } from '../../support/cleanup';
 import { editRecord, saveReadingSet, saveSite, startCrew, syncInOrder } from '../../support/phoneActions';
 import { createProtocolClient } from '../../support/server/createProtocolClient';
 import { sendTestReport } from '../../support/server/reportRequests';
+import { runAdminCommand } from '../../support/server/runAdminCommand';
 import { setUpTestServer } from '../../support/server/setUpTestServer';
 import { startSignedInPhone } from '../../support/startPhone';
 import { addTestPhoto } from '../../support/testPhotos';
@@ -22,8 +22,8 @@ const runProgram = promisify(execFile);
 const listServerRecords = (phone, entity) =>
   createProtocolClient(server, phone.credentials.token).pull(entity);
 
-function runAdmin(...args) {
-  return createAdminProgram((action) => action(server.database)).parseAsync(args, { from: 'user' });
+function runAdmin(...commandArguments) {
+  return runAdminCommand(server.database, commandArguments);
 }
 
 /** Backs up the database and the media store. Returns the function that restores both and starts an epoch. */
